@@ -1,0 +1,135 @@
+import * as z from 'zod/mini';
+import { LANGUAGES } from '../content/languages';
+import { MILESTONE_CATEGORIES } from '../content/milestones';
+import { jsonBytes } from '../rules/text';
+import { contentId, day, id, oneToFive, requiredText, text, time } from './fields';
+import { RECORD_BYTES, TEXT_LIMITS } from './limits';
+
+const contentIds = z.array(contentId).check(z.maxLength(64));
+
+const entry = z
+  .object({
+    kind: z.enum(['checkin', 'reflection']),
+    // A draft is not a record: it stays on the device.
+    status: z.literal('saved'),
+    occurredOn: day,
+    createdAt: time,
+    mood: z.nullable(oneToFive),
+    questionId: z.nullable(contentId),
+    choice: z.nullable(contentId),
+    note: z.nullable(text(TEXT_LIMITS.note)),
+    eventType: z.nullable(contentId),
+    title: z.nullable(requiredText(TEXT_LIMITS.title)),
+    moment: z.nullable(requiredText(TEXT_LIMITS.moment)),
+    values: contentIds,
+    valueNote: z.nullable(text(TEXT_LIMITS.valueNote)),
+    takeaway: z.nullable(requiredText(TEXT_LIMITS.takeaway)),
+    topicId: z.nullable(id),
+    tags: contentIds,
+    // The user's corrections, kept apart so that they outlast later edits of the text.
+    tagsAdded: z.optional(contentIds),
+    tagsRemoved: z.optional(contentIds),
+    followUp: z.optional(
+      z.object({
+        answer: z.enum(['tried', 'not-yet', 'let-go']),
+        on: day,
+        note: z.nullable(text(TEXT_LIMITS.followUpNote)),
+      }),
+    ),
+  })
+  .check(
+    z.refine(({ kind, mood, title, moment, takeaway }) =>
+      kind === 'checkin' ? mood !== null : title !== null && moment !== null && takeaway !== null,
+    ),
+  );
+
+const topic = z.object({
+  name: requiredText(TEXT_LIMITS.topicName),
+  source: z.enum(['pattern', 'manual', 'ai']),
+  status: z.enum(['active', 'done', 'archived']),
+  createdAt: time,
+  catalogueId: z.nullish(contentId),
+  tag: z.nullish(contentId),
+  completedOn: z.nullish(day),
+});
+
+const topicStep = z.object({
+  topicId: id,
+  text: requiredText(TEXT_LIMITS.stepText),
+  order: z.int(),
+  doneAt: z.nullable(time),
+});
+
+const assessment = z.object({
+  answers: z.array(oneToFive).check(z.length(15)),
+  dimensionScores: z.array(z.object({ name: contentId, score: z.number() })).check(z.length(5)),
+  total: z.int().check(z.minimum(15), z.maximum(75)),
+  takenAt: time,
+});
+
+const milestone = z.object({
+  title: requiredText(TEXT_LIMITS.milestoneTitle),
+  date: day,
+  category: z.enum(MILESTONE_CATEGORIES),
+  note: z.nullable(text(TEXT_LIMITS.milestoneNote)),
+});
+
+const skill = z.object({ name: requiredText(TEXT_LIMITS.skillName), level: oneToFive });
+
+const chatMessage = z.object({
+  role: z.enum(['user', 'assistant']),
+  text: requiredText(TEXT_LIMITS.aiText),
+  sourceEntryIds: z.array(id),
+  createdAt: time,
+});
+
+const docAnalysis = z.object({
+  kind: z.enum(['jd', 'cv']),
+  maskedText: requiredText(TEXT_LIMITS.document),
+  result: z.object({ summary: z.string(), fit: z.string(), talkingPoints: z.array(z.string()) }),
+  createdAt: time,
+});
+
+const preference = z.partial(
+  z.object({
+    language: z.enum(LANGUAGES),
+    reminderTime: z.nullable(z.iso.time({ precision: -1 })),
+    onboarded: z.boolean(),
+    aiConsent: z.boolean(),
+  }),
+);
+
+/** The body of each record type. A type listed here is stored and synced with no further code. */
+const BODY_SCHEMAS = {
+  entry,
+  topic,
+  topicStep,
+  assessment,
+  milestone,
+  skill,
+  chatMessage,
+  docAnalysis,
+  preference,
+};
+
+export type RecordType = keyof typeof BODY_SCHEMAS;
+export type Body<T extends RecordType> = z.infer<(typeof BODY_SCHEMAS)[T]>;
+
+/** A record as rules and screens see it: its body and its id. */
+export type Item<T extends RecordType> = Body<T> & { id: string };
+export type Entry = Item<'entry'>;
+
+export type Refusal = 'invalid_record' | 'record_too_large';
+
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(BODY_SCHEMAS, type);
+}
+
+/**
+ * Why a body cannot be stored, on the device and on the server alike. Bodies are checked and never
+ * rewritten, so the types and fields of a newer app pass through whole.
+ */
+export function refusalOf(type: string, body: unknown): Refusal | null {
+  if (jsonBytes(body) > RECORD_BYTES) return 'record_too_large';
+  return isRecordType(type) && !BODY_SCHEMAS[type].safeParse(body).success ? 'invalid_record' : null;
+}
