@@ -1,7 +1,10 @@
 import * as z from 'zod/mini';
+import { LANGUAGES } from '../content/languages';
 import { fitsLimit, isBlank } from '../rules/text';
 
 export const id = z.uuid();
+
+export const language = z.enum(LANGUAGES);
 
 export const day = z.iso.date();
 

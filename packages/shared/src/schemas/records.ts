@@ -1,8 +1,7 @@
 import * as z from 'zod/mini';
-import { LANGUAGES } from '../content/languages';
 import { MILESTONE_CATEGORIES } from '../content/milestones';
 import { jsonBytes } from '../rules/text';
-import { contentId, day, id, oneToFive, requiredText, text, time } from './fields';
+import { contentId, day, id, language, oneToFive, requiredText, text, time } from './fields';
 import { RECORD_BYTES, TEXT_LIMITS } from './limits';
 
 const contentIds = z.array(contentId).check(z.maxLength(64));
@@ -92,7 +91,7 @@ const docAnalysis = z.object({
 
 const preference = z.partial(
   z.object({
-    language: z.enum(LANGUAGES),
+    language,
     reminderTime: z.nullable(z.iso.time({ precision: -1 })),
     onboarded: z.boolean(),
     aiConsent: z.boolean(),
