@@ -1,0 +1,123 @@
+import { CODE_LABELS, CURRENCIES, PHONE_LABELS } from '../../content/masking/contacts';
+import type { Span } from '../text';
+import { anyOf, MARKS, spanAt, textAfter, textBefore } from './patterns';
+
+const START = /(?:\(?\+ ?\(?|\()?(?<!\d)\d/g;
+const GROUP = /^(?:\(?\+ ?\(?|\)?\s?[./-]?\s?\(?)\d+/;
+const MOST_DIGITS = 15;
+
+/** Numbering plans whose length is known, so that a year written after the number is left out of it. */
+const KNOWN_PLAN =
+  /^(?:(?:\+|00)?840?(?:[35789]\d{8}|2\d{9})|(?:\+|00)(?:1\d{10}|(?:44|91)0?[1-9]\d{9}|610?[1-9]\d{8}|65\d{8}))$/;
+const ANY_PLAN = /^(?:(?:\+|00)[1-9]\d{8,13}|0[1-9]\d{7,9})$/;
+
+/** Numbers with no leading 0 or + are told by how they are grouped. */
+const LOCAL_FORMATS = [
+  /^(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s./-]{0,3}\d{3}[\s.-]{0,3}\d{4}$/, // North America
+  /^[6-9]\d{4}\s\d{5}$|^[6-9]\d{4}-\d\d(?!000)\d{3}$/, // India
+  /^[3689]\d{3} \d\d(?!00)\d\d$/, // Singapore and Hong Kong
+  /^1[389]00[ .]?(?:\d{4}|\d{3}[ .]?\d{3}|\d\d(?:[ .]?\d\d){1,2})$/, // Hotlines
+  /^\(?(?:44|61|64|65|91|353)\)?(?:[ -]\d{1,6}){2,4}(?<!000)$/, // A country code that lost its +
+];
+
+const YEAR = String.raw`(?:19|20)\d\d`;
+const MONTH = String.raw`(?:0?[1-9]|1[0-2])`;
+const DAY = String.raw`[0-3]?\d`;
+const DATE_OR_TIME = new RegExp(
+  String.raw`^\(?(?:${DAY}([./-])${DAY}\1(?:${YEAR}|\d\d(?!\1))|${MONTH}[./-]${YEAR}(?![.-]\d{4}$)|${MONTH}/\d\d` +
+    String.raw`|${YEAR} ?- ?${YEAR}|[0-2]?\d\.?[03]0 ?- ?[0-2]\d\.?[03]0)(?!\d)`,
+);
+
+function labelPattern(labels: string[]): RegExp {
+  const filler = String.raw`(?: (?:number|no|so|on|at)| ?\([a-z ]+\))?`;
+  return new RegExp(String.raw`\b${anyOf(labels)}${filler}[\s.:#|(-]{0,4}$`, 'i');
+}
+
+const PHONE_LABEL = labelPattern(PHONE_LABELS);
+const CODE_LABEL = labelPattern(CODE_LABELS);
+const SHORT_LABEL = /(?:☎|(?<![\w/])[tmpc] ?[:.]|[\n\t|] ?[tmp])[\s:]{0,2}$/i;
+const AFTER_EMAIL = new RegExp(String.raw`${MARKS.EMAIL}[\s|,/-]{1,3}$`);
+const BEFORE_EMAIL = new RegExp(String.raw`^[\s|,/-]{1,3}${MARKS.EMAIL}`);
+const CURRENCY_BEFORE = new RegExp(String.raw`(?:[$£€₫¥₹]|\b${anyOf(CURRENCIES)}) ?$`, 'i');
+const CURRENCY_AFTER = new RegExp(String.raw`^ ?(?:[€₫%]|(?:d|${anyOf(CURRENCIES)})\b)`, 'i');
+
+function digitsOf(number: string): string {
+  return number.replace(/[^\d+]/g, '');
+}
+
+function isAmount(number: string, before: string, after: string): boolean {
+  if (!/^\(?\+? ?[1-9]\d{0,2}(?:[. ]?\d{3})+(?: ?-|$)/.test(number) || /^\(?\+84/.test(number)) return false;
+  return /000[. ]?000(?!\d)/.test(number) || CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
+}
+
+function isPhone(number: string, before: string, after: string): boolean {
+  if (DATE_OR_TIME.test(number)) return false;
+  if (PHONE_LABEL.test(before)) return true;
+  if (isAmount(number, before, after)) return false;
+  const digits = digitsOf(number);
+  // A label above the number may be a heading or a job title, so only one on its line makes it a code.
+  if (!/[+(]/.test(number) && /[\w:#.] ?$/.test(before) && CODE_LABEL.test(before)) return false;
+  return (
+    KNOWN_PLAN.test(digits) ||
+    ANY_PLAN.test(digits) ||
+    LOCAL_FORMATS.some((format) => format.test(number)) ||
+    SHORT_LABEL.test(before) ||
+    AFTER_EMAIL.test(before) ||
+    BEFORE_EMAIL.test(after)
+  );
+}
+
+/** Each run of digit groups at the start of the text that has enough digits for a phone, shortest first. */
+function readNumbers(text: string): string[] {
+  const numbers: string[] = [];
+  let number = '';
+  for (let group = GROUP.exec(text); group; group = GROUP.exec(text.slice(number.length))) {
+    number += group[0];
+    const digits = number.replace(/\D/g, '').length;
+    if (digits > MOST_DIGITS) break;
+    if (digits >= 7) numbers.push(number);
+  }
+  return numbers;
+}
+
+/** Whether what follows a phone is something else: a house number, a date, a second phone. */
+function endsHere(phone: string, after: string): boolean {
+  const digits = digitsOf(phone);
+  if (KNOWN_PLAN.test(digits)) return true;
+  if (/^\s\d{1,3}(?:[/.:)]|[A-Za-z]?,? [A-Z][a-z]* [A-Z])/.test(after) && digits.length >= 10) return true;
+  const isLongEnough = digits.length >= (digits.startsWith('+') ? 12 : 10);
+  return isLongEnough && /^(?:\.?[\n\t]|[.)] | - | ?\/| \(| (?:19|20)\d\d\b)/.test(after);
+}
+
+function readPhone(before: string, text: string): string | undefined {
+  let phone: string | undefined;
+  for (const number of readNumbers(text)) {
+    const after = text.slice(number.length);
+    if (!isPhone(number, before, after)) continue;
+    phone = number;
+    if (endsHere(phone, after)) break;
+  }
+  return phone;
+}
+
+const INSIDE_CODE = /(?:\d[.,/-]|\b[A-Z]{2,5}-)$/;
+const EXTENSION = /^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
+
+export function findPhones(text: string): Span[] {
+  const spans: Span[] = [];
+  let end = -Infinity;
+  for (const { index } of text.matchAll(START)) {
+    if (index < end) continue;
+    const before = textBefore(text, index, 30);
+    const rest = textAfter(text, index);
+    if (/^\d/.test(rest) && index > end + 1 && INSIDE_CODE.test(before) && !PHONE_LABEL.test(before))
+      continue;
+    const phone = readPhone(before, rest);
+    if (!phone) continue;
+    const span = spanAt(index, phone + (EXTENSION.exec(rest.slice(phone.length))?.[0] ?? ''));
+    if (phone.startsWith('(') && !phone.includes(')')) span.start += 1;
+    spans.push(span);
+    end = span.end;
+  }
+  return spans;
+}

@@ -1,0 +1,80 @@
+import type { Span } from '../text';
+
+/**
+ * The text as the rules read it: no accents, one kind of dash, quote, bullet and line end, a tab for a
+ * wide gap, and letter-spaced words closed up. Case is kept. `sources[i]` is where `text[i]` came from.
+ */
+export interface PlainText {
+  text: string;
+  sources: Span[];
+}
+
+const ACCENTS = /[\u0300-\u036f]/g;
+
+const PLAIN_FORMS: [RegExp, string][] = [
+  [/[đð]/, 'd'],
+  [/[ĐÐ]/, 'D'],
+  [/[øœ]/, 'o'],
+  [/[ØŒ]/, 'O'],
+  [/ł/, 'l'],
+  [/Ł/, 'L'],
+  [/ı/, 'i'],
+  [/æ/, 'ae'],
+  [/ß/, 'ss'],
+  [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|\ufe0e|\ufe0f/, ''],
+  [/[\r\f\v\u0085\u2028\u2029]/, '\n'],
+  [/[\u2010-\u2015\u2212]/, '-'],
+  [/[‘’ʼ]/, "'"],
+  [/[“”]/, '"'],
+  [/☎|☏|✆|📞|📱|📲/, '☎'],
+  [/⌂|📍|🏠|🏡/, '⌂'],
+  [/[·¦\u2022-\u2027\u2190-\u2bff\ue000-\uf8ff\ud83c-\ud83e]/, '|'],
+];
+
+function plainForm(character: string): string {
+  if (character === '*') return '';
+  if (character >= ' ' && character <= '~') return character;
+  const form = PLAIN_FORMS.find(([pattern]) => pattern.test(character));
+  return form ? form[1] : character.normalize('NFKD').replace(ACCENTS, '');
+}
+
+function foldCharacters(original: string): PlainText {
+  const forms: string[] = [];
+  const sources: Span[] = [];
+  let source: Span = { start: 0, end: 0 };
+  for (const character of original) {
+    if (character >= '\u0300' && character <= '\u036f') {
+      source.end += 1;
+      continue;
+    }
+    source = { start: source.end, end: source.end + character.length };
+    const form = plainForm(character);
+    forms.push(form);
+    for (let unit = 0; unit < form.length; unit++) sources.push(source);
+  }
+  return { text: forms.join(''), sources };
+}
+
+/** Folding leaves no accent behind, so one can flag the characters to drop. */
+const DROPPED = '\u0300';
+const LETTER_SPACED = /(?<![^\s(])[\w+](?: {1,5}[\w@.'-](?![^\s,)])){3,}/g;
+
+/** The narrowest gap is the one between letters; wider ones part words. */
+function closeUp(letters: string): string {
+  const narrowest = (letters.match(/ +/g) ?? []).reduce((a, b) => (b.length < a.length ? b : a));
+  return letters.replace(/ +/g, (gap) => (gap === narrowest ? '' : ' ').padEnd(gap.length, DROPPED));
+}
+
+function shrinkGap(gap: string): string {
+  const isWide = gap.length > 2 || gap.includes('\t');
+  return (gap.includes('\n') ? '\n' : isWide ? '\t' : ' ').padEnd(gap.length, DROPPED);
+}
+
+export function toPlainText(original: string): PlainText {
+  const { text, sources } = foldCharacters(original);
+  const flagged = text.replace(LETTER_SPACED, closeUp).replace(/\s{2,}/g, shrinkGap);
+  return {
+    text: flagged.replace(ACCENTS, ''),
+    sources: sources.filter((_, index) => flagged[index] !== DROPPED),
+  };
+}
