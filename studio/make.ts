@@ -1,0 +1,13 @@
+import { makeIcons } from './icons/make';
+
+const JOBS = new Map<string, (only: string[]) => Promise<void>>([['icons', makeIcons]]);
+
+const [name = '', ...only] = process.argv.slice(2);
+const job = JOBS.get(name);
+
+if (job) {
+  await job(only);
+} else {
+  console.error(`Usage: npm run studio -- ${[...JOBS.keys()].join('|')} [id ...]`);
+  process.exitCode = 1;
+}
