@@ -1,0 +1,40 @@
+import type { Request, RequestHandler, Response } from 'express';
+import ipaddr from 'ipaddr.js';
+import type { Context } from '../core/context';
+import { HOUR } from '../core/durations';
+import { keyedHash } from '../core/hash';
+import type { Account } from '../models/users';
+import { spend } from '../services/rateLimits';
+import { authenticate } from '../services/sessions';
+
+export function tokenOf(request: Request): string {
+  return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
+}
+
+/** Lets only a signed-in user through. It goes before `json`, so that a stranger's body is never parsed. */
+export function signedIn(context: Context): RequestHandler {
+  return async (request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    response.locals.account = await authenticate(context, tokenOf(request));
+    next();
+  };
+}
+
+/** The account that `signedIn` let through. */
+export function accountOf(response: Response): Account {
+  return response.locals.account;
+}
+
+/** One IPv6 subscriber holds a whole /64, so all of it counts as one address. */
+function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+export function limitedByIp(context: Context, name: string): RequestHandler {
+  const limit = { name, most: context.ipLimit, period: HOUR };
+  return async (request, _response, next) => {
+    await spend(context, limit, keyedHash(context.secret, 'ip', networkOf(request.ip ?? '')));
+    next();
+  };
+}

@@ -1,0 +1,58 @@
+import { type AppOptions, createApp } from '@desktide/backend/app';
+import { openDatabase } from '@desktide/backend/core/database';
+import { listen } from '@desktide/backend/core/listen';
+import { createLog } from '@desktide/backend/core/log';
+import { createSmtpMailer, type Mail } from '@desktide/backend/core/mail';
+import { randomCode } from '@desktide/backend/services/emailSignIn';
+import { SENDER, startInbox } from '../../dev/server/inbox';
+import { signInHelpers } from './http';
+import { createTestDatabase } from './postgres';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
+
+/**
+ * The real app on a free loopback port, with a database and an SMTP inbox of its own. Give `webRoot` to serve
+ * a web build from the same origin, `now` to set the clock, or a service as `undefined` to leave it out.
+ */
+export async function startTestServer(overrides: Partial<AppOptions> = {}) {
+  const mails: Mail[] = [];
+  const logLines: string[] = [];
+  let skipped = 0;
+
+  const database = await createTestDatabase();
+  const inbox = await startInbox((mail) => mails.push(mail));
+  const log = createLog('info', { write: (line) => logLines.push(line) });
+  const db = await openDatabase(database.url, log);
+  const context: AppOptions = {
+    db,
+    log,
+    mailer: createSmtpMailer(inbox.url, SENDER),
+    secret: crypto.randomUUID(),
+    makeCode: randomCode,
+    ipLimit: Infinity,
+    ...overrides,
+    now: () => (overrides.now ?? Date.now)() + skipped,
+  };
+  const listener = await listen(createApp(context), '127.0.0.1', 0);
+  const url = `http://127.0.0.1:${listener.port}`;
+
+  return {
+    url,
+    db,
+    databaseUrl: database.url,
+    context,
+    mails,
+    logLines,
+    ...signInHelpers(url, mails),
+    /** Moves the server's clock forward. */
+    skipTime(ms: number) {
+      skipped += ms;
+    },
+    async close() {
+      await listener.close(0);
+      await Promise.all([db.$client.end(), inbox.close()]);
+      await database.drop();
+    },
+  };
+}
