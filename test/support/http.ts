@@ -3,6 +3,7 @@ import type { Language } from '@desktide/shared/content/languages';
 import type { SignInReply } from '@desktide/shared/schemas/auth';
 import type { SyncReply } from '@desktide/shared/schemas/sync';
 import { codeIn } from '../../dev/server/inbox';
+import { localProof } from '../../dev/server/localPurchases';
 
 export interface Reply {
   status: number;
@@ -39,6 +40,11 @@ export function apiClient(url: string, token?: string) {
     get: (path: string) => call('GET', path),
     post: (path: string, sent?: unknown) => call('POST', path, sent),
     delete: (path: string) => call('DELETE', path),
+    /** Makes the user Premium on the server, as a purchase would. */
+    buyPremium: (expiresAt = Date.UTC(2100, 0)) =>
+      send('/billing/proof', {
+        proof: localProof({ purchaseId: crypto.randomUUID(), productId: 'yearly', expiresAt }),
+      }),
     sync: (records: unknown[] = [], cursor: string | null = null) =>
       send<SyncReply>('/sync', { cursor, records }),
   };

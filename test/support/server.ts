@@ -5,6 +5,8 @@ import { createLog } from '@desktide/backend/core/log';
 import { createSmtpMailer, type Mail } from '@desktide/backend/core/mail';
 import { randomCode } from '@desktide/backend/services/emailSignIn';
 import { SENDER, startInbox } from '../../dev/server/inbox';
+import { localPurchaseCheck } from '../../dev/server/localPurchases';
+import { aiStandIn } from '../ai/standIn';
 import { signInHelpers } from './http';
 import { createTestDatabase } from './postgres';
 
@@ -31,6 +33,8 @@ export async function startTestServer(overrides: Partial<AppOptions> = {}) {
     secret: crypto.randomUUID(),
     makeCode: randomCode,
     ipLimit: Infinity,
+    ai: aiStandIn,
+    purchases: localPurchaseCheck,
     ...overrides,
     now: () => (overrides.now ?? Date.now)() + skipped,
   };

@@ -1,6 +1,8 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
+import { aiRoutes } from './api/ai';
 import { authRoutes } from './api/auth';
+import { billingRoutes } from './api/billing';
 import { crashRoutes } from './api/crash';
 import { answerFailure, notFound } from './api/failures';
 import { healthRoutes } from './api/health';
@@ -25,6 +27,8 @@ export function createApp({ webRoot, webOrigin, proxies = 0, ...context }: AppOp
 
   app.use(syncRoutes(context));
   app.use(authRoutes(context));
+  app.use(billingRoutes(context));
+  app.use(aiRoutes(context));
   app.use(crashRoutes(context));
   app.use(healthRoutes(context));
   if (webRoot) app.use(webRoutes(webRoot));

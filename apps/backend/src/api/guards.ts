@@ -2,8 +2,10 @@ import type { Request, RequestHandler, Response } from 'express';
 import ipaddr from 'ipaddr.js';
 import type { Context } from '../core/context';
 import { HOUR } from '../core/durations';
+import { ApiError } from '../core/errors';
 import { keyedHash } from '../core/hash';
 import type { Account } from '../models/users';
+import { isPremium } from '../services/premium';
 import { spend } from '../services/rateLimits';
 import { authenticate } from '../services/sessions';
 
@@ -23,6 +25,14 @@ export function signedIn(context: Context): RequestHandler {
 /** The account that `signedIn` let through. */
 export function accountOf(response: Response): Account {
   return response.locals.account;
+}
+
+export function premiumOnly(context: Context): RequestHandler {
+  return (_request, response, next) => {
+    if (!isPremium(context, accountOf(response)))
+      throw new ApiError('premium_required', 'This needs Premium.');
+    next();
+  };
 }
 
 /** One IPv6 subscriber holds a whole /64, so all of it counts as one address. */

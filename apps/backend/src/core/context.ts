@@ -1,7 +1,9 @@
+import type { AiModel } from './ai';
 import type { Apple } from './apple';
 import type { Database } from './database';
 import type { Logger } from './log';
 import type { Mailer } from './mail';
+import type { PurchaseCheck } from './purchases';
 
 /** All that the services take from outside. An entry point hands it in; what it leaves out is unavailable. */
 export interface Context {
@@ -16,4 +18,6 @@ export interface Context {
   /** How often one IP address may call each route that needs no session, in an hour. */
   ipLimit: number;
   apple?: Apple;
+  ai?: AiModel;
+  purchases?: PurchaseCheck;
 }

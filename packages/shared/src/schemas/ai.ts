@@ -6,6 +6,9 @@ export const AI_CONTEXT_DAYS = 90;
 export const AI_STEPS = 8;
 export const CHAT_HISTORY_TURNS = 10;
 
+/** How long the server waits for the model. The app must wait a little longer. */
+export const AI_TIMEOUT_SECONDS = 30;
+
 const aiText = requiredText(TEXT_LIMITS.aiText);
 const steps = z.array(requiredText(TEXT_LIMITS.stepText)).check(z.minLength(1), z.maxLength(AI_STEPS));
 
