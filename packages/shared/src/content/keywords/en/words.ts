@@ -1,0 +1,126 @@
+import type { Grammar, Phrases } from '../keywordMap';
+
+export const SPELLINGS: Phrases = `
+  be is are am was were been being, have has had, do does did doing, go goes went gone going, get got gotten
+  make made, take took taken, give gave given, keep kept, leave left, lose lost, say said, tell told, send sent
+  feel felt, think thought, come came, run ran, sit sat, stand stood, speak spoke spoken, spend spent, hold held
+  throw threw thrown, steal stole stolen, swear swore sworn, tear tore torn, break broke broken, bring brought
+  catch caught, teach taught, write wrote written, eat ate eaten, fall fell fallen, find found, fight fought
+  blow blew blown, hang hung, know knew known, pay paid, see saw seen, wake woke woken, use used using, die dying
+  forget forgot forgotten, understand understood, drive drove driven, sleep slept, stick stuck, lie lied lying
+  until till til untill, with w, because bc cos coz cuz, people ppl, tomorrow tmrw tmr tmw, through thru, and &
+  hour hr hrs, minute min mins, week wk wks, weekend wknd, year yr yrs, meeting mtg mtgs meetin, message msg msgs
+  manager mgr manger, management mgmt, colleague collegue collegues colleage, customer cust costumer, thanks thx
+  deadline dealine deadine dedline, exhausted exausted exhuasted exhasted, overwhelmed overwelmed overwhelmd
+  interrupt interupt interupted interupting, interruption interuption interuptions, learned learnt, very v
+  criticise criticize criticized criticizes criticizing, realised realized, recognise recognize recognizes
+  recognised recognized, apologise apologize apologized, finally finaly, really rly, about abt, rumour rumor rumors`;
+
+export const CLASSES: Record<string, Phrases> = {
+  /** Words that no Vietnamese syllable spells, with or without accents. */
+  english: `(i|and|of|for|was|with|is|at|we|you|he|she|they|that|this|have|had|not|but|are|from|his|her|our|new|up)
+    (met|the) (the|my|a|an|him|them|some|client|team), (today|yesterday|been|were|will|just|all|its|im)`,
+
+  boss: `(boss|manager|supervisor|director|foreman|forewoman|gaffer|superintendent|principal|headteacher|headmaster)
+    (ceo|cto|cfo|coo|vp|gm|md|hod|slt|tl|dean|founder|superior|sergeant|chief|exec|micromanager|preceptor)
+    (team|tech|shift|line|project|floor|crew|group|site|my|our) (lead|leader), (the|new) =lead, head of, higher ups
+    (the|my|our|department|dept|deputy|assistant) =head (said|told|teacher|called|just|keeps|has|wants|of)
+    (head|sous|exec|executive) chef, (^|the) =chef, (charge|head) nurse, ward sister, matron, (the|my|our) attending
+    (^|the|senior|audit|managing) =partner, (^|the|store|shop|our) =owner, (my|the|our|^) (editor|pi|advisor)`,
+  peer: `(colleague|coworker|teammate|workmate|peer|crew|teammember|counterpart), co (worker|teacher), team (mate|member)
+    (my|the|our|whole|other|another|^) team, (day|night|morning|evening|other|last|previous|late|early) (shift|staff)
+    (another|other|fellow|senior|junior|new) (nurse|teacher|dev|developer|engineer|rep|server|driver|designer|analyst|cook|agent|guy|girl|tech|cashier|department|staff)
+    (sales|marketing|finance|ops|qa|product|design|dev|backend|frontend|kitchen|warehouse) (team|guy|lot|people|staff)
+    the (girls|guys|lads|others) (in|at|on|from), (guy|girl|woman|someone|people|lady) (at work|on my team|in the office)`,
+  client: `(client|customer|patient|pt|guest|passenger|caller|shopper|diner|tenant|buyer|prospect|homeowner|patron|punter)
+    (a|one|angry|another|the|this|that|^) (parent|relative|resident|regular|rider|visitor), table #, the (bride|couple)
+    (patient|pt|pupil|student|resident|kids|childs|boys|girls) (mum|mom|dad|mother|father|parent|son|daughter|wife|husband|family)
+    (a|one|another) (mum|mom|dad|father|mother|family member), (bed|room) # [s] (son|daughter|wife|husband|family)
+    (man|woman|lady|guy|bloke) (at|on|in) [the|my] (counter|till|register|checkout|phone|table|queue|line|window|drive|reception|bar|bus)`,
+  outsider: `(wife|husband|hubby|boyfriend|girlfriend|bf|gf|fiance|fiancee|spouse|roommate|flatmate|housemate|neighbour|neighbor|landlord)
+    (cousin|uncle|aunt|grandma|grandpa|grandmother|grandfather|niece|nephew|grandson|granddaughter|toddler|brother)
+    (my|our|^) [little|older|younger|best|old|oldest|youngest] (mum|mom|dad|mother|father|sister|son|daughter|friend|baby|dog|cat)
+    my (partner|parents|kid|child|children|family|ex|mate), (a|old) friend`,
+  role: '(@boss|@peer|@client|@outsider)',
+
+  /** A text with one of these is about work. */
+  work: `(@boss|@peer|@client|@task|@meeting), (=work|working|worked|job|office|shift|company|employer|employee|staff|team|management|workplace)
+    (career|role|department|desk|ward|clinic|warehouse|factory|site|rota|roster|payroll|salary|deadline|overtime|sales|inbox|slack)
+    (prod|production|sprint|classroom|student|pupil|vendor|supplier|stakeholder|intern|trainee|apprentice|mentor|senior|leadership|handover)
+    (nurse|dispatch|depot|finance|legal|qa|ops|marketing|procurement|maintenance|kpi|quota|appraisal|probation|workload|admin|=hr|excel|pallet)`,
+  /** In a text that is not about work, a sentence with one of these earns nothing. */
+  leisure: `@outsider, (gym|workout|hike|marathon|yoga|jog|swim|football|soccer|basketball|tennis|golf|netflix|movie|film|tv|episode|game|gaming)
+    (puzzle|crossword|novel|party|concert|festival|wedding|beach|camping|garden|hobby|guitar|piano|recipe|sourdough|knit|crochet|laundry|lawn)
+    (homework|diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy), (work|worked|working) out at, (5|10) k, (long|morning|mile) (run|ride|walk), moving house`,
+
+  task: `(task|project|report|ticket|bug|feature|release|migration|deck|slides|presentation|proposal|draft|invoice|audit|contract|spreadsheet)
+    (backlog|paperwork|marking|grading|charting|budget|forecast|tender|bid|pitch|demo|campaign|submission|deliverable|shipment|rollout)
+    (email|code|pr|deploy|deployment|launch|reconciliation|rec|stocktake|inventory|dashboard|prototype|mockup|spec|manuscript|filing|estimate)
+    (month|year|quarter) end, lesson plan, go live`,
+  meeting: `(=meeting|meetings|mtg|standup|sync|retro|zoom|huddle|briefing|debrief|townhall|1:1|kickoff), (stand|catch) ups, check ins
+    (conference|status|video|teams|planning|weekly|update|alignment) call, all hands, town hall`,
+  system: `(system|server|network|vpn|internet|wifi|portal|database|staging|ci|pipeline|environment|env|software|computer|laptop|printer|scanner)
+    (machine|line|press|forklift|crane|conveyor|oven|till|pos|erp|sap|crm|emr|ehr|power|rig|api|build|site|van|truck|equipment|github|jira)`,
+  goAhead: `(approval|signoff|signature|access|permission|permit|credentials|login|licence|license|clearance|authorisation|authorization|po)
+    (parts|material|delivery|stock|supplies|drawings|data|assets|copy|figures|numbers|documents|files|inspection|decision|confirmation|keys)
+    sign off, go ahead, green light, (code|legal|security) review`,
+  skill: `(skill|technique|trick|shortcut|tip|method|formula|approach|tool|framework|command|concept|hack|knack|pointers|basics|insight)`,
+
+  /** The writer, who in a diary is often left out. */
+  i: `(^|i|we|ive|weve|id|and|then|but) [just|finally|actually|also|totally|completely|have|had|somehow|already|even|successfully|today|stupidly]`,
+  im: `(^|im|and|but|feel|=were|ive been|weve been|i be|we be|left me|leaves me|got me|has me|=been) [just|still|already|honestly|getting|feeling|all] [@very]`,
+  very: `(so|very|really|totally|completely|absolutely|utterly|pretty|super|too|beyond|proper|bloody|fucking|extremely|mentally|physically|emotionally|quite|kinda|incredibly|constantly|always), a (bit|little)`,
+  got: `(get|be|im|feel) [just|totally|completely|publicly|basically|properly|absolutely|always|constantly|really|so|a bit]`,
+  my: '(my|our)',
+  me: '(me|us)',
+  their: '(his|her|their)',
+  not: '(not|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|arent|wasnt|werent|wont|wouldnt|aint)',
+  cant: '(cant|cannot|couldnt), (can|could) (not|barely|hardly|never), (unable|not able|impossible|struggle|hard) to',
+  nobody: '(nobody|noone), no one, not (one|a single) person, none of them',
+  many: `(3|4|5|6|7|8|9|10|11|12|13|14|15|20|30|40|50|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|dozen|million|multiple|several), (so|too) many`,
+  count: '(#|@many|one|two|a|an|a few|a couple of|half an|another|thirty|forty|ninety)',
+  nth: '(third|fourth|fifth|sixth|seventh|tenth|umpteenth|hundredth), # (rd|th)',
+  ages: `@count (hour|h|day|week|month), (all|half the|most of the|the whole|the entire|half my|my whole) (day|morning|afternoon|week|shift), (ages|forever|=hours|=days|=weeks)`,
+  late: `(midnight|late|dark|dawn), (7|8|9|10|11|seven|eight|nine|ten|eleven) (pm|at night|last night|tonight|in the evening)
+    (12|1|2|3|4|one|two|three|four) (=am|in the morning), the (small|early) hours`,
+  lateHour: '@late, (7|8|9|10|11|19|20|21|22|23|seven|eight|nine|ten|eleven)',
+  timeOff: `(weekend|saturday|sunday|holiday|vacation|pto|evening|christmas), (day|night|week|time) off, (annual|sick|on|my) =leave, rest day`,
+  soon: `(today|tonight|tomorrow|noon|midnight|eod|cob|monday|tuesday|wednesday|thursday|friday|mon|tues|wed|thurs|fri|yesterday|asap)
+    in @count (minute|hour|h|day), this (week|afternoon|morning|friday), end of [the] (day|week|play), first thing, # (pm|am)`,
+
+  /** Done to the writer. Whoever was named last did it. */
+  hostile: `(yell|shout|scream|snap|swear|bark|curse|cuss|snarl|rant|sneer|glare|spit|spat) (at|on) (@me|everyone|the whole|staff|employees|each other)
+    (blow up|go off|lash out|have a go|kick off|lose it|go mad|go ballistic|go nuclear|flip out|explode|freak out) (at|on|with) @me
+    (rude|nasty|horrible|awful|mean|short|snippy|snarky|snappy|cold|curt|hostile|aggressive|condescending|dismissive|sarcastic|vile|unfair|shirty|pissy|disrespectful) (to|with|towards) @me
+    (angry|mad|furious|annoyed|pissed|livid|upset|cross) (at|with) @me, (lose|lost) @their (temper|cool|rag|mind|shit), raise @their voice, roll @their eyes
+    (belittle|humiliate|undermine|bully|insult|mock|threaten|patronise|patronize|gaslight|harass|berate|intimidate|ridicule|demean|sabotage|backstab|badmouth|disrespect|mansplain|accuse|blank|snub) @me
+    (talk|speak) (down to|over) @me, (talk|speak) to @me like, treat @me like [a|an|im] (child|idiot|dirt|crap|shit|garbage|servant|trash|kid|slave|stupid)
+    throw @me under the bus, (get|be) [right|up] in my face, (bite|bit) my head off, hang up on me, pick on me, lie (to|about) @me, take it out on @me
+    call me [a|an] (stupid|idiot|useless|incompetent|names|liar|lazy|bitch|moron|thief), (cuss|curse) me out, make fun of (me|my), laugh (at me|in my face)
+    (snide|snarky|nasty|sarcastic|catty|rude|sexist|racist|bitchy|cutting|snotty|condescending|shitty|snippy) [little] (comment|remark|email|message|reply|note|joke|tone|dig)
+    passive aggressive, (silent treatment|cold shoulder), behind my back, (a|another|little) dig (at|about), make me cry, shut me down, storm (off|out)
+    slam the (door|phone), mind my own business, tell me to (shut up|fuck off|piss off|get over it|suck it up|deal with it), give me (attitude|grief|hell|a hard time)`,
+  quarrel: `(argue|argument|clash|fight|quarrel|bicker|squabble|spat|tiff|feud|friction|tension|conflict|confrontation|standoff|blowup|beef)
+    (a|big|huge|another|massive|blazing|proper) row (with|over|about), (fall|falling) out, (butt|lock) (heads|horns), have words, get into it, a run in
+    (shouting|screaming|slanging) match, (heated|tense|ugly|frosty) (exchange|discussion|conversation|call|words|chat|moment|meeting|1:1), (get|turn) (heated|tense|ugly|nasty|personal)`,
+  nasty: `(rude|nasty|toxic|abusive|horrible|awful|terrible|condescending|arrogant|hostile|aggressive|disrespectful|unreasonable|unprofessional|obnoxious|vile|petty|dismissive|impossible|insufferable|manipulative|vindictive|snarky|bitchy|catty|unfriendly)
+    (jerk|asshole|arsehole|dick|prick|bully|nightmare|tyrant|bitch), two faced`,
+  praise: `(great|good|nice|excellent|amazing|brilliant|fantastic|awesome|outstanding|solid|stellar|superb|impressive|wonderful|lovely|cracking) (job|=work|catch|stuff|effort)
+    well done, spot on, (proud of|impressed with|impressed by|pleased with|happy with|thrilled with|delighted with) (@me|@my|how i|you|the work|the result)
+    the (best|cleanest|clearest|neatest|tidiest|strongest|fastest|smoothest|kindest|nicest), a (lifesaver|star|natural|legend|rockstar|godsend|credit to), an asset
+    (handle|do|done|run|explain|manage) ~3 (well|brilliantly|perfectly|beautifully|great), (nailed|smashed|crushed) it, make ~2 difference, without (me|you), lucky to have`,
+};
+
+export const GRAMMAR: Grammar = {
+  cancels: `(@not|cant|cannot|couldnt|@nobody|nothing|without|hardly|barely) ~4, (no|zero|less|fewer|neither|nor|rarely) ~3, no longer ~4
+    (hope|hopefully|wish|if|unless|whether|imagine|pretend|dreamt|dreamed) ~7, (would|will|ill|gonna|should|must|wanna|gotta|might|lets) ~3
+    (want|need|plan|=going|aim|try|intend|about|supposed|meant|like|love|yet|promise|hope|expect|forward|ready|fail|refuse) to ~3
+    (=thought|expect|worried|afraid|feared|sure|assumed) (id|i would|wed|hed|shed|theyd|it would|i was going to) ~5, (expected|expecting|braced for) ~4
+    (nearly|almost) ~1, (avoid|dodge|instead of|rather than|lack of|free of|free from) ~3, (goal|plan|todo|to do) [for] [@soon|next week] $ ~6
+    @outsider (be|get|have|feel|keep|lose|work|say|just|finally|might|start) ~7, (article|podcast|book|documentary|news|video|post|story) (about|on) ~5`,
+  resumes: `(but|and|because|though|although|then|until|when|while|since|after|except|which|im|just), so (i|we), # k
+    @cant (stop|believe|help|shake|remember|deal with|handle|take|cope with|face|stand), (never|not) (been|felt) (so|this|more), not (only|to mention|gonna lie)
+    no (wonder|joke|surprise|idea|matter|doubt|lunch|break|sleep|warning|notice|reason), nothing but, (as|even) if, (didnt|never|wasnt) expect, without (being asked|asking|warning)`,
+  neutral: `(tech|it|customer|child|life|technical) support, support (ticket|queue|bracket|worker|staff|role|agent|desk), (machine|deep|e) learning
+    learning (support|disability|difficulty|objective|platform), fire (drill|alarm|up|off), thank (god|goodness|heavens|fuck|christ)`,
+};
