@@ -32,3 +32,17 @@ export function foldAccents(text: string): string {
 export function jsonBytes(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
+
+/** Whether a required field can be saved as it stands. */
+export function isFilled(text: string, limit: number): boolean {
+  return !isBlank(text) && fitsLimit(text, limit);
+}
+
+/** Typed or pasted text as it is stored: trimmed, with one kind of line end. */
+export function paragraphs(text: string): string {
+  return isBlank(text) ? '' : text.trim().replace(/\r\n?/g, '\n');
+}
+
+export function oneLine(text: string): string {
+  return paragraphs(text).replace(/\s+/g, ' ');
+}

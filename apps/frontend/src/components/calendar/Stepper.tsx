@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../theme';
+import { IconButton } from '../Button';
+import { ChevronLeftIcon, ChevronRightIcon } from '../icons';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+
+export interface Step {
+  label: string;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** A month or a year, between buttons for the one before and the one after. */
+export function Stepper({ value, back, forward }: { value: string; back: Step; forward: Step }): ReactNode {
+  const { wordsOnly } = useTheme();
+  const shown = (
+    <Text strong centred aria-live="polite">
+      {value}
+    </Text>
+  );
+  return (
+    <Stack gap="none">
+      {wordsOnly && shown}
+      <Row gap="sm" style={styles.row}>
+        <IconButton icon={ChevronLeftIcon} {...back} />
+        {!wordsOnly && shown}
+        <IconButton icon={ChevronRightIcon} {...forward} />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });

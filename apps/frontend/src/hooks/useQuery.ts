@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Query } from '../stores/base';
+import { useJournal } from './useApp';
+
+/**
+ * A query's result, kept up to date. It is undefined until the first read, and when the key changes the
+ * old result stays until the new one arrives. A read that fails goes to the error boundary.
+ */
+export function useQuery<T>(query: Query<T>): T | undefined {
+  const { watch } = useJournal();
+  const [state, setState] = useState<{ result?: T; error?: unknown }>({});
+  const start = useEffectEvent(() =>
+    watch(
+      query,
+      (result) => setState({ result }),
+      (error) => setState({ error }),
+    ),
+  );
+  useEffect(() => start(), [query.key]);
+
+  if (state.error) throw state.error;
+  return state.result;
+}
+
+/** What a form starts from: read once, so that later changes never rewrite what is being typed. */
+export function useOnce<T>(read: () => Promise<T>): T | undefined {
+  return useQuery({ key: 'once', subjects: [], read });
+}

@@ -1,0 +1,13 @@
+export { checkIn } from './checkIn';
+export { common } from './common';
+export { entry } from './entry';
+export { events } from './events';
+export { failure } from './failure';
+export { insights } from './insights';
+export { moods } from './moods';
+export { pattern } from './pattern';
+export { reflection } from './reflection';
+export { tags } from './tags';
+export { takeaway } from './takeaway';
+export { today } from './today';
+export { values } from './values';

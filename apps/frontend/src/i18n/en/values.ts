@@ -1,0 +1,16 @@
+export const values = {
+  honesty: 'Honesty',
+  quality: 'Quality',
+  respect: 'Respect',
+  fairness: 'Fairness',
+  balance: 'Balance',
+  trust: 'Trust',
+  growth: 'Growth',
+  autonomy: 'Autonomy',
+  belonging: 'Belonging',
+  care: 'Care',
+  courage: 'Courage',
+  clarity: 'Clarity',
+  reliability: 'Reliability',
+  stability: 'Stability',
+};

@@ -1,0 +1,6 @@
+/** The same keys as the English strings, less the singular forms that Vietnamese does not have. */
+export type Translation<English> = {
+  [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
+    ? string
+    : Translation<English[Key]>;
+};

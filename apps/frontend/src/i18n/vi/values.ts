@@ -1,0 +1,16 @@
+export const values = {
+  honesty: 'Trung thực',
+  quality: 'Chất lượng',
+  respect: 'Tôn trọng',
+  fairness: 'Công bằng',
+  balance: 'Cân bằng',
+  trust: 'Tin tưởng',
+  growth: 'Phát triển',
+  autonomy: 'Tự chủ',
+  belonging: 'Gắn kết',
+  care: 'Quan tâm',
+  courage: 'Can đảm',
+  clarity: 'Rõ ràng',
+  reliability: 'Giữ lời',
+  stability: 'Ổn định',
+};

@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type Glyph } from '../components/Icon';
+import { ChartSplineIcon, SunIcon } from '../components/icons';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { space, themedStyles, useTheme } from '../theme';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, Glyph> = {
+  Today: SunIcon,
+  Insights: ChartSplineIcon,
+};
+
+/** The width in which the four labels just fit at their normal size. */
+const LABELS_WIDTH = 270;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scale, width } = useTheme();
+  const styles = useStyles();
+  const maxScale = Math.min(1.5, width / LABELS_WIDTH);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const current = index === state.index;
+        const color = current ? colors.accent : colors.secondary;
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={current}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon glyph={ICONS[name]} size={22 * Math.min(scale, maxScale)} color={color} fixed />
+            <Text size="caption" strong={current} centred color={color} maxScale={maxScale}>
+              {t(`common.tabs.${name}`)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+}));

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Screen name="Today" component={TodayScreen} />
+      <Screen name="Insights" getComponent={() => InsightsScreen} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Tag } from '@desktide/shared/content/tags';
+import type { Day } from '@desktide/shared/rules/days';
+import type { Mood } from '@desktide/shared/rules/moods';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Today: undefined;
+  Insights: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CheckIn: { mood?: Mood; day?: Day; editId?: string } | undefined;
+  /** `aboutId` is the check-in that the reflection starts from. */
+  Reflection: { editId?: string; aboutId?: string } | undefined;
+  Entry: { id: string };
+  Pattern: { tag: Tag };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation learns our routes
+    interface RootParamList extends Routes {}
+  }
+}

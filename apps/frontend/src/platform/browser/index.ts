@@ -1,0 +1,18 @@
+import { expoServices } from '../expoServices';
+import type { Services } from '../services';
+import { browserDatabases } from './databases';
+import { watchTextScale } from './textScale';
+
+export function browserServices(serverUrl: string): Services {
+  return {
+    ...expoServices(),
+    serverUrl,
+    databases: browserDatabases(),
+    vault: {
+      get: async (key) => localStorage.getItem(key),
+      set: async (key, value) => localStorage.setItem(key, value),
+      remove: async (key) => localStorage.removeItem(key),
+    },
+    textScale: watchTextScale(),
+  };
+}

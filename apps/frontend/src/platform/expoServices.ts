@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import type { Services, Watched } from './services';
+
+function watchNetwork(): Watched<boolean> {
+  const store = createStore(() => true);
+  const take = ({ isConnected }: NetworkState): void => store.setState(isConnected !== false);
+  addNetworkStateListener(take);
+  void getNetworkStateAsync().then(take);
+  return { get: store.getState, subscribe: store.subscribe };
+}
+
+/** The services that Expo gives alike on a phone and in a browser. */
+export function expoServices(): Pick<
+  Services,
+  'languages' | 'inForeground' | 'online' | 'now' | 'newId' | 'tick'
+> {
+  return {
+    languages: getLocales().map((locale) => locale.languageCode),
+    inForeground: {
+      get: () => AppState.currentState === 'active',
+      subscribe(listener) {
+        const subscription = AppState.addEventListener('change', listener);
+        return () => subscription.remove();
+      },
+    },
+    online: watchNetwork(),
+    now: () => Date.now(),
+    newId: () => randomUUID(),
+    tick: () => void impactAsync(ImpactFeedbackStyle.Light),
+  };
+}

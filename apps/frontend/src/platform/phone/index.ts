@@ -1,0 +1,27 @@
+import * as SecureStore from 'expo-secure-store';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Dimensions } from 'react-native';
+import { expoServices } from '../expoServices';
+import type { Services } from '../services';
+
+const VAULT_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function phoneServices(serverUrl: string): Services {
+  return {
+    ...expoServices(),
+    serverUrl,
+    databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
+    vault: {
+      get: (key) => SecureStore.getItemAsync(key, VAULT_OPTIONS),
+      set: (key, value) => SecureStore.setItemAsync(key, value, VAULT_OPTIONS),
+      remove: (key) => SecureStore.deleteItemAsync(key, VAULT_OPTIONS),
+    },
+    textScale: {
+      get: () => Dimensions.get('window').fontScale,
+      subscribe(listener) {
+        const subscription = Dimensions.addEventListener('change', listener);
+        return () => subscription.remove();
+      },
+    },
+  };
+}

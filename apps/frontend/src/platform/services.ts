@@ -1,0 +1,30 @@
+import type { Databases } from './databases';
+
+/** A value of the device's that can change while the app is open. */
+export interface Watched<T> {
+  get(): T;
+  subscribe(listener: () => void): () => void;
+}
+
+/** A few small values kept outside any journal, the session token among them. */
+export interface Vault {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** Everything the app needs from outside. An entry point hands it in. */
+export interface Services {
+  serverUrl: string;
+  databases: Databases;
+  vault: Vault;
+  /** Language codes, most wanted first. */
+  languages: readonly (string | null)[];
+  textScale: Watched<number>;
+  inForeground: Watched<boolean>;
+  online: Watched<boolean>;
+  now(): number;
+  newId(): string;
+  /** A light tap that confirms a save. */
+  tick(): void;
+}

@@ -1,0 +1,89 @@
+import { canSaveCheckIn, type EntryForm } from '@desktide/shared/rules/forms';
+import { isBlank } from '@desktide/shared/rules/text';
+import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DateChip } from '../../components/calendar/DateChip';
+import { Field } from '../../components/Field';
+import { Header } from '../../components/Header';
+import { XIcon } from '../../components/icons';
+import { Wrap } from '../../components/layout';
+import { LiveTags } from '../../components/LiveTags';
+import { MoodPicker } from '../../components/MoodPicker';
+import { FailureNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+import { useJournal } from '../../hooks/useApp';
+import { useDraft } from '../../hooks/useDraft';
+import { useSaveEntry } from '../../hooks/useSaveEntry';
+import { QuestionPicker } from './QuestionPicker';
+
+export function CheckInForm({ initial, editing }: { initial: EntryForm; editing: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useDraft(useJournal().entries.noteDraft);
+  const [form, setForm] = useState(initial);
+  const [restored, setRestored] = useState(!editing && initial.note !== null);
+  const save = useSaveEntry({
+    form,
+    original: editing ? initial : null,
+    draftFailed: draft.state === 'failed',
+    onSaved: () => navigation.goBack(),
+  });
+
+  function change(fields: Partial<EntryForm>): void {
+    setForm((current) => ({ ...current, ...fields }));
+  }
+
+  function changeNote(note: string): void {
+    change({ note });
+    if (note === '') setRestored(false);
+    if (!editing) draft.keep(isBlank(note) ? null : { id: form.id, note });
+  }
+
+  return (
+    <Screen
+      header={<Header closes title={t('checkIn.title')} />}
+      footer={
+        <>
+          <FailureNotice failure={save.failure} />
+          <Button
+            label={t('common.save')}
+            disabled={!canSaveCheckIn(form)}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <Wrap apart>
+        <Heading>{t('checkIn.mood')}</Heading>
+        <DateChip
+          label={t('common.date')}
+          value={form.occurredOn}
+          onChange={(occurredOn) => change({ occurredOn })}
+        />
+      </Wrap>
+      <MoodPicker label={t('checkIn.mood')} value={form.mood} onPick={(mood) => change({ mood })} />
+      <QuestionPicker form={form} onChange={change} />
+      <Field
+        label={t('checkIn.note')}
+        placeholder={t('checkIn.notePlaceholder')}
+        limit={TEXT_LIMITS.note}
+        value={form.note ?? ''}
+        onChangeText={changeNote}
+        aside={<LiveTags text={form.note ?? ''} removed={form.tagsRemoved} />}
+      />
+      {restored && (
+        <Wrap apart gap="xs">
+          <Text size="small" quiet>
+            {t('checkIn.restored')}
+          </Text>
+          <Button look="link" icon={XIcon} label={t('checkIn.clearNote')} onPress={() => changeNote('')} />
+        </Wrap>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { createChanges } from '../db/changes';
+import { createRecords } from '../db/records';
+import type { Account, Base } from './base';
+import { createEntries, type Entries } from './entries';
+import { createInsights, type Insights } from './insights';
+import { createPreferences, type PreferenceStore } from './preferences';
+import { createWatcher, type Watcher } from './watcher';
+
+/** The stores of the signed-in account. */
+export interface Journal {
+  account: Account;
+  watch: Watcher;
+  entries: Entries;
+  insights: Insights;
+  preferences: PreferenceStore;
+  close(): Promise<void>;
+}
+
+export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing'>): Journal {
+  const { services, account, database } = parts;
+  const life = new AbortController();
+  const changes = createChanges();
+  const records = createRecords(database, changes, services.now);
+  const base: Base = { ...parts, records, changes, closing: life.signal };
+
+  return {
+    account,
+    watch: createWatcher(base),
+    entries: createEntries(base),
+    insights: createInsights(base),
+    preferences: createPreferences(base),
+    close() {
+      life.abort();
+      return database.close();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { createApp } from '@desktide/frontend/app';
+import { deviceServices } from '@desktide/frontend/device';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(createApp(deviceServices(process.env.EXPO_PUBLIC_SERVER_URL)));

@@ -1,0 +1,1 @@
+module.exports = require('@desktide/frontend/metro')(__dirname);
