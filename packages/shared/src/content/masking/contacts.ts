@@ -16,6 +16,11 @@ export const CODE_LABELS = wordList(`
   công dân, tài khoản, stk, hợp đồng, chứng chỉ, giấy phép, số hiệu, bhxh
 `);
 
+export const DIGIT_WORDS = wordList(`
+  zero, oh, one, two, three, four, five, six, seven, eight, nine, double
+  không, một, hai, ba, bốn, tư, năm, sáu, bảy, tám, chín
+`);
+
 export const CURRENCIES = wordList(`
   vnđ, đồng, triệu, tỷ, usd, eur, gbp, aud, cad, nzd, sgd, inr, jpy
 `);
@@ -28,4 +33,10 @@ export const MAIL_HOSTS = wordList(`
 /** Endings that show an address is whole, so that the next line is no part of it. */
 export const DOMAIN_ENDINGS = wordList(`
   com, org, net, edu, gov, info, biz, io, dev, app, ai, me, co, vn, uk, us, au, nz, ca, ie, sg, in, za, de, fr
+`);
+
+/** Sites where what follows the host is somebody's profile. */
+export const PROFILE_SITES = wordList(`
+  linkedin, github, gitlab, facebook, fb, instagram, twitter, x, tiktok, behance, dribbble, medium, kaggle
+  skype, telegram
 `);

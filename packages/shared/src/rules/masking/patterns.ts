@@ -2,16 +2,16 @@ import { foldAccents, type Span } from '../text';
 
 /** Stand in for what is already masked, so that later rules see a contact but cannot read into it. */
 export const MARKS = { EMAIL: '\ue000', PHONE: '\ue001', ADDRESS: '\ue002' } as const;
-export const ANY_MARK = Object.values(MARKS).join('');
 
 export function escapePattern(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
-/** A pattern for any word of the lists, in lower case without accents. The longest wins. */
+/** A pattern for any word of the lists, in any case even where case matters around it. The longest wins. */
 export function anyOf(...lists: string[][]): string {
   const words = [...foldedSet(...lists)].sort((a, b) => b.length - a.length);
-  return `(?:${words.map(escapePattern).join('|')})`;
+  const choices = words.map(escapePattern).join('|');
+  return `(?:${choices.replace(/[a-z]/g, (letter) => `[${letter}${letter.toUpperCase()}]`)})`;
 }
 
 export function foldedSet(...lists: string[][]): Set<string> {
@@ -35,4 +35,10 @@ export function textBefore(text: string, index: number, reach = REACH): string {
 
 export function textAfter(text: string, index: number, reach = REACH): string {
   return index + reach < text.length ? text.slice(index, index + reach) : `${text.slice(index)}\n`;
+}
+
+/** What the pattern's first group, or else all of it, matches in the text. */
+export function matched(pattern: RegExp, text: string): string {
+  const match = pattern.exec(text);
+  return match?.[1] ?? match?.[0] ?? '';
 }

@@ -1,6 +1,6 @@
-import { CODE_LABELS, CURRENCIES, PHONE_LABELS } from '../../content/masking/contacts';
+import { CODE_LABELS, CURRENCIES, DIGIT_WORDS, PHONE_LABELS } from '../../content/masking/contacts';
 import type { Span } from '../text';
-import { anyOf, MARKS, spanAt, textAfter, textBefore } from './patterns';
+import { anyOf, MARKS, spanAt, spansOf, textAfter, textBefore } from './patterns';
 
 const START = /(?:\(?\+ ?\(?|\()?(?<!\d)\d/g;
 const GROUP = /^(?:\(?\+ ?\(?|\)?\s?[./-]?\s?\(?)\d+/;
@@ -14,6 +14,7 @@ const ANY_PLAN = /^(?:(?:\+|00)[1-9]\d{8,13}|0[1-9]\d{7,9})$/;
 /** Numbers with no leading 0 or + are told by how they are grouped. */
 const LOCAL_FORMATS = [
   /^(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s./-]{0,3}\d{3}[\s.-]{0,3}\d{4}$/, // North America
+  /^[2-8]\d\d-(?:0\d{3}|(?!19|20)\d{3}[1-9])$/, // The same without an area code, unlike 500-1000
   /^[6-9]\d{4}\s\d{5}$|^[6-9]\d{4}-\d\d(?!000)\d{3}$/, // India
   /^[3689]\d{3} \d\d(?!00)\d\d$/, // Singapore and Hong Kong
   /^1[389]00[ .]?(?:\d{4}|\d{3}[ .]?\d{3}|\d\d(?:[ .]?\d\d){1,2})$/, // Hotlines
@@ -28,14 +29,15 @@ const DATE_OR_TIME = new RegExp(
     String.raw`|${YEAR} ?- ?${YEAR}|[0-2]?\d\.?[03]0 ?- ?[0-2]\d\.?[03]0)(?!\d)`,
 );
 
-function labelPattern(labels: string[]): RegExp {
+function endsWithLabel(labels: string[]): RegExp {
   const filler = String.raw`(?: (?:number|no|so|on|at)| ?\([a-z ]+\))?`;
   return new RegExp(String.raw`\b${anyOf(labels)}${filler}[\s.:#|(-]{0,4}$`, 'i');
 }
 
-const PHONE_LABEL = labelPattern(PHONE_LABELS);
-const CODE_LABEL = labelPattern(CODE_LABELS);
-const SHORT_LABEL = /(?:☎|(?<![\w/])[tmpc] ?[:.]|[\n\t|] ?[tmp])[\s:]{0,2}$/i;
+const PHONE_LABEL = endsWithLabel(PHONE_LABELS);
+const CODE_LABEL = endsWithLabel(CODE_LABELS);
+const SHORT_LABEL =
+  /(?:☎|(?<![\w/])[tmpc] ?[:.]|[\n\t|] ?(?:[tmp]|home|work|office|day|daytime|evening|direct))[\s:]{0,2}$/i;
 const AFTER_EMAIL = new RegExp(String.raw`${MARKS.EMAIL}[\s|,/-]{1,3}$`);
 const BEFORE_EMAIL = new RegExp(String.raw`^[\s|,/-]{1,3}${MARKS.EMAIL}`);
 const CURRENCY_BEFORE = new RegExp(String.raw`(?:[$£€₫¥₹]|\b${anyOf(CURRENCIES)}) ?$`, 'i');
@@ -46,7 +48,11 @@ function digitsOf(number: string): string {
 }
 
 function isAmount(number: string, before: string, after: string): boolean {
-  if (!/^\(?\+? ?[1-9]\d{0,2}(?:[. ]?\d{3})+(?: ?-|$)/.test(number) || /^\(?\+84/.test(number)) return false;
+  if (
+    !/^\(?\+? ?(?:[1-9]\d{0,2}|0\d(?=\.))(?:[. ]?\d{3})+(?<=00)(?: ?-|$)/.test(number) ||
+    /^\(?\+84/.test(number)
+  )
+    return false;
   return /000[. ]?000(?!\d)/.test(number) || CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
 }
 
@@ -80,13 +86,17 @@ function readNumbers(text: string): string[] {
   return numbers;
 }
 
+const SOMETHING_ELSE = new RegExp(
+  String.raw`^(?:\.?[\n\t]|[.)] | - | ?/| \(| ${YEAR} ?[-:]| \d{1,3}(?:/\d|[A-Z]\b))`,
+);
+
 /** Whether what follows a phone is something else: a house number, a date, a second phone. */
 function endsHere(phone: string, after: string): boolean {
   const digits = digitsOf(phone);
   if (KNOWN_PLAN.test(digits)) return true;
-  if (/^\s\d{1,3}(?:[/.:)]|[A-Za-z]?,? [A-Z][a-z]* [A-Z])/.test(after) && digits.length >= 10) return true;
-  const isLongEnough = digits.length >= (digits.startsWith('+') ? 12 : 10);
-  return isLongEnough && /^(?:\.?[\n\t]|[.)] | - | ?\/| \(| (?:19|20)\d\d\b)/.test(after);
+  const isLongEnough = digits.length >= (digits.startsWith('+') ? 12 : digits.startsWith('00') ? 13 : 10);
+  // A few digits alone at the start of the next line are the wrapped end of the number.
+  return isLongEnough && !/^\n\d{1,3}(?:\n| \|)/.test(after) && SOMETHING_ELSE.test(after);
 }
 
 function readPhone(before: string, text: string): string | undefined {
@@ -103,8 +113,15 @@ function readPhone(before: string, text: string): string | undefined {
 const INSIDE_CODE = /(?:\d[.,/-]|\b[A-Z]{2,5}-)$/;
 const EXTENSION = /^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
 
-export function findPhones(text: string): Span[] {
-  const spans: Span[] = [];
+const SPELLED_OUT = new RegExp(
+  String.raw`\b${anyOf(['không', 'zero', 'oh'])}(?:[ ,.-]{1,2}(?:${anyOf(DIGIT_WORDS)}|\d)\b){8,11}`,
+  'g',
+);
+
+/** Job ads on social sites spell digits out, or type O for 0, to get past filters. */
+export function findPhones(typed: string): Span[] {
+  const text = typed.replace(/\b[Oo](?=\d\d)/g, '0');
+  const spans = spansOf(text, SPELLED_OUT);
   let end = -Infinity;
   for (const { index } of text.matchAll(START)) {
     if (index < end) continue;

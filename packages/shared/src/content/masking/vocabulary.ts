@@ -1,0 +1,117 @@
+import { wordList } from './wordList';
+
+/** Headings that may stand above the writer's name. */
+export const TOP_HEADINGS = wordList(`
+  curriculum, vitae, cv, resume, cover, letter, application, personal, details, information, info, contact
+  contacts, confidential, portfolio, candidate, applicant
+  sơ yếu, lý lịch, hồ sơ, ứng viên, ứng tuyển, xin việc, đơn xin, thông tin, cá nhân, liên hệ, liên lạc
+  tự thuật, khoa học, trích ngang, xã hội, kính gửi
+`);
+
+/** It heads Vietnamese forms and letters. */
+export const MOTTO = wordList(`cộng hòa, độc lập, tự do, hạnh phúc`);
+
+export const REFEREE_HEADINGS = wordList(`
+  reference, references, referee, referees, tham chiếu, tham khảo, người giới thiệu, người xác nhận, gia đình
+`);
+
+export const SECTION_HEADINGS = wordList(`
+  profile, summary, objective, about, experience, employment, history, career, education, qualifications
+  skills, competencies, expertise, strengths, tools, languages, projects, certificates, certifications, awards
+  achievements, publications, interests, hobbies, activities, volunteering, responsibilities, requirements
+  benefits, duties, overview
+  mục tiêu, tóm tắt, giới thiệu, kinh nghiệm, quá trình, học tập, học vấn, trình độ, bằng cấp, kỹ năng, ngoại ngữ
+  ngôn ngữ, tin học, dự án, chứng chỉ, giải thưởng, thành tích, hoạt động, sở thích, mô tả, yêu cầu, quyền lợi
+`);
+
+/** Labels of more than one word, which end the value before them on a shared line. */
+export const FIELD_LABELS = wordList(`
+  date of birth, place of birth, marital status, email address, phone number, mobile number, home address
+  full name, first name, last name, job title
+  ngày sinh, năm sinh, sinh ngày, sinh năm, nơi sinh, giới tính, dân tộc, tôn giáo, quốc tịch, nghề nghiệp
+  chức vụ, chức danh, vị trí, điện thoại, số điện thoại, di động, thư điện tử, địa chỉ, quê quán, họ tên
+  họ và tên, liên hệ, người liên hệ, quan hệ, hạn nộp, mức lương
+`);
+
+export const JOB_WORDS = wordList(`
+  accountant, actuary, adjuster, admin, administrator, adviser, advisor, agent, aide, analyst, animator
+  apprentice, architect, artist, assistant, associate, attendant, attorney, auditor, barista, bartender
+  bookkeeper, broker, builder, buyer, captain, caregiver, carer, carpenter, cashier, ceo, cfo, chair, chef
+  chief, cleaner, clerk, coach, consultant, controller, coo, coordinator, copywriter, counsel, counsellor
+  counselor, crew, cto, curator, dentist, deputy, designer, developer, dietitian, director, dispatcher
+  driver, editor, educator, electrician, engineer, estimator, executive, expert, fellow, firefighter, fitter
+  foreman, founder, freelance, freelancer, fresher, gardener, generalist, graduate, guard, hairdresser
+  handler, head, headteacher, housekeeper, hr, illustrator, inspector, installer, instructor, intern
+  interpreter, journalist, junior, laborer, labourer, lawyer, lead, leader, lecturer, librarian, manager
+  marketer, mechanic, merchandiser, midwife, nanny, nurse, officer, operative, operator, owner, paralegal
+  paramedic, partner, pharmacist, photographer, physician, pilot, planner, plumber, practitioner, president
+  principal, producer, professional, professor, programmer, radiographer, receptionist, recruiter, registrar
+  representative, researcher, scientist, secretary, senior, solicitor, sommelier, specialist, staff
+  strategist, student, superintendent, supervisor, surgeon, surveyor, teacher, technician, tester, therapist
+  trainee, trainer, translator, tutor, underwriter, veterinarian, volunteer, vp, waiter, waitress, welder
+  worker, writer, nhân viên, chuyên viên, chuyên gia, kỹ sư, kỹ thuật, giám đốc, quản lý, quản trị, quản đốc
+  trưởng phòng, phó phòng, trưởng nhóm, trưởng khoa, trưởng ban, trưởng ca, tổ trưởng, bộ phận, hiệu trưởng
+  chủ tịch, giám sát, trợ lý, thư ký, kế toán, kiểm toán, lập trình, thiết kế, kiến trúc, giáo viên
+  giảng viên, gia sư, sinh viên, thực tập, cử nhân, bác sĩ, dược sĩ, điều dưỡng, luật sư, lễ tân, thu ngân
+  lái xe, tài xế, đầu bếp, bếp trưởng, bếp phó, pha chế, phục vụ, bảo vệ, thủ kho, công nhân, biên tập
+  biên dịch, phiên dịch, tư vấn, tổng giám đốc, cán bộ, chủ nhiệm, hướng dẫn, giao dịch, điều phối, cộng tác
+  chỉ huy
+`);
+
+/** The name of an employer or a school ends with one of these. */
+export const ORGANISATION_SUFFIXES = wordList(`
+  academy, agency, airlines, airport, airways, associates, association, award, bakery, bank, brothers, cafe
+  capital, center, centre, charity, clinic, coffee, college, company, construction, consulting, corp
+  corporation, council, department, electronics, enterprises, fellowship, foods, foundation, freight
+  gallery, gmbh, group, holdings, hospital, hotel, hotels, inc, industries, institute, insurance, jsc, labs
+  library, limited, llc, llp, logistics, ltd, manufacturing, media, memorial, motors, museum, office
+  partners, pharmacy, plc, polytechnic, prize, properties, pte, pty, recruitment, resort, restaurant
+  scholarship, school, services, society, software, solicitors, solutions, sons, staffing, store, stores
+  studio, studios, systems, team, technologies, theatre, trading, trucking, trust, university, ventures
+`);
+
+/** What is named after one of these is a body or a landmark, even when it bears a person's name. */
+export const ORGANISATION_PREFIXES = wordList(`
+  clb, ctcp, cty, thcs, thpt, tnhh, ubnd, công ty, cổ phần, tập đoàn, doanh nghiệp, chi nhánh, ngân hàng
+  đại học, đh, cao đẳng, học viện, trung cấp, tiểu học, mầm non, trung tâm, bệnh viện, phòng khám, nha khoa
+  nhà thuốc, nhà hàng, khách sạn, cửa hàng, siêu thị, nhà sách, nhà máy, xí nghiệp, hợp tác xã, thương hiệu
+  học bổng, giải thưởng, cuộc thi, câu lạc bộ, công trình, dự án, công viên, sân bay, bảo hiểm, chứng khoán
+  phân phối, bảo tàng, nhà hát, điện máy
+`);
+
+/** Right before a name, these make it a place or a thing. */
+export const LANDMARKS = wordList(`
+  the, saint, st, st., trường, cầu, đường, phố, phường, quận, cảng, quỹ, kcn, giải, viện, xưởng, chuyên
+`);
+
+export const ORGANISATION_LABELS = wordList(`
+  employer, company, client, school, organisation, organization, công ty, đơn vị, trường
+`);
+
+/** Letters after a name. */
+export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ceng, cipd, pmp, rn, bsn, esq`);
+
+/** Fields of work, tools and other words that are often capitalised and are nobody's name. */
+export const OTHER_WORDS = wordList(`
+  account, accounting, accounts, address, adobe, age, analysis, analytics, and, android, apache, apply, at
+  audit, available, aws, bachelor, backend, banking, birth, brand, budget, business, call, care, careers
+  cell, certified, chartered, chinese, citizen, civil, client, clinical, cloud, commercial, community
+  computer, content, contract, control, corporate, creative, current, customer, data, date, dear, december
+  degree, delivery, design, digital, diploma, dob, e-mail, electrical, email, energy, engineering, english
+  event, events, excel, facebook, february, female, figma, finance, financial, first, for, friday, frontend
+  gender, general, github, global, google, gpa, graphic, health, healthcare, hiring, hotline, human, hybrid
+  ielts, in, instagram, international, is, it, january, japanese, java, javascript, job, jobs, july, last
+  learning, legal, linkedin, location, machine, madam, mail, male, marketing, master, me, mechanical
+  medical, microsoft, mobile, monday, name, national, network, not, november, nursing, october, of, on
+  onsite, or, our, outlook, payroll, people, permanent, phone, photoshop, planning, please, position
+  powerpoint, present, primary, problem, process, product, program, programme, project, public, python, qa
+  react, regional, registered, remote, request, research, resources, retail, risk, role, safety, salary
+  sales, salesforce, saturday, science, september, service, sex, skype, slack, social, spanish, sql, stack
+  strategy, success, sunday, supply, support, talent, teaching, teams, tech, technical, tel, telegram
+  telephone, testing, text, thursday, time, toeic, training, transport, tuesday, ui, us, ux, vacancy, viber
+  vietnamese, warehouse, we, web, website, wednesday, whatsapp, with, word, work, writing, you, your, zalo
+  sđt, đt, kinh doanh, bán hàng, nhân sự, hành chính, tài chính, tuyển dụng, đào tạo, khách hàng, phần mềm
+  dữ liệu, đồ họa, cơ khí, xây dựng, sản xuất, công nghệ, công việc, làm việc, kinh tế, thương mại, dịch vụ
+  vận hành, vận tải, truyền thông, chất lượng, du lịch, giao tiếp, đàm phán, tổ chức, văn phòng, tiếng anh
+  tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập, độc thân, trân trọng, cảm ơn
+`);

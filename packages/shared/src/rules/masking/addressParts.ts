@@ -1,0 +1,132 @@
+import { PHONE_LABELS } from '../../content/masking/contacts';
+import * as places from '../../content/masking/places';
+import type { Span } from '../text';
+import { CONTACT, NEXT_LABEL } from './layout';
+import { anyOf, textAfter, textBefore } from './patterns';
+import { findPhrase, isVietnamese, JOBS, mentions, NEVER_PLACES, wordsOf } from './vocabulary';
+
+/**
+ * What stands between two commas of an address. A `street` or a `postcode` is an address by itself. A `spot`
+ * (a house number or a flat) or a `locality` (a building, a hamlet, a ward) needs a wider place after it. An
+ * `area` is a district or more, a `name` could be any place, and `other` holds a word that says it is none.
+ */
+export interface AddressPart extends Span {
+  kind: 'street' | 'postcode' | 'spot' | 'locality' | 'area' | 'name' | 'other';
+}
+
+const UNIT = anyOf(places.UNITS);
+const STREET_TYPE = anyOf(places.STREET_TYPES);
+const STREET_PREFIX = anyOf(places.STREET_PREFIXES);
+const STATE = `(?:${places.STATE_CODES.join('|')})`;
+export const REGION = anyOf(places.REGIONS);
+
+const KEYWORD = anyOf(
+  places.UNITS,
+  places.STREET_PREFIXES,
+  places.LOCALITY_PREFIXES,
+  places.DISTRICT_PREFIXES,
+  places.ADDRESS_JOINERS,
+);
+export const ABBREVIATION = String.raw`\b(?:[A-Z]|${anyOf(places.ABBREVIATIONS)})`;
+const WORD =
+  String.raw`(?!${NEXT_LABEL}|${anyOf(PHONE_LABELS, ['email', 'e-mail'])}\.? ${CONTACT})(?:(?:${ABBREVIATION}|(?<![a-z] )St|(?:St|Rd|Ave|Dr|Blvd|Ln|Ct)(?=\. (?:#|Apt|Unit|Suite|[NS][EW]\b)))\. ?){0,2}` +
+  String.raw`(?:${KEYWORD} ){0,3}(?:(?:[A-Z#]|[pq]?\d)(?:['/.-]?\w|(?<=\d),\d){0,30}|(?:street|road|floor|ward|district|city|province)\b)`;
+const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${WORD}(?: ${WORD}){0,13}`, 'g');
+
+const NUMBER = String.raw`(?<![\w.,/:-])#?(?:[A-Z]{1,2}(?:\d{0,2}\.)?)?\d{1,5}(?:[Bb]is|[A-Za-z]\d?)?(?:[/-]\w{1,5}){0,3}`;
+const NOT_A_DATE = String.raw`(?!(?:\d\d?[/-]){0,2}(?:19[5-9]|20[0-3])\d\b)`;
+const UNIT_ID = String.raw`\b${UNIT}\.? ?(?:#?[A-Z]{0,3}[.-]?\d|[A-Z]\b)`;
+
+const STREET = new RegExp(
+  [
+    String.raw`${NOT_A_DATE}${NUMBER} (?:[A-Z\d][\w'.-]* ){1,4}(?=[A-Z]|street|road)${STREET_TYPE}\b`,
+    // A house number can look like a year, but "2019 Baker Street Media" is a job.
+    String.raw`^\d{4} (?:[A-Z\d][\w'.-]* ){1,4}${STREET_TYPE}(?:$| [NSEW]{1,2}\b| (?:North|South|East|West|#|${UNIT_ID}))`,
+    String.raw`${NOT_A_DATE}${NUMBER} ${STREET_PREFIX} (?:so |d[eu][ls]? |la )*[A-Z\d]`,
+    String.raw`\b${anyOf(places.ALLEYS)} ${NOT_A_DATE}${NUMBER} (?:${STREET_PREFIX} )?[A-Z]`,
+    String.raw`^(?:Calle|Avenida|Carrer|Viale|Jalan) \w|^Rua d[aeo]s? |^(?:Rua|Via) [A-Za-z ]{3,30} \d+$`,
+    String.raw`\b[A-Z][a-z]{2,20}(?:[ -]?[Ss]trasse|weg|gasse|platz|allee|straat|gracht|laan|gatan) \d`,
+    String.raw`\b(?:G?P\.? ?O\.? (?:Box|BOX)|Private Bag) \d`,
+  ].join('|'),
+);
+
+export const POSTCODE = new RegExp(
+  [
+    String.raw`\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}\b`, // United Kingdom
+    String.raw`\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b`, // Canada
+    String.raw`\b[A-Z]\d\d [A-Z](?=[A-Z]{0,2}\d)[A-Z\d]{3}\b`, // Ireland
+    String.raw`\b(?!ID)${STATE} \d{5}\b`,
+    String.raw`\b(?:ACT|NSW|NT|QLD|SA|TAS|VIC|WA) ${NOT_A_DATE}\d{4}\b`,
+    String.raw`\bSingapore \d{6}\b`,
+  ].join('|'),
+);
+
+const SPOT = new RegExp(String.raw`${UNIT_ID}|^${NOT_A_DATE}${NUMBER} (?:[A-Z]|${KEYWORD} )`);
+const LOCALITY = new RegExp(
+  [
+    String.raw`^(?:${anyOf(places.LOCALITY_PREFIXES)} |${STREET_PREFIX} |P\. ?|P(?=\d))(?:so |khu )?[A-Z\d]`,
+    String.raw`^[A-Z\d].* (?:${anyOf(places.LOCALITY_SUFFIXES)}|${STREET_TYPE}|[Ff]loor)$`,
+    String.raw`^(?:Ward|Hamlet) \d`,
+  ].join('|'),
+);
+const NUMBER_AND_NAME = new RegExp(String.raw`${NOT_A_DATE}${NUMBER}((?: [A-Z][A-Za-z]*){2})`);
+const HOUSE_NUMBER = new RegExp(String.raw`^${NOT_A_DATE}(?:${NUMBER}|[A-Z]{1,2}\d{0,2}[.-]\d[\d.]{1,5})$`);
+
+const AREA = new RegExp(
+  [
+    String.raw`^(?:${anyOf(places.DISTRICT_PREFIXES)}\.? ?|(?:[QH]|Co)\. ?|Q(?=\d))[A-Z\d]`,
+    String.raw` ${anyOf(places.DISTRICT_SUFFIXES)}$|shire$`,
+    String.raw`\b(?:${REGION}|${STATE})(?: \d{1,6})?$`,
+    String.raw`^(?:\d{5}|\d{4} [A-Z]{2}) [A-Z][a-z]|[a-z] ${NOT_A_DATE}\d{4,6}$|\b\d{5}-\d{3}$`,
+  ].join('|'),
+);
+
+/** A Vietnamese street often has no word for street: "288 Le Duan". */
+function findSpot(part: string): number {
+  const street = NUMBER_AND_NAME.exec(part);
+  const streetStart = street && wordsOf(street[1] ?? '').every(isVietnamese) ? street.index : -1;
+  const starts = [part.search(SPOT), part.search(LOCALITY), part.search(STREET), streetStart].filter(
+    (start) => start >= 0,
+  );
+  return starts.length > 0 ? Math.min(...starts) : -1;
+}
+
+/** "3 Wall Street clients" counts something. */
+const COUNTED_THINGS = /^ [a-z]{4,}s\b/;
+
+function kindOf(part: string, hasSpot: boolean, before: string, after: string): AddressPart['kind'] {
+  if (STREET.test(part) && !/\b(?:an?|the) $/.test(before) && !COUNTED_THINGS.test(after)) return 'street';
+  if (POSTCODE.test(part)) return 'postcode';
+  const words = wordsOf(part);
+  const ordinary = findPhrase(words, NEVER_PLACES);
+  const isLocality = LOCALITY.test(part);
+  if (ordinary >= 0) return isLocality && ordinary > 0 && !mentions(part, JOBS) ? 'locality' : 'other';
+  const isArea = AREA.test(part);
+  if (hasSpot && isArea && /\d/.test(part) && words.length > 3) return 'street';
+  if (hasSpot && (!isLocality || SPOT.test(part))) return 'spot';
+  if (isLocality) return 'locality';
+  if (isArea) return 'area';
+  if (after.startsWith(',') && HOUSE_NUMBER.test(part)) return 'spot';
+  return /\b(?:19|20)\d\d$/.test(part) || !/[A-Z]|^\d{4,6}$/.test(part) ? 'other' : 'name';
+}
+
+/** Runs of parts with only a comma, a dash or a line end between them. */
+export function findPartRuns(text: string): AddressPart[][] {
+  const runs: AddressPart[][] = [];
+  for (const { 0: words, index } of text.matchAll(PART)) {
+    const spot = findSpot(words);
+    const start = index + Math.max(spot, 0);
+    const end = index + words.length;
+    const kind = kindOf(
+      text.slice(start, end),
+      spot >= 0,
+      textBefore(text, start, 5),
+      textAfter(text, end, 20),
+    );
+    const run = runs.at(-1);
+    const gap = text.slice(run?.at(-1)?.end, index);
+    if (run && /^\.? ?[,\n-][ \n]?$/.test(gap)) run.push({ start, end, kind });
+    else runs.push([{ start, end, kind }]);
+  }
+  return runs;
+}

@@ -1,0 +1,33 @@
+import type { Span } from '../text';
+import { CONTACT } from './layout';
+import { readName, titleLength } from './nameShape';
+import { matched, spanAt, textAfter, textBefore } from './patterns';
+import { JOBS, mentions } from './vocabulary';
+
+/** Words that may be a name, with the text around them. */
+export interface Mention extends Span {
+  name: string;
+  before: string;
+  after: string;
+}
+
+/** Far enough to see a referee's job title, employer and phone. */
+const REACH_AHEAD = 160;
+const CONTACT_IN_SENTENCE = new RegExp(String.raw`^[^.\n]{0,60}\n?${CONTACT}`);
+
+/** What stands at the index, past any title. */
+export function readMention(text: string, index: number, read = readName): Mention {
+  const start = index + titleLength(textAfter(text, index));
+  const name = read(textAfter(text, start));
+  const after = textAfter(text, start + name.length, REACH_AHEAD);
+  return { ...spanAt(start, name), name, before: textBefore(text, index), after };
+}
+
+export function hasContact({ after }: Mention): boolean {
+  return CONTACT_IN_SENTENCE.test(after);
+}
+
+/** "Ana Ruiz, Head of Talent" */
+export function hasJobTitle({ after }: Mention): boolean {
+  return mentions(matched(/^(?:,| -| \() ?([\w& -]{1,40})/, after), JOBS);
+}

@@ -1,0 +1,135 @@
+import * as people from '../../content/masking/people';
+import { REGIONS } from '../../content/masking/places';
+import { LANDMARKS, ORGANISATION_LABELS } from '../../content/masking/vocabulary';
+import { anyOf, foldedSet } from './patterns';
+import {
+  findPhrase,
+  isAllVietnamese,
+  isVietnamese,
+  JOBS,
+  mentions,
+  ORDINARY,
+  ORGANISATION_PREFIXES,
+  ORGANISATION_SUFFIXES,
+  wordsOf,
+} from './vocabulary';
+
+export const COMMON_FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES);
+export const GIVEN_NAMES = foldedSet(people.GIVEN_NAMES);
+const FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES, people.OTHER_FAMILY_NAMES);
+const VIETNAMESE_GIVEN_NAMES = foldedSet(people.VIETNAMESE_GIVEN_NAMES);
+const PLACES = foldedSet(REGIONS);
+
+export const TITLE = String.raw`${anyOf(people.TITLES)}(?:\. ?| )`;
+const TITLES = new RegExp(String.raw`^(?:${TITLE}|(?:Ong|Ba|Thay|Co|Chi|anh|chi|ong|ba|thay|co) (?=[A-Z]))*`);
+const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St)\.(?= [A-Z])|(?:d'|al-|el-)?[A-Z](?:(?:-|'(?!s\b))?[A-Za-z]){0,40}\b)`;
+const CAPITALISED = new RegExp(
+  String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')}) ){0,2}${WORD}){0,7}`,
+);
+const ABSTRACT_NOUN = /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|ist|ness|ical|ives?|ance)$/;
+const LONGEST_NAME = 5;
+
+export function titleLength(text: string): number {
+  return TITLES.exec(text)?.[0].length ?? 0;
+}
+
+/** Without accents, names spell everyday words: Thu Ngân is a cashier, and Lê Tấn a receptionist. */
+function isVietnameseName(words: string[]): boolean {
+  const [family = '', ...given] = words;
+  if (words.length > LONGEST_NAME || !FAMILY_NAMES.has(family) || !given.every(isVietnamese)) return false;
+  const ordinary = findPhrase(words, ORDINARY);
+  if (ordinary === 0) return given.length === 2 && findPhrase(given, ORDINARY) < 0;
+  return ordinary < 0 || words.length < LONGEST_NAME || COMMON_FAMILY_NAMES.has(family);
+}
+
+/** The capitalised words that open the text, up to the first that is known to be no name. */
+export function readName(text: string): string {
+  const capitalised = CAPITALISED.exec(text)?.[0];
+  if (!capitalised) return '';
+  // Among Vietnamese words, "la" and "de" belong to the sentence.
+  const run = isAllVietnamese(capitalised) ? capitalised.replace(/ [a-z].*/, '') : capitalised;
+  const pieces = run.split(' ');
+  const endsClause = !/^ [a-z]/.test(text.slice(run.length));
+  if (isVietnameseName(wordsOf(run)) && (endsClause || hasGivenNames(run))) return run;
+  // An everyday phrase may start with the last capital and go on in lower case.
+  const words = text.toLowerCase().split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
+  const stop = findPhrase(words, ORDINARY);
+  return stop < 0 ? run : pieces.slice(0, stop).join(' ');
+}
+
+export function isPlace(name: string): boolean {
+  return PLACES.has(wordsOf(name).join(' '));
+}
+
+/** Nothing says that these words are not a name. */
+export function couldBeName(name: string): boolean {
+  const words = wordsOf(name);
+  if (words.length === 0 || words.length > LONGEST_NAME + 2 || isPlace(name)) return false;
+  if (isVietnameseName(words)) return true;
+  if (findPhrase(words, ORDINARY) >= 0 || words.every((word) => word.length < 2)) return false;
+  return GIVEN_NAMES.has(words[0] ?? '') || !words.some((word) => ABSTRACT_NOUN.test(word));
+}
+
+/** Two or more words that include a well-known family or given name where one belongs. */
+export function isFamiliarName(name: string): boolean {
+  const words = wordsOf(name);
+  if (words.length < 2 || !couldBeName(name)) return false;
+  const [first = '', last = ''] = [words[0], words.at(-1)];
+  return (
+    isVietnameseName(words) ||
+    GIVEN_NAMES.has(first) ||
+    COMMON_FAMILY_NAMES.has(first) ||
+    COMMON_FAMILY_NAMES.has(last)
+  );
+}
+
+/** A Vietnamese name whose family name is rare or left out. */
+export function hasGivenNames(name: string): boolean {
+  const words = wordsOf(name);
+  return words.slice(words.length > 2 ? 1 : 0).every((word) => VIETNAMESE_GIVEN_NAMES.has(word));
+}
+
+const LANDMARK = new RegExp(String.raw`\b${anyOf(LANDMARKS)} $`);
+const ORGANISATION_LABEL = new RegExp(String.raw`\b${anyOf(ORGANISATION_LABELS)}(?: name)?: $`, 'i');
+const PARTNERSHIP = /^ (?:& (?![A-Z][a-z]+,? [A-Z]\.)|Co\b)/;
+
+/** Employers, schools and streets bear people's names: "Dai hoc Ton Duc Thang", "Harold Finch & Partners". */
+export function namesOrganisation(before: string, after: string): boolean {
+  const clause =
+    before
+      .slice(-40)
+      .split(/[^A-Za-z&. ]|(?<!St)\./)
+      .at(-1) ?? '';
+  const rest = /^(?:,? (?:Inc|Ltd|LL[CP])\b|(?: [A-Z][\w']*){0,3})/.exec(after)?.[0] ?? '';
+  return (
+    PARTNERSHIP.test(after) ||
+    clause.endsWith('& ') ||
+    LANDMARK.test(clause) ||
+    ORGANISATION_LABEL.test(before) ||
+    (/\b[Tt]ruong \w/.test(clause) && !mentions(clause, JOBS)) ||
+    mentions(clause, ORGANISATION_PREFIXES) ||
+    mentions(rest, ORGANISATION_SUFFIXES)
+  );
+}
+
+/** The ways a name is run together in an e-mail address or a link: "janedoe", "jdoe", "annv". */
+export function handlesOf(name: string): string[] {
+  const words = wordsOf(name.replace(/'/g, ''));
+  const initials = words.map((word) => word.charAt(0));
+  const pairs = words.flatMap((word, index) =>
+    words.flatMap((other, at) => (at === index ? [] : [word + other, word + other[0], other[0] + word])),
+  );
+  const [lead, last] = [initials.slice(0, -1).join(''), words.at(-1) ?? ''];
+  const rotations = words.map((_, index) => [...words.slice(index), ...words.slice(0, index)].join(''));
+  return [...rotations, lead + last, last + lead, ...pairs].filter((handle) => handle.length > 3);
+}
+
+const CLOSED_UP_WORDS = [...ORDINARY]
+  .map((word) => word.replace(/ /g, ''))
+  .filter(({ length }) => length > 4);
+
+/** Letter spacing leaves no gaps between words, so a heading is told by the words inside it. */
+export function isClosedUpHeading(text: string): boolean {
+  const letters = text.toLowerCase();
+  return !/\s/.test(text) && CLOSED_UP_WORDS.some((word) => letters.includes(word));
+}

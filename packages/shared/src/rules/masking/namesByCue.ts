@@ -1,0 +1,129 @@
+import * as people from '../../content/masking/people';
+import type { Span } from '../text';
+import { CONTACT, endsCell, labelPattern, REACHED_AT, readValue, startsCell } from './layout';
+import { hasContact, hasJobTitle, type Mention, readMention } from './mention';
+import {
+  couldBeName,
+  GIVEN_NAMES,
+  hasGivenNames,
+  isFamiliarName,
+  isPlace,
+  namesOrganisation,
+  readName,
+  TITLE,
+  titleLength,
+} from './nameShape';
+import { anyOf, foldedSet, matched, spanAt, textAfter, textBefore } from './patterns';
+import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
+
+const OWN_LABEL = labelPattern(anyOf(people.OWN_NAME_LABELS));
+const NAME_IN_VALUE = /^(?:[^\s,]+, (?=[A-Z]))?[^,(\d]*?(?=,| ?[(\d]| - |(?<=\w\w)\. |$)/;
+
+/** Values of labels such as "Full name", in any case or script. "Company name" is another label. */
+export function findLabelledNames(text: string): Span[] {
+  return [...text.matchAll(OWN_LABEL)].flatMap(({ 0: label, index }) => {
+    const before = textBefore(text, index);
+    const isCertain = /^(?!ung vien)\w+ .*:/i.test(label);
+    if (!isCertain && !startsCell(before) && !/[.,;] $/.test(before)) return [];
+    const start = index + label.length + titleLength(textAfter(text, index + label.length));
+    const value = matched(NAME_IN_VALUE, readValue(textAfter(text, start)));
+    const isWhole = couldBeName(value) || (isCertain && (!/^[A-Z]/.test(value) || wordsOf(value).length < 3));
+    if (!isWhole && !label.includes(':')) return [];
+    const name = isWhole ? value : readName(value);
+    return name ? [spanAt(start, name)] : [];
+  });
+}
+
+/** Here `before` is what stands before the cue. */
+type CuedMention = Mention & { cue: string };
+
+function isPerson({ name, after }: Mention): boolean {
+  const opensJobTitle = mentions(matched(/^ [A-Z][\w ]*/, after), JOBS);
+  return couldBeName(name) && !namesOrganisation('', after) && (isFamiliarName(name) || !opensJobTitle);
+}
+
+function isLikelyPerson(mention: CuedMention): boolean {
+  const { cue, name, after } = mention;
+  if (!isPerson(mention)) return false;
+  if (isFamiliarName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
+  if (/^(?:gap|hoi|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
+  if (!name.includes(' ')) {
+    // One capitalised word may only open a sentence, so the contact must come right after it.
+    return /[a-z]/.test(name) && REACHED_AT.test(after);
+  }
+  const isShapedLikeName = !isAllVietnamese(name) || (cue.includes(':') && hasGivenNames(name));
+  const isWholeValue = endsCell(after) || (cue.includes(':') && after.startsWith(','));
+  return hasContact(mention) || hasJobTitle(mention) || (isShapedLikeName && isWholeValue);
+}
+
+function fillsCell(mention: Mention): boolean {
+  return startsCell(mention.before) && endsCell(mention.after) && isPerson(mention);
+}
+
+const KIN_TITLES = foldedSet(people.KIN_TITLES);
+const FALSE_KIN_TITLE = new RegExp(String.raw`\b${anyOf(people.FALSE_KIN_TITLES)} $`);
+
+/** With a capital, a kin title may open any sentence or sit inside a name, as in Ho Chi Minh. */
+function followsKinTitle(mention: CuedMention): boolean {
+  const { before, cue, name } = mention;
+  if (!isAllVietnamese(name) || FALSE_KIN_TITLE.test(before.slice(-10) + cue) || isPlace(cue + name))
+    return false;
+  if (KIN_TITLES.has(cue.trim())) return true;
+  const opensValue = /^(?:Anh|Chi|Ong|Thay) /.test(cue) && /[:(] ?$/.test(before);
+  const isBackedUp = !/^[A-Z]{2}/.test(cue) && (opensValue || hasContact(mention) || hasJobTitle(mention));
+  const isInsideName = /^[A-Z]/.test(cue) && /\b(?!Zalo|Gap|Goi)[A-Z][a-z]+ $/.test(before);
+  return (isFamiliarName(name) || isBackedUp) && !isInsideName && !namesOrganisation(before, '');
+}
+
+/** "MS Access", "BS Biology" and "Elm Dr Tucson" only look like titles. */
+function followsTitle(mention: CuedMention): boolean {
+  const { before, cue, name, after } = mention;
+  if (/^(?:Dr|Sir)/.test(cue) && namesOrganisation(before, after)) return false;
+  return !/^(?:[A-Z]{2} |Th\.?S|BS|KS)/.test(cue) || isFamiliarName(name) || hasContact(mention);
+}
+
+function cuePattern(words: string[], ending = String.raw`\s`): RegExp {
+  return new RegExp(String.raw`\b${anyOf(words)}${ending}`, 'g');
+}
+
+const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
+  [new RegExp(String.raw`\b${TITLE}`, 'g'), followsTitle],
+  [cuePattern([...people.KIN_TITLES, ...people.DOUBTFUL_KIN_TITLES], ' '), followsKinTitle],
+  [cuePattern(people.INTRODUCTIONS), isPerson],
+  [cuePattern(people.PERSON_CUES), isLikelyPerson],
+  [labelPattern(anyOf(people.PERSON_LABELS)), isLikelyPerson],
+  [/\b(?:I|Toi), /g, (mention) => isPerson(mention) && mention.after.startsWith(',')],
+  [
+    cuePattern(people.SIGN_OFFS, String.raw`(?:[,.!:)]\s|\n)(?:\([^()\n]{1,40}\)\n){0,2}`),
+    (mention) => isPerson(mention) && !/^ [A-Za-z]/.test(mention.after),
+  ],
+  // A PDF table leaves one space between a label and its value.
+  [cuePattern(people.OWN_NAME_LABELS, ' '), (mention) => fillsCell(mention) && mention.cue.length > 4],
+  [/\b(?:FIRST|MIDDLE|LAST) (?!AID|CLASS|EAST|MILE)/g, fillsCell],
+  [cuePattern(people.FORM_LABELS, ' '), (mention) => fillsCell(mention) && mention.name.includes(' ')],
+];
+
+const IN_LOWER_CASE = new RegExp(
+  String.raw`\b((?:anh|chi|mr|ms|mrs|gap)\.? )(?!(?:tiet|nhanh|chi|em|qua|goi|lh)\b)([a-z]+(?: [a-z]+)??)` +
+    String.raw`(?: (?:qua|so|sdt|dt|zalo)){0,2}[ :(-]{1,3}${CONTACT}`,
+  'g',
+);
+
+/** "lh chi huong 0933 …": with no capitals, only a title and a contact around it mark a name. */
+function findLowerCaseNames(text: string): Span[] {
+  return [...text.matchAll(IN_LOWER_CASE)].flatMap(({ 1: title = '', 2: name = '', index }) =>
+    couldBeName(name) ? [spanAt(index + title.length, name)] : [],
+  );
+}
+
+/** Names that a title, a label or a turn of phrase announces. */
+export function findAnnouncedNames(text: string): Span[] {
+  const cued = CUES.flatMap(([pattern, accepts]) =>
+    Array.from(text.matchAll(pattern), ({ 0: cue, index }) => ({
+      ...readMention(text, index + cue.length),
+      cue,
+      before: textBefore(text, index),
+    })).filter((mention) => mention.name && accepts(mention)),
+  );
+  return [...cued, ...findLowerCaseNames(text)];
+}

@@ -1,0 +1,113 @@
+import type { Span } from '../text';
+import { CONTACT, startsCell } from './layout';
+import { findNameFields, type NameField } from './nameFields';
+import { GIVEN_NAMES, hasGivenNames, isClosedUpHeading, isFamiliarName } from './nameShape';
+import { MARKS, matched } from './patterns';
+import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, wordsOf } from './vocabulary';
+
+const TOP_LINES = 8;
+const CONTACT_NEXT = new RegExp(String.raw`^[\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\s?)?${CONTACT}`);
+const CONTACT_IN_BLOCK = new RegExp(String.raw`^(?:.*\n){0,3}.*${CONTACT}`);
+const AFTER_PHONE = new RegExp(String.raw`${MARKS.PHONE} ?(?:\(|- )$`);
+const PAGE_FURNITURE = /^[ |,/-]{1,3}(?:cv|resume|curriculum vitae|(?:page|trang|p\.) ?\d+)\b/i;
+
+/** Two or more capitalised words. Vietnamese ones with no known name among them are some other phrase. */
+function isFullName(name: string): boolean {
+  return /^[A-Z].*\s/.test(name) && (!isAllVietnamese(name) || isFamiliarName(name) || hasGivenNames(name));
+}
+
+function precedesJob({ after }: NameField): boolean {
+  return mentions(matched(/^\W*[\w &'-]*/, after), JOBS);
+}
+
+/** A name and a job title with a year beside them are a past employer. */
+function isDated({ before, after }: NameField): boolean {
+  return /\b(?:19|20)\d\d\b/.test(before.slice(before.lastIndexOf('\n') + 1) + matched(/^.*\n?.*/, after));
+}
+
+/** A referee or a recruiter: a name, then a job title or contacts. After a job title comes the employer. */
+function isContactPerson(field: NameField): boolean {
+  const { name, before, after, section, line } = field;
+  if (AFTER_PHONE.test(before) && /^[A-Z][a-z]/.test(name)) {
+    return isFamiliarName(name) || isAllVietnamese(name) || GIVEN_NAMES.has(name.toLowerCase());
+  }
+  if ((section !== 'referees' && !CONTACT_IN_BLOCK.test(after)) || !isFullName(name)) return false;
+  const separator = matched(/\b\W*$/, before);
+  const previous =
+    before
+      .slice(0, before.length - separator.length)
+      .split(/[^\w &'-]/)
+      .at(-1) ?? '';
+  const followsJob = mentions(previous, JOBS) && /^[\s|,]*$/.test(separator);
+  const hasDetails = precedesJob(field) || CONTACT_NEXT.test(after);
+  if (isFamiliarName(name)) return !followsJob || hasDetails;
+  if (followsJob || !(startsCell(before) || separator.includes(':'))) return false;
+  if (section === 'referees') return hasDetails || mentions(previous, REFEREE_SECTIONS);
+  return line > 0 && precedesJob(field) && !isDated(field);
+}
+
+/** What stands right after a person, with no contact between, is where they work. */
+function isNotEmployer({ name, before, start }: NameField, index: number, people: NameField[]): boolean {
+  const gap = start - (people[index - 1]?.end ?? -Infinity);
+  return gap < 0 || gap > 3 || /[\t|] ?$/.test(before) || isFamiliarName(name);
+}
+
+function isInFooter({ name, before, after }: NameField): boolean {
+  return (
+    (PAGE_FURNITURE.test(after) || /\b(?:cv|resume|vitae)[ |:-]{1,3}$/i.test(before)) && isFullName(name)
+  );
+}
+
+function isSignature(field: NameField): boolean {
+  const { name, before, after, line } = field;
+  if (line < 3 || !startsCell(before) || !isFamiliarName(name)) return false;
+  const closesDocument = after === '\n' && wordsOf(name).length > 2 && hasGivenNames(name);
+  return closesDocument || (precedesJob(field) && !isDated(field));
+}
+
+/** One word or lower case at the very top, as a design or letter spacing leaves a name. */
+function isBanner({ name, after, line }: NameField): boolean {
+  const standsAlone = line < 2 && /^(?:[\n\t]| [|-])/.test(after);
+  return standsAlone && name.length > 4 && !isAllVietnamese(name) && !isClosedUpHeading(name);
+}
+
+/** A CV's own name is near the top, unless a sidebar came out first. The surest guess comes first. */
+function findOwner(fields: NameField[], isKnown: boolean): NameField | undefined {
+  const top = fields.filter(({ line, section }) => line < (section === 'top' ? TOP_LINES : 2));
+  const first = top.find(
+    ({ name, line }) => isFamiliarName(name) || (line === 0 && !isKnown && isFullName(name)),
+  );
+  if (first || isKnown) return first;
+  const headlines = fields.filter(
+    ({ name, before, section }) => before.endsWith('\n') && section !== 'referees' && isFullName(name),
+  );
+  return (
+    top.find(({ name, section }) => section === 'top' && isFullName(name)) ??
+    top.find(isBanner) ??
+    headlines.find((field) => isFamiliarName(field.name) && !isDated(field)) ??
+    headlines.find((field) => precedesJob(field) && !isDated(field)) ??
+    headlines.find(
+      (field) => field.after.startsWith('\n') && (isFamiliarName(field.name) || precedesJob(field)),
+    )
+  );
+}
+
+interface LayoutClues {
+  isCv: boolean;
+  isOwnerKnown: boolean;
+  ownsEmail: (name: string) => boolean;
+}
+
+/** Names that are told by where they stand. */
+export function findNamesByLayout(text: string, { isCv, isOwnerKnown, ownsEmail }: LayoutClues): Span[] {
+  const fields = findNameFields(text);
+  const withEmail = fields.filter(({ name }) => ownsEmail(name));
+  const isKnown = isOwnerKnown || withEmail.some(({ section }) => section !== 'referees');
+  const owner = isCv ? findOwner(fields, isKnown) : undefined;
+  return [
+    ...withEmail,
+    ...(owner ? [owner] : []),
+    ...fields.filter(isCv ? isInFooter : isSignature),
+    ...fields.filter(isContactPerson).filter(isNotEmployer),
+  ];
+}

@@ -1,0 +1,55 @@
+import * as lists from '../../content/masking/vocabulary';
+import { foldedSet } from './patterns';
+
+export const JOBS = foldedSet(lists.JOB_WORDS);
+export const SECTIONS = foldedSet(lists.SECTION_HEADINGS);
+export const REFEREE_SECTIONS = foldedSet(lists.REFEREE_HEADINGS);
+export const ORGANISATION_PREFIXES = foldedSet(lists.ORGANISATION_PREFIXES);
+export const ORGANISATION_SUFFIXES = foldedSet(lists.ORGANISATION_SUFFIXES);
+
+export const NEVER_PLACES = foldedSet(
+  lists.TOP_HEADINGS,
+  lists.SECTION_HEADINGS,
+  lists.REFEREE_HEADINGS,
+  lists.FIELD_LABELS,
+  lists.JOB_WORDS,
+  lists.ORGANISATION_PREFIXES,
+  lists.ORGANISATION_SUFFIXES,
+  lists.CREDENTIALS,
+  lists.OTHER_WORDS,
+);
+
+/** Everything that is known to be nobody's name. Streets are named after the motto, but people are not. */
+export const ORDINARY = new Set([...NEVER_PLACES, ...foldedSet(lists.MOTTO)]);
+
+const ONSET = 'ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx]';
+const VOWELS =
+  '[aeiouy]|a[iouy]|e[ou]|i[aeou]|o[aei]|u[aeiouy]|ye|ia[iouy]|[iy]eu|ioi|iu[ao]|oa[iy]|uo[iu]|uy[ae]';
+const SYLLABLE = new RegExp(`^(?:${ONSET})?(?:${VOWELS})(?:ch|ng|nh|[cmnpt])?$`);
+
+/** Whether a lower-case word without accents is spelled like a Vietnamese syllable. */
+export function isVietnamese(word: string): boolean {
+  return SYLLABLE.test(word);
+}
+
+export function isAllVietnamese(text: string): boolean {
+  return wordsOf(text).every(isVietnamese);
+}
+
+export function wordsOf(text: string): string[] {
+  return text.toLowerCase().match(/[a-z]+(?:'[a-z]{2,})?/g) ?? [];
+}
+
+/** Where the first word or phrase of the vocabulary starts among the words, or -1. */
+export function findPhrase(words: string[], vocabulary: Set<string>): number {
+  return words.findIndex((word, index) => {
+    const pair = `${word} ${words[index + 1] ?? ''}`;
+    return (
+      vocabulary.has(word) || vocabulary.has(pair) || vocabulary.has(`${pair} ${words[index + 2] ?? ''}`)
+    );
+  });
+}
+
+export function mentions(text: string, vocabulary: Set<string>): boolean {
+  return findPhrase(wordsOf(text), vocabulary) >= 0;
+}
