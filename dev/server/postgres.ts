@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import pg from 'pg';
+import { withConnection } from '@desktide/backend/core/database';
 
 const ENV_FILE = new URL('../../.env', import.meta.url);
 
@@ -15,20 +15,10 @@ export function urlOfDatabase(name: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: name }).href;
 }
 
-/** Runs one statement on a connection of its own. */
-export async function runSql(url: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect().catch((cause: NodeJS.ErrnoException) => {
-    const why = cause.message || cause.code;
-    throw new Error(
-      `Cannot use PostgreSQL at ${new URL(url).host} (${why}): start it, or set DATABASE_URL in .env.`,
-      { cause },
-    );
+export function createDatabaseIfMissing(name: string): Promise<void> {
+  return withConnection(urlOfDatabase('postgres'), async (client) => {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount) return;
+    await client.query(`create database ${client.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
   });
-  await client.query(statement).finally(() => client.end());
-}
-
-export function createDatabase(name: string): Promise<void> {
-  const statement = `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`;
-  return runSql(urlOfDatabase('postgres'), statement);
 }

@@ -1,8 +1,8 @@
-import { type AppOptions, createApp } from '@desktide/backend/app';
+import type { AppOptions } from '@desktide/backend/app';
 import { openDatabase } from '@desktide/backend/core/database';
-import { listen } from '@desktide/backend/core/listen';
 import { createLog } from '@desktide/backend/core/log';
 import { createSmtpMailer, type Mail } from '@desktide/backend/core/mail';
+import { startServer } from '@desktide/backend/server';
 import { randomCode } from '@desktide/backend/services/emailSignIn';
 import { SENDER, startInbox } from '../../dev/server/inbox';
 import { localPurchaseCheck } from '../../dev/server/localPurchases';
@@ -38,7 +38,7 @@ export async function startTestServer(overrides: Partial<AppOptions> = {}) {
     ...overrides,
     now: () => (overrides.now ?? Date.now)() + skipped,
   };
-  const listener = await listen(createApp(context), '127.0.0.1', 0);
+  const listener = await startServer(context, '127.0.0.1', 0);
   const url = `http://127.0.0.1:${listener.port}`;
 
   return {
@@ -55,7 +55,7 @@ export async function startTestServer(overrides: Partial<AppOptions> = {}) {
     },
     async close() {
       await listener.close(0);
-      await Promise.all([db.$client.end(), inbox.close()]);
+      await inbox.close();
       await database.drop();
     },
   };

@@ -1,4 +1,4 @@
-import { createHash, type KeyObject } from 'node:crypto';
+import { createHash, createPrivateKey } from 'node:crypto';
 import { createRemoteJWKSet, errors, type JWTVerifyGetKey, jwtVerify, SignJWT } from 'jose';
 import * as z from 'zod/mini';
 import { SECOND } from './durations';
@@ -14,7 +14,8 @@ export interface AppleSettings {
   clientId: string;
   teamId: string;
   keyId: string;
-  privateKey: KeyObject;
+  /** In PEM form. */
+  privateKey: string;
 }
 
 export interface AppleIdentity {
@@ -55,7 +56,7 @@ export function createApple({ origin, clientId, teamId, keyId, privateKey }: App
       .setProtectedHeader({ alg: 'ES256', kid: keyId })
       .setIssuedAt()
       .setExpirationTime('5m')
-      .sign(privateKey);
+      .sign(createPrivateKey(privateKey));
     const response = await fetch(new URL(path, origin), {
       method: 'POST',
       body: new URLSearchParams({ client_id: clientId, client_secret: clientSecret, ...fields }),

@@ -8,16 +8,24 @@ import type { Logger } from './log';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-async function applyMigrations(url: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 5 * SECOND });
-  await client.connect();
-  try {
+const CONNECT_TIMEOUT = 8 * SECOND;
+
+/** Does a job on a connection of its own. */
+export async function withConnection<T>(url: string, job: (client: pg.Client) => Promise<T>): Promise<T> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT });
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    const where = `${client.host}:${client.port}`;
+    throw new Error(`Cannot use PostgreSQL at ${where} (${message || code}): start it, or set DATABASE_URL.`);
+  });
+  return job(client).finally(() => client.end());
+}
+
+function applyMigrations(url: string): Promise<void> {
+  return withConnection(url, async (client) => {
     // Processes that start together take turns. The lock ends with the connection.
     await client.query(`select pg_advisory_lock(hashtext('desktide migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: shippedFolder('migrations') });
-  } finally {
-    await client.end();
-  }
+  });
 }
 
 /** Brings the schema up to date and opens a pool, which replaces lost connections by itself. */
@@ -25,7 +33,7 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
   await applyMigrations(url);
   const pool = new pg.Pool({
     connectionString: url,
-    connectionTimeoutMillis: 8 * SECOND,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
     query_timeout: 30 * SECOND,
   });
   pool.on('error', (error) => log.warn({ error }, 'database connection lost'));

@@ -1,7 +1,6 @@
 import type { SyncReply } from '@desktide/shared/schemas/sync';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { type Account, users } from '../../models/users';
+import type { Account } from '../../models/users';
 import { readChanges, readCopies, storeLater } from './queries';
 import { screen } from './screen';
 
@@ -36,10 +35,4 @@ export async function sync(
     rejected,
     ...(position === null && { reset: true }),
   };
-}
-
-/** Voids every cursor, so that each device sends again what a restored database has lost. */
-export async function startNewEpoch({ db }: Context): Promise<number> {
-  const { rowCount } = await db.update(users).set({ syncEpoch: sql`gen_random_uuid()` });
-  return rowCount ?? 0;
 }
