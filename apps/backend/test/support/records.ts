@@ -1,28 +1,19 @@
 import type { Body } from '@desktide/shared/schemas/records';
 import type { SyncRecord } from '@desktide/shared/schemas/sync';
 import type { apiClient } from '../../../../test/support/http';
+import * as build from '../../../../test/support/records';
 
 export function record(type: string, body: SyncRecord['body']): SyncRecord {
   return { id: crypto.randomUUID(), type, updatedAt: 1000, body };
 }
 
 export function checkIn(fields: Partial<Body<'entry'>> & Record<string, unknown> = {}): SyncRecord {
-  return record('entry', {
-    kind: 'checkin',
-    status: 'saved',
-    occurredOn: '2027-01-12',
-    createdAt: 1000,
+  const note = 'Khách dời hạn lên thứ Sáu, cả nhóm phải ở lại muộn';
+  return build.checkIn({
+    updatedAt: 1000,
     mood: 2,
-    questionId: 'shaped',
     choice: 'tight-deadline',
-    note: 'Khách dời hạn lên thứ Sáu, cả nhóm phải ở lại muộn',
-    eventType: null,
-    title: null,
-    moment: null,
-    values: [],
-    valueNote: null,
-    takeaway: null,
-    topicId: null,
+    note,
     tags: ['deadline-pressure'],
     ...fields,
   });
