@@ -16,7 +16,9 @@ export interface InputProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 /** A phone's input grows with its text; a browser's must be told to. The frame shows the focus. */
-const BROWSER_STYLE = Platform.select({ web: { fieldSizing: 'content', outlineWidth: 0 } as TextStyle });
+const BROWSER_STYLE = Platform.select({
+  web: { fieldSizing: 'content', outlineStyle: 'solid', outlineWidth: 0 } as TextStyle,
+});
 
 /** A bare text input. It wraps and grows unless `multiline` is false, which autofill needs. */
 export function Input({ lines, style, ...props }: InputProps): ReactNode {
