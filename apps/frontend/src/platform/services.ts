@@ -1,4 +1,5 @@
 import type { Databases } from './databases';
+import type { Sharing } from './sharing';
 
 /** A value of the device's that can change while the app is open. */
 export interface Watched<T> {
@@ -18,6 +19,7 @@ export interface Services {
   serverUrl: string;
   databases: Databases;
   vault: Vault;
+  sharing: Sharing;
   /** Language codes, most wanted first. */
   languages: readonly (string | null)[];
   textScale: Watched<number>;

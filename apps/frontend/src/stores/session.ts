@@ -82,6 +82,7 @@ export function createSession(services: Services, appearance: Appearance): Sessi
           await journal.close();
           if (wipe) await databases.remove(fileOf(journal.account));
           await vault.remove(KEY);
+          services.sharing.tidy();
         } finally {
           become({ status: 'signedOut', reason: reason ?? null });
         }

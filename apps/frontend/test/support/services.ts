@@ -7,6 +7,19 @@ function settable(initial) {
   return { get: store.getState, subscribe: store.subscribe, set: store.setState };
 }
 
+/** `shared` holds what has been handed to other apps, until it is tidied away. */
+function recordedSharing() {
+  const shared = [];
+  const text = async (text, fileName) => void shared.push({ text, fileName });
+  return {
+    shared,
+    file: async (file) => void shared.push(file),
+    textFile: text,
+    message: text,
+    tidy: () => void shared.splice(0),
+  };
+}
+
 /** A device whose network, foreground and text size a test can set. */
 export function testServices(overrides = {}) {
   const secrets = new Map();
@@ -18,6 +31,7 @@ export function testServices(overrides = {}) {
       set: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
+    sharing: recordedSharing(),
     languages: ['en'],
     textScale: settable(1),
     inForeground: settable(true),

@@ -1,6 +1,7 @@
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { browserDatabases } from './databases';
+import { browserSharing } from './sharing';
 import { watchTextScale } from './textScale';
 
 export function browserServices(serverUrl: string): Services {
@@ -13,6 +14,7 @@ export function browserServices(serverUrl: string): Services {
       set: async (key, value) => localStorage.setItem(key, value),
       remove: async (key) => localStorage.removeItem(key),
     },
+    sharing: browserSharing(),
     textScale: watchTextScale(),
   };
 }

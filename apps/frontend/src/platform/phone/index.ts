@@ -3,6 +3,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Dimensions } from 'react-native';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
+import { phoneSharing } from './sharing';
 
 const VAULT_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -16,6 +17,7 @@ export function phoneServices(serverUrl: string): Services {
       set: (key, value) => SecureStore.setItemAsync(key, value, VAULT_OPTIONS),
       remove: (key) => SecureStore.deleteItemAsync(key, VAULT_OPTIONS),
     },
+    sharing: phoneSharing,
     textScale: {
       get: () => Dimensions.get('window').fontScale,
       subscribe(listener) {
