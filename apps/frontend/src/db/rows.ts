@@ -11,6 +11,8 @@ export interface Version {
   type: string;
   updatedAt: number;
   body: object | null;
+  /** From another version of the app. The body is kept whole, where no query looks. */
+  unreadable?: boolean;
 }
 
 /** Where a record sits in time. It is copied out of the body into indexed columns. */
@@ -28,9 +30,11 @@ const PLACES: { [T in RecordType]?: (body: Body<T>) => Place } = {
   docAnalysis: (analysis) => ({ time: analysis.createdAt }),
 };
 
-function rowOf({ id, type, updatedAt, body }: Version, syncState: SyncState): SqlValue[] {
+function rowOf({ id, type, updatedAt, body, unreadable }: Version, syncState: SyncState): SqlValue[] {
+  const json = body && JSON.stringify(body);
+  if (unreadable) return [id, type, updatedAt, syncState, null, 0, null, json];
   const place = body && isRecordType(type) ? PLACES[type]?.(body as never) : undefined;
-  return [id, type, updatedAt, syncState, place?.day ?? null, place?.time ?? 0, body && JSON.stringify(body)];
+  return [id, type, updatedAt, syncState, place?.day ?? null, place?.time ?? 0, json, null];
 }
 
 /** Stores versions over whatever is there, in one statement. Takes at most a sync batch of them. */
@@ -42,7 +46,7 @@ export async function putVersions(
   if (versions.length === 0) return;
   const rows = versions.map((version) => rowOf(version, syncState));
   await sql.runAsync(
-    `INSERT OR REPLACE INTO records (id, type, updated_at, sync_state, day, time, body)
+    `INSERT OR REPLACE INTO records (id, type, updated_at, sync_state, day, time, body, unreadable)
      VALUES ${rows.map((row) => `(${placeholders(row)})`).join()}`,
     rows.flat(),
   );

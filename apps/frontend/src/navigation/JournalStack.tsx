@@ -4,6 +4,7 @@ import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -16,6 +17,7 @@ export function JournalStack(): ReactNode {
       <Screen name="Tabs" component={Tabs} />
       <Screen name="Entry" getComponent={() => EntryScreen} />
       <Screen name="Pattern" getComponent={() => PatternScreen} />
+      <Screen name="Settings" getComponent={() => SettingsScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />

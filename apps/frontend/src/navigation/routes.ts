@@ -16,6 +16,7 @@ export type Routes = {
   Reflection: { editId?: string; aboutId?: string } | undefined;
   Entry: { id: string };
   Pattern: { tag: Tag };
+  Settings: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -4,6 +4,7 @@ import type { Account, Base } from './base';
 import { createEntries, type Entries } from './entries';
 import { createInsights, type Insights } from './insights';
 import { createPreferences, type PreferenceStore } from './preferences';
+import { createSync, type Sync } from './sync';
 import { createWatcher, type Watcher } from './watcher';
 
 /** The stores of the signed-in account. */
@@ -13,6 +14,7 @@ export interface Journal {
   entries: Entries;
   insights: Insights;
   preferences: PreferenceStore;
+  sync: Sync;
   close(): Promise<void>;
 }
 
@@ -29,6 +31,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     entries: createEntries(base),
     insights: createInsights(base),
     preferences: createPreferences(base),
+    sync: createSync(base),
     close() {
       life.abort();
       return database.close();

@@ -7,6 +7,7 @@ export { insights } from './insights';
 export { moods } from './moods';
 export { pattern } from './pattern';
 export { reflection } from './reflection';
+export { settings } from './settings';
 export { tags } from './tags';
 export { takeaway } from './takeaway';
 export { today } from './today';

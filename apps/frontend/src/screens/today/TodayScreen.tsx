@@ -1,10 +1,13 @@
 import { returningTakeaway } from '@desktide/shared/rules/takeaways';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryCard } from '../../components/EntryCard';
 import { PageTitle } from '../../components/Header';
+import { SettingsIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { useApp, useJournal } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
@@ -16,6 +19,7 @@ import { TakeawayCard } from './TakeawayCard';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formats = useFormats();
   const today = useToday();
   const hour = useWatched(useApp().clock.hour);
@@ -25,7 +29,16 @@ export function TodayScreen(): ReactNode {
       <PageTitle
         above={formats.day(today, 'long')}
         title={t(`today.greeting.${part}`)}
-        actions={<StreakBadge />}
+        actions={
+          <>
+            <StreakBadge />
+            <IconButton
+              icon={SettingsIcon}
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        }
       />
       <LogCard />
       <TodaysEntries />
@@ -35,10 +48,15 @@ export function TodayScreen(): ReactNode {
 
 function TodaysEntries(): ReactNode {
   const { t } = useTranslation();
-  const { entries } = useJournal();
+  const { entries, sync } = useJournal();
   const today = useToday();
   const logged = useQuery(entries.between(today, today));
   const reflections = useQuery(entries.latestReflections);
+  // The launch's sync waits until the day is on screen, so that it never holds start-up back.
+  const drawn = Boolean(logged && reflections);
+  useEffect(() => {
+    if (drawn) sync.wake();
+  }, [drawn, sync]);
   if (!logged || !reflections) return null;
 
   const takeaway = returningTakeaway(reflections, logged, today);
