@@ -44,6 +44,12 @@ export const common = {
     yearBefore: 'Previous year',
     yearAfter: 'Next year',
   },
+  time: {
+    hour: { later: 'An hour later', earlier: 'An hour earlier' },
+    minute: { later: 'Five minutes later', earlier: 'Five minutes earlier' },
+    usual: 'Usual times',
+    set: 'Set to {{time}}',
+  },
   openFailed: {
     title: 'Your journal didn’t open',
     text: 'Nothing has been erased. Check that this device has free space, then try again.',

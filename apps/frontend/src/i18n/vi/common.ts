@@ -41,6 +41,12 @@ export const common = {
     yearBefore: 'Năm trước',
     yearAfter: 'Năm sau',
   },
+  time: {
+    hour: { later: 'Muộn hơn một giờ', earlier: 'Sớm hơn một giờ' },
+    minute: { later: 'Muộn hơn năm phút', earlier: 'Sớm hơn năm phút' },
+    usual: 'Giờ thường chọn',
+    set: 'Đặt lúc {{time}}',
+  },
   openFailed: {
     title: 'Chưa mở được nhật ký',
     text: 'Chưa có gì bị xóa. Bạn kiểm tra xem máy còn chỗ trống không rồi thử lại nhé.',
