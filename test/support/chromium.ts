@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import { delimiter, resolve } from 'node:path';
+
+const NAMES = process.env.CHROMIUM
+  ? [process.env.CHROMIUM]
+  : ['chromium', 'chromium-browser', 'google-chrome'];
+
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+
+/** Playwright's launch options for the machine's own Chromium. */
+export function chromiumOptions() {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const executablePath = NAMES.flatMap((name) => folders.map((folder) => resolve(folder, name))).find(
+    existsSync,
+  );
+  if (!executablePath)
+    throw new Error('Chromium was not found: put it on PATH, or set CHROMIUM to its path.');
+  return { executablePath, args: ['--disable-gpu', LOOPBACK_ONLY] };
+}
