@@ -4,8 +4,8 @@ import { DAYS_TO_COMPARE, daysOf, type Logged } from './patterns';
 const LUCK_ALLOWED = 0.025;
 const LEAST_ENTRIES = 4;
 const LEAST_SHARE = 2 / 3;
-/** Five entries in six is so rare by luck that it need not pay for every other comparison made. */
-const STRIKING = { entries: 5, share: 5 / 6, chance: 0.005 };
+/** Few groups could ever hold five entries in six, so one that does need not pay for the others. */
+const STRIKING = { entries: 5, share: 5 / 6, luck: 0.05 };
 
 export interface Standout<K> {
   key: K;
@@ -32,10 +32,16 @@ export function standout<K>(
       const count = shared.length;
       const share = count / pattern.length;
       if (count < LEAST_ENTRIES || share < LEAST_SHARE || !spansEnoughDays(shared)) return [];
-      const chance = chanceOfOverlap(count, pattern.length, group.size, all.length);
-      const striking = count >= STRIKING.entries && share >= STRIKING.share && chance <= STRIKING.chance;
-      const unlikely = chance <= LUCK_ALLOWED / (candidates.length * patternCount);
-      return striking || unlikely ? [{ key, count, chance }] : [];
+      const chanceBy = (size: (entries: readonly Logged[]) => number): number =>
+        chanceOfOverlap(size(shared), size(pattern), size([...group]), size(all));
+      // Counting days too keeps "every Monday" from hiding behind a Monday's other entries.
+      const chance = Math.min(
+        chanceBy((entries) => entries.length),
+        chanceBy((entries) => daysOf(entries).length),
+      );
+      const striking = count >= STRIKING.entries && share >= STRIKING.share;
+      const allowed = (striking ? STRIKING.luck : LUCK_ALLOWED / candidates.length) / patternCount;
+      return chance <= allowed ? [{ key, count, chance }] : [];
     })
     .sort((a, b) => a.chance - b.chance);
   return best ? { key: best.key, count: best.count } : null;
