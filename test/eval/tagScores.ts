@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readJsonLines } from './files';
 
 export interface LabelledNote {
   id: string;
@@ -21,11 +21,7 @@ export interface Score {
 }
 
 export function readNotes(file: string | URL): LabelledNote[] {
-  return readFileSync(file, 'utf8')
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean)
-    .map((line) => JSON.parse(line));
+  return readJsonLines(file);
 }
 
 /** Micro-averaged over every tag of every note. A ratio with nothing to divide by is NaN. */

@@ -1,14 +1,8 @@
-import { writeFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 import { findTags } from '@desktide/shared/rules/tagging/findTags';
+import { readArguments, writeJsonLines } from './files';
 import { readNotes, scoreNotes } from './tagScores';
 
-const { positionals, values } = parseArgs({ allowPositionals: true, options: { out: { type: 'string' } } });
-const [file] = positionals;
-if (!file) {
-  console.error('Usage: npm run -s eval:tags -- FILE [--out PREDICTIONS]');
-  process.exit(2);
-}
+const { file, out } = readArguments('npm run -s eval:tags -- FILE [--out PREDICTIONS]');
 
 const notes = readNotes(file).map((note) => ({ ...note, found: findTags(note.text).map(({ tag }) => tag) }));
 const show = (ratio: number): string => (Number.isNaN(ratio) ? 'n/a' : ratio.toFixed(3));
@@ -21,9 +15,9 @@ for (const lang of [...new Set(notes.map((note) => note.lang))].sort()) {
   );
 }
 
-if (values.out) {
-  writeFileSync(
-    values.out,
-    notes.map(({ id, found }) => `${JSON.stringify({ id, tags: found })}\n`).join(''),
+if (out) {
+  writeJsonLines(
+    out,
+    notes.map(({ id, found }) => ({ id, tags: found })),
   );
 }

@@ -1,0 +1,24 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+export function readArguments(usage: string): { file: string; out?: string } {
+  const { positionals, values } = parseArgs({ allowPositionals: true, options: { out: { type: 'string' } } });
+  const [file] = positionals;
+  if (!file) {
+    console.error(`Usage: ${usage}`);
+    process.exit(2);
+  }
+  return { file, out: values.out };
+}
+
+export function readJsonLines<Line>(file: string | URL): Line[] {
+  return readFileSync(file, 'utf8')
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .map((line) => JSON.parse(line));
+}
+
+export function writeJsonLines(file: string, lines: object[]): void {
+  writeFileSync(file, lines.map((line) => `${JSON.stringify(line)}\n`).join(''));
+}
