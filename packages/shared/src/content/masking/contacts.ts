@@ -10,9 +10,9 @@ export const PHONE_LABELS = wordList(`
 /** Words after which a number is a code, even one that is shaped like a phone. */
 export const CODE_LABELS = wordList(`
   id, ref, job reference, requisition, req, code, isbn, issn, doi, orcid, patent, licence, license
-  registration, certificate, credential, membership, account, invoice, order, serial, company, charity
+  registration, certificate, credential, membership, account, invoice, order, serial, company number
   abn, acn, ein, npi, vat, tax
-  mã, mã số, mã tin, mst, mã số thuế, mssv, sinh viên, doanh nghiệp, đkkd, gpkd, cmnd, cccd, căn cước
+  mã, mã số, mã tin, mst, mã số thuế, mssv, mã sinh viên, số doanh nghiệp, đkkd, gpkd, cmnd, cccd, căn cước
   công dân, tài khoản, stk, hợp đồng, chứng chỉ, giấy phép, số hiệu, bhxh
 `);
 

@@ -69,24 +69,24 @@ export const NAME_PARTICLES = wordList(`
 `);
 
 export const TITLES = wordList(`
-  Mr, Mrs, Ms, Miss, Mx, Mdm, Sister, Dr, Prof, Professor, Sir, Dame, Rev, Capt, Sgt, ThS, Th.S, TS, PGS, GS, BS, KS
-  CKI, CKII, BSCKI, BSCKII, Engr, Atty, Fr, Assoc, Shri, Smt, DS, LS, KTS, NCS, Lt, Col, Cllr, Herr, Frau
-  Mme, Sra
+  Mr, Mrs, Ms, Miss, Mx, Mdm, Sister, Dr, Prof, Professor, Sir, Dame, Rev, Capt, Sgt, ThS, Th.S, TS, PGS, GS
+  BS, KS, CKI, CKII, BSCKI, BSCKII, Engr, Atty, Fr, Assoc, Shri, Smt, DS, LS, KTS, NCS, Lt, Col, Cllr, Herr
+  Frau, Mme, Sra
 `);
 
 /** Without accents these are everyday words too ("chỉ", "có"), so they count only before a Vietnamese name. */
 export const KIN_TITLES = wordList(`anh, chị, ông, bà, thầy, cô`);
 
 /** More often something else, so they also need a family name, a job title or a contact. */
-export const DOUBTFUL_KIN_TITLES = wordList(
-  `a, a., c, c., chú, bác, em, bạn, bác sĩ, tiến sĩ, thạc sĩ, luật sư`,
-);
+export const DOUBTFUL_KIN_TITLES = wordList(`
+  a, a., c, c., chú, bác, em, bạn, bác sĩ, tiến sĩ, thạc sĩ, luật sư
+`);
 
 /** Words in which the second syllable only looks like a kin title. */
 export const FALSE_KIN_TITLES = wordList(`
-  tiếng Anh, nước Anh, hình ảnh, nhiếp ảnh, điện ảnh, chứng chỉ, địa chỉ, tiêu chí, tạp chí, báo chí, tín chỉ
-  thứ ba, giải ba, quảng bá, phố cổ, sự cố, trẻ em, ghi chú, làm chủ, cấp bậc, miền Bắc, cơ bản, Nhật Bản, phiên bản
-  trưởng ban, phòng ban, địa bàn, máy bàn
+  tiếng Anh, nước Anh, hình ảnh, nhiếp ảnh, điện ảnh, chứng chỉ, địa chỉ, tiêu chí, tạp chí, báo chí
+  tín chỉ, thứ ba, giải ba, quảng bá, phố cổ, sự cố, trẻ em, ghi chú, làm chủ, cấp bậc, miền Bắc, cơ bản
+  Nhật Bản, phiên bản, trưởng ban, phòng ban, địa bàn, máy bàn
 `);
 
 /** What follows one of these labels is the writer's own name, or a part of it. */
@@ -100,7 +100,9 @@ export const OWN_NAME_LABELS = wordList(`
 `);
 
 /** Labels of forms, which may have no colon. */
-export const FORM_LABELS = wordList(`supervisor, recruiter, referee, contact person, contact name`);
+export const FORM_LABELS = wordList(
+  `candidate, applicant, supervisor, recruiter, referee, contact person, contact name`,
+);
 
 /** Labels that are usually followed by a person, but sometimes by a department or a job title. */
 export const PERSON_LABELS = wordList(`
@@ -110,15 +112,15 @@ export const PERSON_LABELS = wordList(`
   mother, father's name, mother's name, liên hệ, liên lạc, lh, phụ trách, đầu mối, tham chiếu, tham khảo
   người giới thiệu, hướng dẫn, gvhd, người nhận, nhận hồ sơ, người gửi, người đăng, kính gửi, đại diện
   quản lý, trực tiếp, tuyển dụng, nhân sự, khẩn cấp, báo tin cho, cha, bố, mẹ, vợ, chồng, con, ruột, trai
-  gái, approved by, verified by, submitted by, referred by, interviewer, panel, tutor, guardian, husband
-  wife, author, co-authors, từ, người duyệt, người lập, phỏng vấn, xác nhận, bảo lãnh
+  gái, approved by, verified by, submitted by, referred by, interviewer, poster, hiring team, panel, tutor
+  guardian, husband, wife, author, co-authors, từ, người duyệt, người lập, phỏng vấn, xác nhận, bảo lãnh
 `);
 
 /** In a sentence, a name always follows these. */
 export const INTRODUCTIONS = wordList(`
-  my name is, my name's, known as, i go by, tên là, tên tôi là, tên em là, tên mình là, tôi tên, em tên, mình tên
-  ask for, speak to, speak with, talk to, chat with, chat to, attention of, referred by, supervised by
-  mentored by, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
+  my name is, my name's, known as, i go by, tên là, tên tôi là, tên em là, tên mình là, tôi tên, em tên
+  mình tên, ask for, speak to, speak with, talk to, chat with, chat to, attention of, referred by
+  supervised by, mentored by, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
 `);
 
 /** In a sentence, a name often follows these, and so does an employer or a job title. */
@@ -126,8 +128,8 @@ export const PERSON_CUES = wordList(`
   i am, i'm, this is, dear, hi, hello, contact, call, ring, phone, text, email, e-mail, message, dm, ping
   reach out to, in touch with, write to, alongside, attn, c/o, report to, reports to, reporting to
   reported to, led by, signed, written by, vitae of, resume of, cv of, tôi là, em là, mình là, liên hệ
-  liên hệ với, lh, gặp, gọi, nhắn, inbox, ib, zalo, hỏi, gửi cho, gửi về, gửi tới, đồng nghiệp, tôi, em
-  presenting, introducing, meet, profile of, recommend, cc, whatsapp, hồ sơ của
+  liên hệ với, lh, gặp, gọi, nhắn, inbox, ib, zalo, gửi cho, gửi về, gửi tới, đồng nghiệp, tôi, em
+  presenting, introducing, meet, profile of, recommend, cc, whatsapp, hồ sơ của, alo
 `);
 
 /** The writer's name comes next. */

@@ -2,20 +2,21 @@ import { wordList } from './wordList';
 
 /** What follows one of these labels is an address, whatever it looks like. */
 export const ADDRESS_LABELS = wordList(`
-  address, addr, residence, hometown, home town, domicile, street, suburb, postcode, post code, postal code, zip code
-  địa chỉ, đ/c, đc, nơi ở, chỗ ở, thường trú, tạm trú, cư trú, hộ khẩu, hktt, quê quán, nguyên quán, trú quán
+  address, addr, residence, hometown, home town, domicile, street, suburb, postcode, post code, postal code
+  zip code, địa chỉ, đ/c, đc, nơi ở, chỗ ở, thường trú, tạm trú, cư trú, hộ khẩu, hktt, quê quán
+  nguyên quán, trú quán
 `);
 
 /** After these, a district and a city are enough to count as an address. */
 export const HOME_CUES = wordList(`
   location, home, live at, live in, lives at, living at, living in, reside at, residing at, based at
-  sống tại, sống ở, trú tại, ngụ tại, ở tại, hiện ở, đang ở, nhà ở
+  sống tại, sống ở, trú tại, ngụ tại, ở tại, hiện ở, hiện ở tại, đang ở, đang ở tại, nhà ở
 `);
 
 /** After these, a house number and any two names are enough. */
-export const PLACE_CUES = wordList(
-  `at, office, venue, location, tại, ở, về, đến, địa điểm, làm việc, văn phòng, trụ sở`,
-);
+export const PLACE_CUES = wordList(`
+  at, office, venue, location, tại, ở, về, đến, địa điểm, làm việc, văn phòng, trụ sở
+`);
 
 /** Their full stop ends no sentence. */
 export const ABBREVIATIONS = wordList(`

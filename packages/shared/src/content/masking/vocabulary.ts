@@ -5,7 +5,7 @@ export const TOP_HEADINGS = wordList(`
   curriculum, vitae, cv, resume, cover, letter, application, personal, details, information, info, contact
   contacts, confidential, portfolio, candidate, applicant
   sơ yếu, lý lịch, hồ sơ, ứng viên, ứng tuyển, xin việc, đơn xin, thông tin, cá nhân, liên hệ, liên lạc
-  tự thuật, khoa học, trích ngang, xã hội, kính gửi
+  tự thuật, chủ nghĩa, khoa học, trích ngang, xã hội, kính gửi
 `);
 
 /** It heads Vietnamese forms and letters. */
@@ -17,11 +17,11 @@ export const REFEREE_HEADINGS = wordList(`
 
 export const SECTION_HEADINGS = wordList(`
   profile, summary, objective, about, experience, employment, history, career, education, qualifications
-  skills, competencies, expertise, strengths, tools, languages, projects, certificates, certifications, awards
-  achievements, publications, interests, hobbies, activities, volunteering, responsibilities, requirements
-  benefits, duties, overview
-  mục tiêu, tóm tắt, giới thiệu, kinh nghiệm, quá trình, học tập, học vấn, trình độ, bằng cấp, kỹ năng, ngoại ngữ
-  ngôn ngữ, tin học, dự án, chứng chỉ, giải thưởng, thành tích, hoạt động, sở thích, mô tả, yêu cầu, quyền lợi
+  skills, competencies, expertise, strengths, tools, languages, projects, certificates, certifications
+  awards, achievements, publications, interests, hobbies, activities, volunteering, responsibilities
+  requirements, benefits, duties, overview, mục tiêu, tóm tắt, giới thiệu, kinh nghiệm, quá trình, học tập
+  học vấn, trình độ, bằng cấp, kỹ năng, ngoại ngữ, ngôn ngữ, tin học, dự án, chứng chỉ, giải thưởng
+  thành tích, hoạt động, sở thích, mô tả, yêu cầu, quyền lợi
 `);
 
 /** Labels of more than one word, which end the value before them on a shared line. */
@@ -93,6 +93,7 @@ export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ce
 
 /** Fields of work, tools and other words that are often capitalised and are nobody's name. */
 export const OTHER_WORDS = wordList(`
+  clients, customers, patients, students, suppliers, targets, users, managers, engineers, directors
   account, accounting, accounts, address, adobe, age, analysis, analytics, and, android, apache, apply, at
   audit, available, aws, bachelor, backend, banking, birth, brand, budget, business, call, care, careers
   cell, certified, chartered, chinese, citizen, civil, client, clinical, cloud, commercial, community
@@ -106,12 +107,14 @@ export const OTHER_WORDS = wordList(`
   onsite, or, our, outlook, payroll, people, permanent, phone, photoshop, planning, please, position
   powerpoint, present, primary, problem, process, product, program, programme, project, public, python, qa
   react, regional, registered, remote, request, research, resources, retail, risk, role, safety, salary
-  sales, salesforce, saturday, science, september, service, sex, skype, slack, social, spanish, sql, stack
-  strategy, success, sunday, supply, support, talent, teaching, teams, tech, technical, tel, telegram
-  telephone, testing, text, thursday, time, toeic, training, transport, tuesday, ui, us, ux, vacancy, viber
-  vietnamese, warehouse, we, web, website, wednesday, whatsapp, with, word, work, writing, you, your, zalo
-  sđt, đt, kinh doanh, bán hàng, nhân sự, hành chính, tài chính, tuyển dụng, đào tạo, khách hàng, phần mềm
-  dữ liệu, đồ họa, cơ khí, xây dựng, sản xuất, công nghệ, công việc, làm việc, kinh tế, thương mại, dịch vụ
-  vận hành, vận tải, truyền thông, chất lượng, du lịch, giao tiếp, đàm phán, tổ chức, văn phòng, tiếng anh
-  tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập, độc thân, trân trọng, cảm ơn
+  sales, salesforce, saturday, science, september, service, sex, skype, slack, social, spanish, mandarin
+  korean, sql, stack, strategy, success, sunday, supply, support, talent, teaching, teams, tech, technical
+  tel, telegram, telephone, testing, text, thursday, time, toeic, training, transport, tuesday, ui, us, ux
+  vacancy, viber, vietnamese, warehouse, we, web, website, wednesday, whatsapp, with, word, work, writing
+  you, your, zalo, sđt, đt, phân tích, phạm vi, trình bày, đo lường, lễ hội, nguyên tắc, nguyên liệu
+  đăng ký, đảng cộng sản, đoàn thanh niên, kinh doanh, bán hàng, nhân sự, hành chính, tài chính, tuyển dụng
+  đào tạo, khách hàng, phần mềm, dữ liệu, đồ họa, cơ khí, xây dựng, sản xuất, công nghệ, công việc, làm việc
+  kinh tế, thương mại, dịch vụ, vận hành, vận tải, truyền thông, chất lượng, du lịch, giao tiếp, đàm phán
+  tổ chức, văn phòng, tiếng anh, tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập
+  độc thân, trân trọng, cảm ơn
 `);

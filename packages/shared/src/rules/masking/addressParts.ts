@@ -3,7 +3,7 @@ import * as places from '../../content/masking/places';
 import type { Span } from '../text';
 import { CONTACT, NEXT_LABEL } from './layout';
 import { anyOf, textAfter, textBefore } from './patterns';
-import { findPhrase, isVietnamese, JOBS, mentions, NEVER_PLACES, wordsOf } from './vocabulary';
+import { findPhrase, isAllVietnamese, JOBS, mentions, NEVER_PLACES, wordsOf } from './vocabulary';
 
 /**
  * What stands between two commas of an address. A `street` or a `postcode` is an address by itself. A `spot`
@@ -28,14 +28,17 @@ const KEYWORD = anyOf(
   places.ADDRESS_JOINERS,
 );
 export const ABBREVIATION = String.raw`\b(?:[A-Z]|${anyOf(places.ABBREVIATIONS)})`;
-const WORD =
-  String.raw`(?!${NEXT_LABEL}|${anyOf(PHONE_LABELS, ['email', 'e-mail'])}\.? ${CONTACT})(?:(?:${ABBREVIATION}|(?<![a-z] )St|(?:St|Rd|Ave|Dr|Blvd|Ln|Ct)(?=\. (?:#|Apt|Unit|Suite|[NS][EW]\b)))\. ?){0,2}` +
-  String.raw`(?:${KEYWORD} ){0,3}(?:(?:[A-Z#]|[pq]?\d)(?:['/.-]?\w|(?<=\d),\d){0,30}|(?:street|road|floor|ward|district|city|province)\b)`;
+const LABEL = String.raw`${NEXT_LABEL}|${anyOf(PHONE_LABELS, ['email', 'e-mail'])}\.? ${CONTACT}`;
+/** "St. Louis" and "Main St. Apt 4" go on, but "Main St." may end its sentence. */
+const SHORTENED = String.raw`(?:${ABBREVIATION}|(?<![a-z] )St|(?:St|Rd|Ave|Dr|Blvd|Ln|Ct)(?=\. (?:#|Apt|Unit|Suite|[NS][EW]\b)))\. ?`;
+const NAME_OR_NUMBER = String.raw`(?:[A-Z#]|[pq]?\d)(?:['/.-]?\w|(?<=\d),\d){0,30}`;
+const LOWER_CASE_SUFFIX = String.raw`(?:street|road|floor|ward|district|city|province)\b`;
+const WORD = `(?!${LABEL})(?:${SHORTENED}){0,2}(?:${KEYWORD} ){0,3}(?:${NAME_OR_NUMBER}|${LOWER_CASE_SUFFIX})`;
 const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${WORD}(?: ${WORD}){0,13}`, 'g');
 
 const NUMBER = String.raw`(?<![\w.,/:-])#?(?:[A-Z]{1,2}(?:\d{0,2}\.)?)?\d{1,5}(?:[Bb]is|[A-Za-z]\d?)?(?:[/-]\w{1,5}){0,3}`;
 const NOT_A_DATE = String.raw`(?!(?:\d\d?[/-]){0,2}(?:19[5-9]|20[0-3])\d\b)`;
-const UNIT_ID = String.raw`\b${UNIT}\.? ?(?:#?[A-Z]{0,3}[.-]?\d|[A-Z]\b)`;
+const UNIT_ID = String.raw`\b(?!So [A-Z]\b)${UNIT}\.? ?(?:#?[A-Z]{0,3}[.-]?\d|[A-Z]\b)`;
 
 const STREET = new RegExp(
   [
@@ -84,7 +87,7 @@ const AREA = new RegExp(
 /** A Vietnamese street often has no word for street: "288 Le Duan". */
 function findSpot(part: string): number {
   const street = NUMBER_AND_NAME.exec(part);
-  const streetStart = street && wordsOf(street[1] ?? '').every(isVietnamese) ? street.index : -1;
+  const streetStart = street && isAllVietnamese(street[1] ?? '') ? street.index : -1;
   const starts = [part.search(SPOT), part.search(LOCALITY), part.search(STREET), streetStart].filter(
     (start) => start >= 0,
   );

@@ -10,7 +10,7 @@ import type { Span } from '../text';
 import { ABBREVIATION, findPartRuns, POSTCODE, REGION } from './addressParts';
 import { findHomeAreas, findInRun } from './addressRuns';
 import { CELL_EDGES, isBesideContact, labelPattern, readValue, startsCell } from './layout';
-import { anyOf, spanAt, textAfter, textBefore } from './patterns';
+import { anyOf, matched, spanAt, textAfter, textBefore } from './patterns';
 import { mentions, NEVER_PLACES } from './vocabulary';
 
 const LONGEST = 200;
@@ -33,12 +33,15 @@ function findLabelled(text: string, isCv: boolean): Span[] {
     const value = readAddress(text, index + label.length);
     const isLabel =
       label.includes(':') || ((label[0] === '⌂' || startsCell(before)) && !mentions(value, NEVER_PLACES));
-    const isPostal = !NOT_POSTAL.test((/[\w-]+ $/.exec(before)?.[0] ?? '') + label);
+    const isPostal = !NOT_POSTAL.test(matched(/[\w-]+ $/, before) + label);
     return value && isLabel && isPostal ? [spanAt(index + label.length, value)] : [];
   });
 }
 
-const CELL = new RegExp(String.raw`(?:^|[${CELL_EDGES}:] ?|${HOME_CUE})(?=\w)`, 'g');
+const CELL = new RegExp(
+  String.raw`(?:^|[${CELL_EDGES}:] ?|${HOME_CUE}|\b${anyOf(ADDRESS_LABELS)}(?:\(es\))? )(?=\w)`,
+  'g',
+);
 const OPENS_ADDRESS = new RegExp(
   String.raw`^(?:(?:${anyOf(UNITS, LOCALITY_PREFIXES, STREET_PREFIXES)} )?\d{1,3}[a-z]?(?:/\w{1,4})*,?|thon|xom|ap) [a-z]`,
   'i',

@@ -40,5 +40,5 @@ export function readValue(after: string): string {
 
 /** A contact that comes straight after a name. */
 export const REACHED_AT = new RegExp(
-  String.raw`^(?: directly)?(?:\s(?:at|on|via|qua)\s|[\s(<,:|-]{0,3})${CONTACT}`,
+  String.raw`^(?: directly)?(?:,?\s(?:at|on|via|qua)\s|[\s(<,:|-]{0,3})${CONTACT}`,
 );

@@ -58,7 +58,7 @@ export function findMaskSpans({ text, kind, likelyName, addedWords = [] }: MaskI
     likelyName: toPlainText(likelyName ?? '').text,
     emails: emails.map(({ start, end }) => plain.text.slice(start, end)),
   }).map((span): MaskSpan => ({ ...span, type: 'NAME' }));
-  const added = addedWords.flatMap((word) => findAddedWord(plain.text, word));
+  const added = addedWords.flatMap((word) => findAddedWord(plain, word));
 
   return joinOverlaps(
     [emails, phones, addresses, names, added].flat().map(({ start, end, type }) => ({

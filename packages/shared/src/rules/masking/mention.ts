@@ -29,5 +29,5 @@ export function hasContact({ after }: Mention): boolean {
 
 /** "Ana Ruiz, Head of Talent" */
 export function hasJobTitle({ after }: Mention): boolean {
-  return mentions(matched(/^(?:,| -| \() ?([\w& -]{1,40})/, after), JOBS);
+  return mentions(matched(/^(?:,| -| \()(?! (?:and|or|but|then) ) ?([\w& -]{1,40})/, after), JOBS);
 }

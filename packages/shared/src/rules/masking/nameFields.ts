@@ -1,7 +1,7 @@
 import { CREDENTIALS, TOP_HEADINGS } from '../../content/masking/vocabulary';
 import { CELL_EDGES, NEXT_LABEL } from './layout';
 import { type Mention, readMention } from './mention';
-import { couldBeName, isFamiliarName, namesOrganisation, readName } from './nameShape';
+import { couldBeName, hasGivenNames, isFamiliarName, namesOrganisation, readName } from './nameShape';
 import { anyOf, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, SECTIONS, wordsOf } from './vocabulary';
 
@@ -37,9 +37,11 @@ function withSecondLine(name: string, after: string): string {
   if (!second || /[a-z]/.test(name) !== /[a-z]/.test(second) || readName(second) !== second) return name;
   const joined = `${name}\n${second}`;
   const isHalf = isAllVietnamese(joined)
-    ? wordsOf(name).length < 3 && isFamiliarName(joined)
+    ? isFamiliarName(joined) && (wordsOf(name).length < 3 || (name.includes('\n') && hasGivenNames(second)))
     : /^\S+\n(?:(?:van|von|de|del|di|al) )?\S+$/i.test(joined);
-  return isHalf && couldBeName(second) && couldBeName(joined) ? joined : name;
+  return isHalf && couldBeName(second) && couldBeName(joined)
+    ? withSecondLine(joined, after.slice(second.length + 1))
+    : name;
 }
 
 function readField(text: string): string {
@@ -55,7 +57,8 @@ function readFirstField(text: string): string {
   if (couldBeName(given)) return `${name}, ${given}`;
   if (FIELD_END.test(after)) return withSecondLine(name, after);
   // A PDF table runs its cells together, so a job title or a date may follow after one space.
-  return /^ [A-Z\d]/.test(after) && isFamiliarName(name) ? name : '';
+  const changesCase = /^[A-Z'-]{3,} [A-Z. '-]{4,}$/.test(name) && /^ [A-Z][a-z]/.test(after);
+  return changesCase || (/^ [A-Z\d]/.test(after) && isFamiliarName(name)) ? name : '';
 }
 
 export function findNameFields(text: string): NameField[] {

@@ -44,7 +44,7 @@ function findWhole(words: Word[], names: string[][]): Span[] {
 
 const OPENS_SENTENCE = /(?:[\n\t|.!?:,(]|\s-) ?$/;
 const ADDRESSES_SOMEONE = /^(?:Dear|Hi|Hello|Ask|Call|Contact|Email|Chao|Anh|Em|Ban|Gap|Goi) /;
-const VIETNAMESE_VERB = /^ (?:da|dang|se|la|co|luon|rat|tung|duoc|xin|mong) /;
+const VERB = /^ (?:da|dang|se|la|co|luon|rat|tung|duoc|xin|mong|is|has|was|will|[a-z]+ed) |^'s /;
 /** "tieng Anh", "mien Nam", "Gioi tinh: Nam" */
 const BEFORE_PROPER_NOUN = /\b(?:tieng|mien|phia|nuoc|thu|thang|ngu|mon|nganh|khoa|phong|gioi tinh)\W*$/i;
 
@@ -62,17 +62,17 @@ function standsAlone(part: string, before: string, after: string): boolean {
 /** Every Vietnamese given name is also a word, so it needs a place in the sentence that only a name takes. */
 function isCalledByName(word: string, before: string, after: string): boolean {
   if (!/[a-z]/.test(word) || BEFORE_PROPER_NOUN.test(before)) return false;
-  if (VIETNAMESE_VERB.test(after) || (before.endsWith('\n') && after.startsWith('\n'))) return true;
+  if (VERB.test(after) || (before.endsWith('\n') && after.startsWith('\n'))) return true;
   return !OPENS_SENTENCE.test(before) && /^(?! [a-z])|^ (?:qua|nhe|de|theo|at|on|is|has) /.test(after);
 }
 
 function standsForPerson(part: string, before: string, after: string): boolean {
   const words = wordsOf(part);
-  if (isPlace(part) || ORDINARY.has(words.join(' '))) return false;
+  if (words.every(({ length }) => length < 2) || isPlace(part) || ORDINARY.has(words.join(' '))) return false;
   if (!standsAlone(part, before, after) || namesOrganisation(before, after)) return false;
   if (words.length > 1) return true;
   // Before a number it is a month or a page: "May 2019".
-  if (part.length < 2 || /^ \d/.test(after) || NAME_PARTICLES.includes(part.toLowerCase())) return false;
+  if (/^ \d/.test(after) || NAME_PARTICLES.includes(part.toLowerCase())) return false;
   return !words.every(isVietnamese) || isCalledByName(part, before, after);
 }
 
@@ -93,8 +93,10 @@ function findParts(text: string, words: Word[], names: string[][]): Span[] {
     const [before, part, after] = [textBefore(text, start), text.slice(start, end), textAfter(text, end)];
     const leading = matched(INITIALS_BEFORE, before);
     const trailing = matched(INITIALS_AFTER, after);
-    if (!standsForPerson(part, before, after.slice(trailing.length))) return [];
-    return [spanAt(start - leading.length, leading + part + trailing)];
+    const name = leading + part + trailing;
+    if (!standsForPerson(name, before.slice(0, before.length - leading.length), after.slice(trailing.length)))
+      return [];
+    return [spanAt(start - leading.length, name)];
   });
 }
 

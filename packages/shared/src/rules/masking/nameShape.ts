@@ -26,7 +26,8 @@ const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St)\.(?= [A-Z
 const CAPITALISED = new RegExp(
   String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')}) ){0,2}${WORD}){0,7}`,
 );
-const ABSTRACT_NOUN = /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|ist|ness|ical|ives?|ance)$/;
+const ABSTRACT_NOUN =
+  /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|ist|ness|ical|ives?|ance|holders|'ll|'re)$/;
 const LONGEST_NAME = 5;
 
 export function titleLength(text: string): number {
@@ -128,8 +129,17 @@ const CLOSED_UP_WORDS = [...ORDINARY]
   .map((word) => word.replace(/ /g, ''))
   .filter(({ length }) => length > 4);
 
-/** Letter spacing leaves no gaps between words, so a heading is told by the words inside it. */
+const CLOSED_UP_NAME = new RegExp(
+  `^${anyOf(people.COMMON_FAMILY_NAMES)}${anyOf(people.VIETNAMESE_GIVEN_NAMES)}{2,4}$`,
+);
+
+/** Letter spacing leaves no gaps between words: "TRANDUCTHIEN". */
+export function isClosedUpName(text: string): boolean {
+  return CLOSED_UP_NAME.test(text);
+}
+
+/** With no gaps, a heading is told by the words inside it. */
 export function isClosedUpHeading(text: string): boolean {
   const letters = text.toLowerCase();
-  return !/\s/.test(text) && CLOSED_UP_WORDS.some((word) => letters.includes(word));
+  return !/\s/.test(text) && !isClosedUpName(text) && CLOSED_UP_WORDS.some((word) => letters.includes(word));
 }

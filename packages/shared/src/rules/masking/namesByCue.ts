@@ -46,13 +46,13 @@ function isLikelyPerson(mention: CuedMention): boolean {
   const { cue, name, after } = mention;
   if (!isPerson(mention)) return false;
   if (isFamiliarName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
-  if (/^(?:gap|hoi|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
+  if (/^(?:gap|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
   if (!name.includes(' ')) {
     // One capitalised word may only open a sentence, so the contact must come right after it.
     return /[a-z]/.test(name) && REACHED_AT.test(after);
   }
   const isShapedLikeName = !isAllVietnamese(name) || (cue.includes(':') && hasGivenNames(name));
-  const isWholeValue = endsCell(after) || (cue.includes(':') && after.startsWith(','));
+  const isWholeValue = endsCell(after) || /^(?:[,.!]| and )/.test(after);
   return hasContact(mention) || hasJobTitle(mention) || (isShapedLikeName && isWholeValue);
 }
 
@@ -98,7 +98,10 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
     (mention) => isPerson(mention) && !/^ [A-Za-z]/.test(mention.after),
   ],
   // A PDF table leaves one space between a label and its value.
-  [cuePattern(people.OWN_NAME_LABELS, ' '), (mention) => fillsCell(mention) && mention.cue.length > 4],
+  [
+    cuePattern(people.OWN_NAME_LABELS, ' '),
+    (mention) => fillsCell(mention) && /name|\w ten/i.test(mention.cue),
+  ],
   [/\b(?:FIRST|MIDDLE|LAST) (?!AID|CLASS|EAST|MILE)/g, fillsCell],
   [cuePattern(people.FORM_LABELS, ' '), (mention) => fillsCell(mention) && mention.name.includes(' ')],
 ];

@@ -1,7 +1,7 @@
 import type { Span } from '../text';
-import { CONTACT, startsCell } from './layout';
+import { CONTACT, REACHED_AT, startsCell } from './layout';
 import { findNameFields, type NameField } from './nameFields';
-import { GIVEN_NAMES, hasGivenNames, isClosedUpHeading, isFamiliarName } from './nameShape';
+import { GIVEN_NAMES, hasGivenNames, isClosedUpHeading, isClosedUpName, isFamiliarName } from './nameShape';
 import { MARKS, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, wordsOf } from './vocabulary';
 
@@ -41,7 +41,9 @@ function isContactPerson(field: NameField): boolean {
   const followsJob = mentions(previous, JOBS) && /^[\s|,]*$/.test(separator);
   const hasDetails = precedesJob(field) || CONTACT_NEXT.test(after);
   if (isFamiliarName(name)) return !followsJob || hasDetails;
-  if (followsJob || !(startsCell(before) || separator.includes(':'))) return false;
+  if (followsJob) return false;
+  if (line > 0 && REACHED_AT.test(matched(/^.*/, after))) return true;
+  if (!startsCell(before) && !separator.includes(':')) return false;
   if (section === 'referees') return hasDetails || mentions(previous, REFEREE_SECTIONS);
   return line > 0 && precedesJob(field) && !isDated(field);
 }
@@ -54,20 +56,30 @@ function isNotEmployer({ name, before, start }: NameField, index: number, people
 
 function isInFooter({ name, before, after }: NameField): boolean {
   return (
-    (PAGE_FURNITURE.test(after) || /\b(?:cv|resume|vitae)[ |:-]{1,3}$/i.test(before)) && isFullName(name)
+    (PAGE_FURNITURE.test(after) ||
+      /\b(?:cv|resume|vitae|(?:page|trang) \d(?:(?: of |\/)\d)?)[ |:-]{1,3}$/i.test(before)) &&
+    isFullName(name)
   );
 }
 
+/** Whoever signs a job ad, or is named after their job: "Headteacher: Rhodri Vaughan". */
 function isSignature(field: NameField): boolean {
   const { name, before, after, line } = field;
-  if (line < 3 || !startsCell(before) || !isFamiliarName(name)) return false;
-  const closesDocument = after === '\n' && wordsOf(name).length > 2 && hasGivenNames(name);
-  return closesDocument || (precedesJob(field) && !isDated(field));
+  if (line < 2 || !isFullName(name)) return false;
+  const label = matched(/\n[\w ]{1,30}: $/, before);
+  if (mentions(label.split(' ').slice(-2).join(' '), JOBS) || /\b(?:nguoi|gui)\b/i.test(label)) return true;
+  if (line < 3 || !startsCell(before)) return false;
+  const linesLeft = after.split('\n').length - 2;
+  if (after === '\n' && isFamiliarName(name) && wordsOf(name).length > 2 && hasGivenNames(name)) return true;
+  return (
+    precedesJob(field) && !isDated(field) && (isFamiliarName(name) || (linesLeft < 3 && after.endsWith('\n')))
+  );
 }
 
 /** One word or lower case at the very top, as a design or letter spacing leaves a name. */
-function isBanner({ name, after, line }: NameField): boolean {
-  const standsAlone = line < 2 && /^(?:[\n\t]| [|-])/.test(after);
+function isBanner({ name, after, line, section }: NameField): boolean {
+  const standsAlone =
+    line < 2 && (section === 'top' || !/[a-z]/.test(name)) && /^(?:[\n\t]| [|-])/.test(after);
   return standsAlone && name.length > 4 && !isAllVietnamese(name) && !isClosedUpHeading(name);
 }
 
@@ -101,11 +113,11 @@ interface LayoutClues {
 /** Names that are told by where they stand. */
 export function findNamesByLayout(text: string, { isCv, isOwnerKnown, ownsEmail }: LayoutClues): Span[] {
   const fields = findNameFields(text);
-  const withEmail = fields.filter(({ name }) => ownsEmail(name));
-  const isKnown = isOwnerKnown || withEmail.some(({ section }) => section !== 'referees');
+  const certain = fields.filter(({ name }) => ownsEmail(name) || isClosedUpName(name));
+  const isKnown = isOwnerKnown || certain.some(({ section }) => section !== 'referees');
   const owner = isCv ? findOwner(fields, isKnown) : undefined;
   return [
-    ...withEmail,
+    ...certain,
     ...(owner ? [owner] : []),
     ...fields.filter(isCv ? isInFooter : isSignature),
     ...fields.filter(isContactPerson).filter(isNotEmployer),

@@ -18,6 +18,7 @@ const LOOSE_JOB_WORD =
   /\b(?:lead|leader|head|senior|junior|staff|partner|specialist|producer|developer|operator)\b/;
 const HUMAN_SEQUEL =
   /^(?:, (?:who|our|my|your|his|her) | (?:suggested|recommended|referred|told|said|can be) )/;
+const RUNS_THE_SEARCH = /^ (?:is (?:handling|managing|leading) th|will (?:interview|answer|call)\b)/;
 const OFFER_OF_CONTACT = /^ (?:[(<]|can|will|may|would|is happy)/;
 
 function isJob(words: string): boolean {
@@ -28,18 +29,23 @@ function isJob(words: string): boolean {
 function isSurelyPerson(mention: Mention, lead: string): boolean {
   const { before, after } = mention;
   return (
+    RUNS_THE_SEARCH.test(after) ||
+    (hasJobTitle(mention) && /^, [^,\n]{3,40}, [a-z]/.test(after)) || // "Signe Dahl, Head of Talent, will"
     isJob(matched(DESCRIPTION, after)) || // "Hunter Vale is an electrician"
     (/^[a-z]+ $/.test(lead) && isJob(lead) && !/^ [A-Z]/.test(after)) || // "recruiter Signe Dahl"
     mentions(matched(/\b(?:my|y?our) [\w -]+, $/i, before), JOBS) || // "our Head of Talent, Signe Dahl"
     (/^(?:to|with|or|and|is|by|under|cho)\s/.test(lead) &&
       (REACHED_AT.test(after) || hasJobTitle(mention))) ||
+    (/^,? (?:on|via)\s/.test(after) && REACHED_AT.test(after)) ||
+    (/\b(?:my|his|her) [a-z]+,? $/i.test(before) && hasContact(mention)) ||
     (!/^[A-Z]/.test(lead) && OFFER_OF_CONTACT.test(after) && hasContact(mention))
   );
 }
 
 function isFullVietnameseName(name: string): boolean {
   const [family = '', middle = '', given] = wordsOf(name);
-  const isTypical = COMMON_FAMILY_NAMES.has(family) || middle === 'thi' || middle === 'van';
+  const hasKnownWord = wordsOf(name).slice(1).some(hasGivenNames);
+  const isTypical = (COMMON_FAMILY_NAMES.has(family) && hasKnownWord) || middle === 'thi' || middle === 'van';
   return given !== undefined && isTypical && isAllVietnamese(name);
 }
 
@@ -53,7 +59,7 @@ function isProbablyPerson(mention: Mention, lead: string): boolean {
     (isFullVietnameseName(name) ||
       HUMAN_SEQUEL.test(after) ||
       (hasContact(mention) && !/^[A-Z]/.test(lead)) ||
-      (/^(?:with|under|by|from|cung|boi) /.test(lead) && !/^ [a-z]{4,}s\b/.test(after)) ||
+      (/^(?:with|under|by|cung|boi) /.test(lead) && !/^ [a-z]{4,}s\b/.test(after)) ||
       mentions(matched(/\b(?:with|to|by|under|our|voi|cho|cua)(?: [A-Za-z]+){1,2} $/, before), JOBS))
   );
 }

@@ -11,11 +11,12 @@ const KNOWN_PLAN =
   /^(?:(?:\+|00)?840?(?:[35789]\d{8}|2\d{9})|(?:\+|00)(?:1\d{10}|(?:44|91)0?[1-9]\d{9}|610?[1-9]\d{8}|65\d{8}))$/;
 const ANY_PLAN = /^(?:(?:\+|00)[1-9]\d{8,13}|0[1-9]\d{7,9})$/;
 
-/** Numbers with no leading 0 or + are told by how they are grouped. */
+/** Other numbers are told by how they are grouped. */
 const LOCAL_FORMATS = [
-  /^(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s./-]{0,3}\d{3}[\s.-]{0,3}\d{4}$/, // North America
+  /^(?!\d{6}\D)(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s./-]{0,3}\d{3}[\s.-]{0,3}\d{4}$/, // North America
   /^[2-8]\d\d-(?:0\d{3}|(?!19|20)\d{3}[1-9])$/, // The same without an area code, unlike 500-1000
-  /^[6-9]\d{4}\s\d{5}$|^[6-9]\d{4}-\d\d(?!000)\d{3}$/, // India
+  /^[6-9]\d{4} \d{5}$|^[6-9]\d{4}-\d\d(?!000)\d{3}$/, // India
+  /^0[1-9]\d\d[ -]\d{4}[ -]?\d{4}$/, // Mobiles in Germany and Indonesia
   /^[3689]\d{3} \d\d(?!00)\d\d$/, // Singapore and Hong Kong
   /^1[389]00[ .]?(?:\d{4}|\d{3}[ .]?\d{3}|\d\d(?:[ .]?\d\d){1,2})$/, // Hotlines
   /^\(?(?:44|61|64|65|91|353)\)?(?:[ -]\d{1,6}){2,4}(?<!000)$/, // A country code that lost its +
@@ -47,29 +48,24 @@ function digitsOf(number: string): string {
   return number.replace(/[^\d+]/g, '');
 }
 
+const ROUND_THOUSANDS = /^(?!\(?\+84)\(?\+? ?(?:[1-9]\d{0,2}|0\d(?=\.))(?:[. ]?\d{3})+(?<=00)(?: ?-|$)/;
+
 function isAmount(number: string, before: string, after: string): boolean {
-  if (
-    !/^\(?\+? ?(?:[1-9]\d{0,2}|0\d(?=\.))(?:[. ]?\d{3})+(?<=00)(?: ?-|$)/.test(number) ||
-    /^\(?\+84/.test(number)
-  )
-    return false;
+  if (!ROUND_THOUSANDS.test(number)) return false;
   return /000[. ]?000(?!\d)/.test(number) || CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
 }
 
-function isPhone(number: string, before: string, after: string): boolean {
-  if (DATE_OR_TIME.test(number)) return false;
-  if (PHONE_LABEL.test(before)) return true;
-  if (isAmount(number, before, after)) return false;
-  const digits = digitsOf(number);
-  // A label above the number may be a heading or a job title, so only one on its line makes it a code.
-  if (!/[+(]/.test(number) && /[\w:#.] ?$/.test(before) && CODE_LABEL.test(before)) return false;
+/** Codes are written in one piece, so a number grouped like a phone is one even after "Ref:". */
+function isCode(number: string, before: string): boolean {
   return (
-    KNOWN_PLAN.test(digits) ||
-    ANY_PLAN.test(digits) ||
-    LOCAL_FORMATS.some((format) => format.test(number)) ||
-    SHORT_LABEL.test(before) ||
-    AFTER_EMAIL.test(before) ||
-    BEFORE_EMAIL.test(after)
+    /^(?!\d{3,4}-\d{3}-\d{3,4}$)[\d-]+$/.test(number) && /[\w:#.] ?$/.test(before) && CODE_LABEL.test(before)
+  );
+}
+
+function isShapedLikePhone(number: string): boolean {
+  const digits = digitsOf(number);
+  return (
+    KNOWN_PLAN.test(digits) || ANY_PLAN.test(digits) || LOCAL_FORMATS.some((format) => format.test(number))
   );
 }
 
@@ -87,7 +83,7 @@ function readNumbers(text: string): string[] {
 }
 
 const SOMETHING_ELSE = new RegExp(
-  String.raw`^(?:\.?[\n\t]|[.)] | - | ?/| \(| ${YEAR} ?[-:]| \d{1,3}(?:/\d|[A-Z]\b))`,
+  String.raw`^(?:\.?[\n\t]|[.)] | - | ?/| \(| 0\d[\d .-]{8}| ${YEAR} ?[-:]| \d{1,3}(?:/\d|[A-Z]\b)| \d,? [A-Za-z])`,
 );
 
 /** Whether what follows a phone is something else: a house number, a date, a second phone. */
@@ -99,18 +95,31 @@ function endsHere(phone: string, after: string): boolean {
   return isLongEnough && !/^\n\d{1,3}(?:\n| \|)/.test(after) && SOMETHING_ELSE.test(after);
 }
 
+/** A known shape wins over a label, which would also take in the digits of whatever comes next. */
 function readPhone(before: string, text: string): string | undefined {
-  let phone: string | undefined;
-  for (const number of readNumbers(text)) {
-    const after = text.slice(number.length);
-    if (!isPhone(number, before, after)) continue;
-    phone = number;
-    if (endsHere(phone, after)) break;
-  }
-  return phone;
+  const numbers = readNumbers(text).filter((number) => !DATE_OR_TIME.test(number));
+  if (numbers.length === 0) return undefined;
+  const after = (number: string): string => text.slice(number.length);
+  const isLabelled = PHONE_LABEL.test(before);
+  const possible = numbers.filter(
+    (number) => isLabelled || !(isAmount(number, before, after(number)) || isCode(number, before)),
+  );
+  const shaped = possible.filter(isShapedLikePhone);
+  const isExpected = isLabelled || SHORT_LABEL.test(before) || AFTER_EMAIL.test(before);
+  const phones =
+    shaped.length > 0 ? shaped : possible.filter((number) => isExpected || BEFORE_EMAIL.test(after(number)));
+  return phones.find((phone) => endsHere(phone, after(phone))) ?? phones.at(-1);
 }
 
-const INSIDE_CODE = /(?:\d[.,/-]|\b[A-Z]{2,5}-)$/;
+/** The later digits of a version, a decimal or a reference, unless they make a whole mobile number. */
+function isInsideCode(before: string, rest: string): boolean {
+  return (
+    /^(?!0[35789]\d(?:[ .]?\d){7}\b)\d/.test(rest) &&
+    /(?:\d[.,/-]|\b[A-Z]{2,5}-)$/.test(before) &&
+    !PHONE_LABEL.test(before)
+  );
+}
+
 const EXTENSION = /^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
 
 const SPELLED_OUT = new RegExp(
@@ -127,14 +136,14 @@ export function findPhones(typed: string): Span[] {
     if (index < end) continue;
     const before = textBefore(text, index, 30);
     const rest = textAfter(text, index);
-    if (/^\d/.test(rest) && index > end + 1 && INSIDE_CODE.test(before) && !PHONE_LABEL.test(before))
-      continue;
+    if (index > end + 1 && isInsideCode(before, rest)) continue;
     const phone = readPhone(before, rest);
     if (!phone) continue;
     const span = spanAt(index, phone + (EXTENSION.exec(rest.slice(phone.length))?.[0] ?? ''));
     if (phone.startsWith('(') && !phone.includes(')')) span.start += 1;
     spans.push(span);
-    end = span.end;
+    // With no 0 or + in front, it may be a postcode that ran into a phone, so its digits are read again.
+    if (/^[0+(]/.test(phone) || !/^ \d/.test(rest.slice(phone.length))) end = span.end;
   }
   return spans;
 }
