@@ -13,6 +13,9 @@ import { createTestDatabase } from './postgres';
 
 const run = promisify(execFile);
 
+/** As in `npm start`. */
+const HEAP_LIMIT = '--max-old-space-size=256';
+
 export const WEB_PAGE = '<!doctype html><title>The app</title>';
 
 /** Builds the server's release outside the checkout, and gives it a database and an inbox. */
@@ -38,7 +41,7 @@ export async function prepareRelease() {
 
   /** Starts a server process, and waits until it listens. */
   async function start(changes = {}) {
-    const child = spawn(process.execPath, ['server/main.mjs'], {
+    const child = spawn(process.execPath, [HEAP_LIMIT, 'server/main.mjs'], {
       ...optionsWith(changes),
       stdio: ['ignore', 'pipe', 'inherit'],
     });

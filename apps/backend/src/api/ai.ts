@@ -2,11 +2,11 @@ import { chatRequest, documentRequest, insightsRequest, stepsRequest } from '@de
 import { Router } from 'express';
 import type { Context } from '../core/context';
 import { answerQuestion, findStruggles, readDocument, suggestSteps } from '../services/ai/tasks';
-import { bodyOf, json } from './body';
+import { bodyOf, receiveBody } from './body';
 import { accountOf, premiumOnly, signedIn } from './guards';
 
 export function aiRoutes(context: Context): Router {
-  const guards = [signedIn(context), premiumOnly(context), json(192 * 1024)];
+  const guards = [signedIn(context), premiumOnly(context), receiveBody(192 * 1024)];
   return Router()
     .post('/ai/chat', ...guards, async (request, response) => {
       response.json(await answerQuestion(context, accountOf(response).id, bodyOf(request, chatRequest)));

@@ -5,19 +5,29 @@ import { deleteAccount } from '../services/accounts';
 import { signInWithApple } from '../services/appleSignIn';
 import { sendCode, signInWithCode } from '../services/emailSignIn';
 import { endSession } from '../services/sessions';
-import { bodyOf, json } from './body';
+import { bodyOf, receiveBody } from './body';
 import { accountOf, limitedByIp, signedIn, tokenOf } from './guards';
 
 export function authRoutes(context: Context): Router {
   return Router()
-    .post('/auth/email/request', limitedByIp(context, 'code requests'), json(), async (request, response) => {
-      await sendCode(context, bodyOf(request, codeRequest));
-      response.sendStatus(204);
-    })
-    .post('/auth/email/verify', limitedByIp(context, 'code tries'), json(), async (request, response) => {
-      response.json(await signInWithCode(context, bodyOf(request, verifyRequest)));
-    })
-    .post('/auth/apple', limitedByIp(context, 'Apple sign-ins'), json(), async (request, response) => {
+    .post(
+      '/auth/email/request',
+      limitedByIp(context, 'code requests'),
+      receiveBody(),
+      async (request, response) => {
+        await sendCode(context, bodyOf(request, codeRequest));
+        response.sendStatus(204);
+      },
+    )
+    .post(
+      '/auth/email/verify',
+      limitedByIp(context, 'code tries'),
+      receiveBody(),
+      async (request, response) => {
+        response.json(await signInWithCode(context, bodyOf(request, verifyRequest)));
+      },
+    )
+    .post('/auth/apple', limitedByIp(context, 'Apple sign-ins'), receiveBody(), async (request, response) => {
       response.json(await signInWithApple(context, bodyOf(request, appleRequest)));
     })
     .post('/auth/sign-out', async (request, response) => {

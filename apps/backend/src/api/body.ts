@@ -4,8 +4,17 @@ import { ApiError } from '../core/errors';
 
 const MOST_LEVELS = 32;
 
-export function json(mostBytes = 64 * 1024): RequestHandler {
-  return express.json({ limit: mostBytes, inflate: false });
+/** Keeps the body as bytes until `bodyOf` is called, since parsed JSON takes many times the memory. */
+export function receiveBody(mostBytes = 64 * 1024): RequestHandler {
+  return express.raw({ type: 'application/json', limit: mostBytes, inflate: false });
+}
+
+function parseJson(bytes: Buffer | undefined): unknown {
+  try {
+    return JSON.parse(bytes?.toString() ?? '');
+  } catch {
+    throw new ApiError('invalid_request', 'The body must be JSON, sent as application/json.');
+  }
 }
 
 function nestsDeeperThan(levels: number, value: unknown): boolean {
@@ -14,10 +23,11 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
 }
 
 export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
-  if (nestsDeeperThan(MOST_LEVELS, request.body)) {
+  const body = parseJson(request.body);
+  if (nestsDeeperThan(MOST_LEVELS, body)) {
     throw new ApiError('invalid_request', `The body nests deeper than ${MOST_LEVELS} levels.`);
   }
-  const result = schema.safeParse(request.body);
+  const result = schema.safeParse(body);
   if (result.success) return result.data;
 
   const field = result.error.issues[0]?.path.join('.');

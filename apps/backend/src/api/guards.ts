@@ -13,7 +13,7 @@ export function tokenOf(request: Request): string {
   return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
 }
 
-/** Lets only a signed-in user through. It goes before `json`, so that a stranger's body is never parsed. */
+/** Lets only a signed-in user through. It goes first, so that a stranger's body is never read. */
 export function signedIn(context: Context): RequestHandler {
   return async (request, response, next) => {
     response.set('Cache-Control', 'no-store');

@@ -1,5 +1,4 @@
 import { addDays, type Day } from '@desktide/shared/rules/days';
-import { jsonBytes } from '@desktide/shared/rules/text';
 import { AI_CONTEXT_DAYS } from '@desktide/shared/schemas/ai';
 import type { Body, Entry, RecordType } from '@desktide/shared/schemas/records';
 import { and, desc, eq, gte, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
@@ -8,7 +7,7 @@ import type { Context } from '../../core/context';
 import { HOUR } from '../../core/durations';
 import { records } from '../../models/records';
 
-/** What a model is shown of one record type: these fields alone, in so many bytes of JSON. */
+/** What a model is shown of one record type: these fields alone, of records that total `budget` bytes. */
 interface Excerpt {
   type: RecordType;
   fields: string[];
@@ -32,44 +31,49 @@ const ENTRIES: Excerpt = {
     'followUp',
     'tags',
   ] satisfies (keyof Entry)[],
-  budget: 64 * 1024,
+  budget: 96 * 1024,
 };
 
 const SKILLS: Excerpt = { type: 'skill', fields: ['name', 'level'], budget: 8 * 1024 };
 
-const MOST_RECORDS = 500;
+/** A larger record is passed over, so that it cannot crowd out the rest. */
+const LARGEST_RECORD = 32 * 1024;
 
 function isFilled(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : value !== null && value !== undefined;
 }
 
-/** Takes whole records in order, and passes over one that does not fit what is left of the budget. */
+/** Takes whole records in order until the budget is spent. */
 async function read<T>(
   { db }: Context,
   userId: string,
-  excerpt: Excerpt,
+  { type, fields, budget }: Excerpt,
   matching: SQL,
-  order: SQL[],
+  order: SQL,
 ): Promise<T[]> {
-  const { type, fields, budget } = excerpt;
-  const rows = await db
-    .select({ id: records.id, body: records.body })
+  const ranked = db
+    .select({
+      id: records.id,
+      body: records.body,
+      bytesSoFar: sql`sum(${records.bytes}) over (order by ${order} rows unbounded preceding)`.as(
+        'bytes_so_far',
+      ),
+    })
     .from(records)
-    .where(and(eq(records.userId, userId), eq(records.type, type), lte(records.bytes, budget), matching))
-    .orderBy(...order)
-    .limit(MOST_RECORDS);
+    .where(
+      and(eq(records.userId, userId), eq(records.type, type), lte(records.bytes, LARGEST_RECORD), matching),
+    )
+    .as('ranked');
+  const rows = await db
+    .select()
+    .from(ranked)
+    .where(lte(ranked.bytesSoFar, budget))
+    .orderBy(ranked.bytesSoFar);
 
-  const taken: T[] = [];
-  let left = budget;
-  for (const { id, body } of rows) {
+  return rows.map(({ id, body }) => {
     const filled = fields.map((field) => [field, body?.[field]]).filter(([, value]) => isFilled(value));
-    const shown = { id, ...Object.fromEntries(filled) };
-    const bytes = jsonBytes([shown]);
-    if (bytes > left) continue;
-    taken.push(shown);
-    left -= bytes;
-  }
-  return taken;
+    return { id, ...Object.fromEntries(filled) };
+  });
 }
 
 /** The user's entries of the last 90 days, newest first. */
@@ -78,13 +82,16 @@ export function recentEntries(context: Context, userId: string, today: Day): Pro
   const earliestToday = new Date(context.now() - 12 * HOUR).toISOString().slice(0, 10);
   const first = addDays(today > earliestToday ? today : earliestToday, 1 - AI_CONTEXT_DAYS);
   const day = sql`${records.body} ->> 'occurredOn'`;
-  return read(context, userId, ENTRIES, gte(day, first), [
-    desc(day),
-    desc(sql`${records.body} -> 'createdAt'`),
-  ]);
+  return read(
+    context,
+    userId,
+    ENTRIES,
+    gte(day, first),
+    sql`${day} desc, ${records.body} -> 'createdAt' desc`,
+  );
 }
 
 /** The user's skills, strongest first. */
 export function skillsOf(context: Context, userId: string): Promise<Body<'skill'>[]> {
-  return read(context, userId, SKILLS, isNotNull(records.body), [desc(sql`${records.body} -> 'level'`)]);
+  return read(context, userId, SKILLS, isNotNull(records.body), desc(sql`${records.body} -> 'level'`));
 }

@@ -1,8 +1,8 @@
 import { BATCH_BYTES, BATCH_RECORDS } from '@desktide/shared/schemas/limits';
 import type { SyncRecord } from '@desktide/shared/schemas/sync';
-import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../core/database';
-import { records } from '../../models/records';
+import type { Version } from './screen';
 
 /** Room for the server's copies of a push, which may be far larger than the versions pushed. */
 const COPIES_BYTES = 4 * BATCH_BYTES;
@@ -18,8 +18,8 @@ export interface Change {
  * Stores each version that is later than the server's. Taking sequence numbers locks the user's row until the
  * commit, so changes become visible in the order of their numbers, and no cursor steps over one.
  */
-export async function storeLater(db: Database, userId: string, versions: SyncRecord[]): Promise<void> {
-  const texts = versions.map((version) => JSON.stringify(version));
+export async function storeLater(db: Database, userId: string, versions: Version[]): Promise<void> {
+  const texts = versions.map(({ json }) => json);
   await db.execute(sql`
     with owner as (
       update users set last_seq = last_seq + ${texts.length} where id = ${userId}
@@ -37,36 +37,32 @@ export async function storeLater(db: Database, userId: string, versions: SyncRec
     where excluded.updated_at > records.updated_at`);
 }
 
-/** The user's records that match, in the order of their changes, as far as they fit. */
-function readPage(db: Database, userId: string, matching: SQL, mostBytes: number): Promise<Change[]> {
-  const inOrder = sql`over (order by ${records.seq} rows unbounded preceding)`;
-  const page = db
-    .select({
-      id: records.id,
-      type: records.type,
-      updatedAt: records.updatedAt,
-      body: records.body,
-      seq: records.seq,
-      more: sql<boolean>`lead(true, 1, false) ${inOrder}`.as('more'),
-      bytesSoFar: sql<number>`sum(${records.bytes}) ${inOrder}`.as('bytes_so_far'),
-    })
-    .from(records)
-    .where(and(eq(records.userId, userId), matching))
-    .orderBy(records.seq)
-    .limit(BATCH_RECORDS)
-    .as('page');
-  const { id, type, updatedAt, body, seq, more, bytesSoFar } = page;
-  return db
-    .select({ record: { id, type, updatedAt, body }, seq, more })
-    .from(page)
-    .where(lte(bytesSoFar, mostBytes))
-    .orderBy(seq);
+/** The user's records that `choice` picks, in the order of their changes, as far as they fit. */
+async function readPage(db: Database, userId: string, choice: SQL, mostBytes: number): Promise<Change[]> {
+  const { rows } = await db.execute<SyncRecord & Omit<Change, 'record'>>(sql`
+    select id, type, updated_at::float8 as "updatedAt", body, seq::float8, more
+    from (
+      select *, lead(true, 1, false) over so_far as more, sum(bytes) over so_far as bytes_so_far
+      from (select * from records where user_id = ${userId} and ${choice}) as chosen
+      window so_far as (order by seq rows unbounded preceding)
+      order by seq limit ${BATCH_RECORDS}
+    ) as page
+    where bytes_so_far <= ${mostBytes}
+    order by page.seq`);
+  return rows.map(({ id, type, updatedAt, body, seq, more }) => ({
+    record: { id, type, updatedAt, body },
+    seq,
+    more,
+  }));
 }
 
 export function readChanges(db: Database, userId: string, after: number): Promise<Change[]> {
-  return readPage(db, userId, gt(records.seq, after), BATCH_BYTES);
+  // Given a plain limit, a planner that takes the journal for a short one sorts all of it for every page.
+  // A limit that it cannot read makes it walk the index.
+  const choice = sql`seq > ${after} order by seq limit (select ${BATCH_RECORDS + 1}::int)`;
+  return readPage(db, userId, choice, BATCH_BYTES);
 }
 
 export function readCopies(db: Database, userId: string, ids: string[]): Promise<Change[]> {
-  return readPage(db, userId, sql`${records.id} = any(${sql.param(ids)})`, COPIES_BYTES);
+  return readPage(db, userId, sql`id = any(${sql.param(ids)})`, COPIES_BYTES);
 }
