@@ -2,10 +2,7 @@ import { PREFERENCE_IDS, type Preferences } from '@desktide/shared/content/prefe
 import { QUESTION_CHOICES, QUESTIONS } from '@desktide/shared/content/questions';
 import type { Day } from '@desktide/shared/rules/days';
 import { tagsOf } from '@desktide/shared/rules/entryTags';
-import { sum } from '@desktide/shared/rules/lists';
 import type { Body, RecordType } from '@desktide/shared/schemas/records';
-
-const DIMENSIONS = ['clarity', 'boundaries', 'communication', 'growth', 'resilience'];
 
 /** A record as /sync takes it, with the body that goes with its type. */
 export type JournalRecord<T extends RecordType = RecordType> = {
@@ -40,14 +37,6 @@ export function entryBody(
     ...fields,
     tags: fields.tags ?? tagsOf(fields),
   };
-}
-
-export function assessmentBody(answers: number[], takenAt: number): Body<'assessment'> {
-  const dimensionScores = DIMENSIONS.map((name, index) => ({
-    name,
-    score: sum(answers.slice(index * 3, index * 3 + 3)) / 3,
-  }));
-  return { answers, dimensionScores, total: sum(answers), takenAt };
 }
 
 /** Stamped at the start of time, so that any choice made in the app wins over them. */

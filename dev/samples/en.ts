@@ -404,41 +404,9 @@ export const DESIGNER: Story = {
   lastSaturday: [{ at: '10:20', mood: 4, note: 'Market, then a long run. The laptop stayed in its bag.' }],
   lastSunday: [{ at: '19:40', mood: 3, note: 'Wrote the three things that matter this week on a card.' }],
   topics: [
-    {
-      catalogueId: 'boundaries',
-      name: 'Keeping work boundaries',
-      tag: 'after-hours',
-      daysAgo: 18,
-      steps: [
-        { text: 'Choose your finishing time in the morning and put it in the calendar', daysAgo: 15 },
-        { text: 'Turn off work notifications on your phone after seven', daysAgo: 8 },
-        { text: 'Block 30 minutes with no chat open' },
-        { text: 'Answer one new request with "What should it replace?"' },
-        { text: 'Write tomorrow’s first task down before you close the laptop' },
-      ],
-    },
-    {
-      catalogueId: 'candid-feedback',
-      name: 'Candid feedback',
-      daysAgo: 9,
-      steps: [
-        { text: 'Write down one thing you have put off saying, and to whom', daysAgo: 6 },
-        { text: 'Describe what you saw and its effect, in two sentences' },
-        { text: 'Ask for ten minutes in private, and say it' },
-        { text: 'Ask how it looked from their side' },
-      ],
-    },
-    {
-      catalogueId: 'listening',
-      name: 'Listening',
-      daysAgo: 54,
-      steps: [
-        { text: 'Before you answer, say back what you heard in one sentence', daysAgo: 46 },
-        { text: 'Count to three after someone stops speaking', daysAgo: 41 },
-        { text: 'Keep the laptop shut through one whole conversation', daysAgo: 35 },
-        { text: 'Ask one more question before you give your view', daysAgo: 27 },
-      ],
-    },
+    { catalogueId: 'boundaries', tag: 'after-hours', daysAgo: 18, ticked: [15, 8] },
+    { catalogueId: 'candid-feedback', daysAgo: 9, ticked: [6] },
+    { catalogueId: 'listening', daysAgo: 54, ticked: [50, 46, 41, 35, 27] },
   ],
   assessments: [
     { daysAgo: 75, answers: [2, 3, 2, 3, 2, 3, 3, 2, 3, 4, 4, 3, 3, 3, 3] },

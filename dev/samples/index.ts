@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
+import { CATALOGUE } from '@desktide/shared/content/catalogue/words';
 import type { Language } from '@desktide/shared/content/languages';
+import { assessmentBody } from '@desktide/shared/rules/assessment';
 import { addDays, daysEnding, weekdayOf, type Day } from '@desktide/shared/rules/days';
 import type { Body, RecordType } from '@desktide/shared/schemas/records';
-import { assessmentBody, entryBody, localTime, preferenceRecords, type JournalRecord } from './bodies';
+import { entryBody, localTime, preferenceRecords, type JournalRecord } from './bodies';
 import { DESIGNER } from './en';
 import type { CheckIn, Page, Reflection, Story } from './story';
 import { NURSE } from './vi';
@@ -20,7 +22,7 @@ export function sampleJournal(language: Language, today: Day): JournalRecord[] {
   return [
     ...preferenceRecords({ language, onboarded: true }),
     ...entries(story, today),
-    ...story.topics.flatMap((topic) => topicAndSteps(topic, today)),
+    ...story.topics.flatMap((topic) => topicAndSteps(topic, language, today)),
     ...story.assessments.map(({ answers, daysAgo }) => {
       const takenAt = evening(today, daysAgo);
       return record('assessment', answers, takenAt, assessmentBody(answers, takenAt));
@@ -58,24 +60,29 @@ function entry(written: CheckIn | Reflection, occurredOn: Day): JournalRecord {
   return record('entry', written, createdAt, body);
 }
 
-function topicAndSteps({ daysAgo, steps, ...topic }: Story['topics'][number], today: Day): JournalRecord[] {
-  const ticked = steps.flatMap((step) => step.daysAgo ?? []);
+function topicAndSteps(
+  { daysAgo, ticked, ...topic }: Story['topics'][number],
+  language: Language,
+  today: Day,
+): JournalRecord[] {
+  const { name, steps } = CATALOGUE[language][topic.catalogueId];
   const lastTouched = Math.min(daysAgo, ...ticked);
   const done = ticked.length === steps.length;
   return [
     record('topic', topic.catalogueId, evening(today, lastTouched), {
       ...topic,
+      name,
       source: topic.tag ? 'pattern' : 'manual',
       status: done ? 'done' : 'active',
       createdAt: evening(today, daysAgo),
       completedOn: done ? addDays(today, -lastTouched) : null,
     }),
-    ...steps.map((step, order) =>
-      record('topicStep', step.text, evening(today, step.daysAgo ?? daysAgo), {
+    ...steps.map((text, order) =>
+      record('topicStep', text, evening(today, ticked[order] ?? daysAgo), {
         topicId: stableId('topic', topic.catalogueId),
-        text: step.text,
+        text,
         order,
-        doneAt: step.daysAgo ? evening(today, step.daysAgo) : null,
+        doneAt: ticked[order] ? evening(today, ticked[order]) : null,
       }),
     ),
   ];

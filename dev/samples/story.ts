@@ -1,9 +1,8 @@
+import type { CatalogueId } from '@desktide/shared/content/catalogue/topics';
 import type { Choice } from '@desktide/shared/content/questions';
 import type { EventType, Value } from '@desktide/shared/content/reflection';
 import type { Tag } from '@desktide/shared/content/tags';
 import type { Body } from '@desktide/shared/schemas/records';
-
-type CatalogueId = 'listening' | 'candid-feedback' | 'boundaries';
 
 export interface CheckIn {
   /** Local time, `HH:mm`. */
@@ -40,11 +39,10 @@ export interface Story {
   lastSunday: Page;
   topics: {
     catalogueId: CatalogueId;
-    name: string;
     tag?: Tag;
     daysAgo: number;
-    /** A topic is done when all of its steps are. */
-    steps: { text: string; daysAgo?: number }[];
+    /** How many days ago each of its first steps was ticked. */
+    ticked: number[];
   }[];
   assessments: { daysAgo: number; answers: number[] }[];
   milestones: (Omit<Body<'milestone'>, 'date'> & { daysAgo: number })[];

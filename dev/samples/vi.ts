@@ -366,42 +366,9 @@ export const NURSE: Story = {
   ],
   lastSunday: [{ at: '20:10', mood: 4, note: 'Về ngoại ăn cơm. Ủi sẵn đồng phục cho cả tuần.' }],
   topics: [
-    {
-      catalogueId: 'listening',
-      name: 'Lắng nghe',
-      tag: 'client-friction',
-      daysAgo: 13,
-      steps: [
-        { text: 'Để người đối diện nói hết câu rồi mới trả lời', daysAgo: 10 },
-        { text: 'Dừng tay và nhìn họ khi họ đang nói', daysAgo: 5 },
-        { text: 'Nhắc lại điều vừa nghe bằng một câu ngắn' },
-        { text: 'Hỏi thêm một câu trước khi giải thích' },
-        { text: 'Cuối ca, ghi lại một điều biết được nhờ lắng nghe' },
-      ],
-    },
-    {
-      catalogueId: 'boundaries',
-      name: 'Giữ ranh giới công việc',
-      daysAgo: 20,
-      steps: [
-        { text: 'Ăn trưa ở ngoài phòng làm việc, đủ hai mươi phút', daysAgo: 16 },
-        { text: 'Nói "để em xem lại" trước khi nhận thêm việc' },
-        { text: 'Tắt thông báo nhóm của khoa sau tám giờ tối' },
-        { text: 'Bàn giao việc còn dở thay vì ở lại làm nốt' },
-      ],
-    },
-    {
-      catalogueId: 'candid-feedback',
-      name: 'Góp ý thẳng thắn',
-      tag: 'colleague-friction',
-      daysAgo: 41,
-      steps: [
-        { text: 'Viết ra điều bạn còn ngại nói, và nói với ai', daysAgo: 39 },
-        { text: 'Tả sự việc và ảnh hưởng của nó trong hai câu', daysAgo: 37 },
-        { text: 'Xin mười phút nói chuyện riêng', daysAgo: 33 },
-        { text: 'Một tuần sau, hỏi lại xem họ thấy thế nào', daysAgo: 26 },
-      ],
-    },
+    { catalogueId: 'listening', tag: 'client-friction', daysAgo: 13, ticked: [10, 5] },
+    { catalogueId: 'boundaries', daysAgo: 20, ticked: [16] },
+    { catalogueId: 'candid-feedback', tag: 'colleague-friction', daysAgo: 41, ticked: [39, 37, 33, 26] },
   ],
   assessments: [
     { daysAgo: 80, answers: [4, 3, 4, 2, 2, 1, 2, 3, 2, 3, 4, 3, 3, 3, 4] },

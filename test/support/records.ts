@@ -1,6 +1,7 @@
+import { assessmentBody } from '@desktide/shared/rules/assessment';
 import { addDays } from '@desktide/shared/rules/days';
 import type { Body, Item, RecordType } from '@desktide/shared/schemas/records';
-import { assessmentBody, entryBody, localTime, type JournalRecord } from '../../dev/samples/bodies';
+import { entryBody, localTime, type JournalRecord } from '../../dev/samples/bodies';
 
 export { preferenceRecords, type JournalRecord } from '../../dev/samples/bodies';
 

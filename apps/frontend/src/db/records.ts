@@ -19,11 +19,15 @@ export interface Records {
   ): Promise<Item<T>[]>;
   /** Stores all of the writes as pending, or none. Writing an id again replaces it. */
   write(...writes: Write[]): Promise<void>;
-  /** Rewrites a record from its stored body, which is null if it is missing. Undefined leaves it alone. */
+  /**
+   * Rewrites a record from its stored body, which is null if it is missing. Undefined leaves it alone.
+   * A `derived` change is the app's own, and is stamped so as to lose to any edit made on another phone.
+   */
   revise<T extends RecordType>(
     type: T,
     id: string,
     next: (stored: Body<T> | null) => Body<T> | undefined,
+    options?: { derived: boolean },
   ): Promise<void>;
 }
 
@@ -37,7 +41,7 @@ export function itemOf<T extends RecordType>({ id, body }: ItemRow): Item<T> {
 }
 
 export function createRecords(database: Database, changes: Changes, now: () => number): Records {
-  async function store(sql: Sql, writes: Write[]): Promise<void> {
+  async function store(sql: Sql, writes: Write[], time = now()): Promise<void> {
     for (const { type, body } of writes) {
       const refusal = body && refusalOf(type, body);
       if (refusal) throw new Failure(refusal);
@@ -51,7 +55,7 @@ export function createRecords(database: Database, changes: Changes, now: () => n
     // An edit must beat the version it was made from, even on a phone whose clock is slow.
     const stamped = writes.map((write) => ({
       ...write,
-      updatedAt: Math.max(now(), (stamps.get(write.id) ?? 0) + 1),
+      updatedAt: Math.max(time, (stamps.get(write.id) ?? 0) + 1),
     }));
     await putVersions(sql, stamped, 'pending');
   }
@@ -76,11 +80,11 @@ export function createRecords(database: Database, changes: Changes, now: () => n
       await database.transaction((sql) => store(sql, writes));
       changes.announce({ subjects: writes.map(({ type }) => type), toSend: true });
     },
-    async revise(type, id, next) {
+    async revise(type, id, next, options) {
       await database.transaction(async (sql) => {
         const [row] = await sql.getAllAsync<ItemRow>(SELECT_ONE, [id, type]);
         const body = next(row ? (JSON.parse(row.body) as Body<typeof type>) : null);
-        if (body) await store(sql, [{ type, id, body } as Write]);
+        if (body) await store(sql, [{ type, id, body } as Write], options?.derived ? 0 : now());
       });
       changes.announce({ subjects: [type], toSend: true });
     },

@@ -1,10 +1,12 @@
 import { createChanges } from '../db/changes';
 import { createRecords } from '../db/records';
+import { createAssessments, type Assessments } from './assessments';
 import type { Account, Base } from './base';
 import { createEntries, type Entries } from './entries';
 import { createInsights, type Insights } from './insights';
 import { createPreferences, type PreferenceStore } from './preferences';
 import { createSync, type Sync } from './sync';
+import { createTopics, type Topics } from './topics';
 import { createWatcher, type Watcher } from './watcher';
 
 /** The stores of the signed-in account. */
@@ -13,6 +15,8 @@ export interface Journal {
   watch: Watcher;
   entries: Entries;
   insights: Insights;
+  topics: Topics;
+  assessments: Assessments;
   preferences: PreferenceStore;
   sync: Sync;
   close(): Promise<void>;
@@ -30,6 +34,8 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     watch: createWatcher(base),
     entries: createEntries(base),
     insights: createInsights(base),
+    topics: createTopics(base),
+    assessments: createAssessments(base),
     preferences: createPreferences(base),
     sync: createSync(base),
     close() {

@@ -52,7 +52,7 @@ function spansEnoughDays(entries: readonly Logged[]): boolean {
 }
 
 /** Fisher's exact test: the chance that `drawn` of `total` entries include `overlap` or more of a group. */
-function chanceOfOverlap(overlap: number, drawn: number, group: number, total: number): number {
+export function chanceOfOverlap(overlap: number, drawn: number, group: number, total: number): number {
   let chance = 0;
   for (let hits = overlap; hits <= Math.min(drawn, group); hits++) {
     chance += Math.exp(
