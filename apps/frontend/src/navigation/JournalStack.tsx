@@ -1,10 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AssessmentFormScreen } from '../screens/assessment/AssessmentFormScreen';
+import { AssessmentResultScreen } from '../screens/assessment/AssessmentResultScreen';
+import { AssessmentScreen } from '../screens/assessment/AssessmentScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TopicScreen } from '../screens/topic/TopicScreen';
+import { TopicFormScreen } from '../screens/topicForm/TopicFormScreen';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -17,10 +22,15 @@ export function JournalStack(): ReactNode {
       <Screen name="Tabs" component={Tabs} />
       <Screen name="Entry" getComponent={() => EntryScreen} />
       <Screen name="Pattern" getComponent={() => PatternScreen} />
+      <Screen name="Topic" getComponent={() => TopicScreen} />
+      <Screen name="Assessment" getComponent={() => AssessmentScreen} />
+      <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
       <Screen name="Settings" getComponent={() => SettingsScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />
+        <Screen name="TopicForm" getComponent={() => TopicFormScreen} />
+        <Screen name="AssessmentForm" getComponent={() => AssessmentFormScreen} />
       </Group>
     </Navigator>
   );

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ export function Tabs(): ReactNode {
     <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Screen name="Today" component={TodayScreen} />
       <Screen name="Insights" getComponent={() => InsightsScreen} />
+      <Screen name="Practice" getComponent={() => PracticeScreen} />
     </Navigator>
   );
 }

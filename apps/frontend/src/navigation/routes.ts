@@ -1,3 +1,4 @@
+import type { ReadyMade } from '@desktide/shared/content/catalogue/topics';
 import type { Tag } from '@desktide/shared/content/tags';
 import type { Day } from '@desktide/shared/rules/days';
 import type { Mood } from '@desktide/shared/rules/moods';
@@ -7,6 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabRoutes = {
   Today: undefined;
   Insights: undefined;
+  Practice: undefined;
 };
 
 export type Routes = {
@@ -16,6 +18,11 @@ export type Routes = {
   Reflection: { editId?: string; aboutId?: string } | undefined;
   Entry: { id: string };
   Pattern: { tag: Tag };
+  Topic: { id: string };
+  TopicForm: { editId?: string; readyMade?: ReadyMade } | undefined;
+  Assessment: undefined;
+  AssessmentForm: { editId: string } | undefined;
+  AssessmentResult: { id: string };
   Settings: undefined;
 };
 

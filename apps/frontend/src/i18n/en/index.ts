@@ -1,3 +1,4 @@
+export { assessment } from './assessment';
 export { checkIn } from './checkIn';
 export { common } from './common';
 export { entry } from './entry';
@@ -6,6 +7,7 @@ export { failure } from './failure';
 export { insights } from './insights';
 export { moods } from './moods';
 export { pattern } from './pattern';
+export { practice } from './practice';
 export { reflection } from './reflection';
 export { settings } from './settings';
 export { tags } from './tags';

@@ -15,6 +15,7 @@ import { useStartReflection } from '../../hooks/useStartReflection';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryFields } from './EntryFields';
 import { EntryTags } from './EntryTags';
+import { LinkedTopic } from './LinkedTopic';
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +62,7 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
       }
     >
       <EntryFields entry={entry} />
+      {entry.topicId !== null && <LinkedTopic id={entry.topicId} />}
       <EntryTags entry={entry} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageTitle } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { AssessmentRow } from './AssessmentRow';
 import { MoodCard } from './MoodCard';
 import { PatternLists } from './PatternLists';
 
@@ -12,6 +13,7 @@ export function InsightsScreen(): ReactNode {
       <PageTitle title={t('common.tabs.Insights')} />
       <MoodCard />
       <PatternLists />
+      <AssessmentRow />
     </Screen>
   );
 }

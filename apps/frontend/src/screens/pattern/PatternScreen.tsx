@@ -1,3 +1,4 @@
+import { TAG_TOPICS } from '@desktide/shared/content/catalogue/topics';
 import type { Evidence } from '@desktide/shared/rules/evidence';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { Header } from '../../components/Header';
 import { Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { TopicOffer } from '../../components/topics/rows';
 import { useJournal } from '../../hooks/useApp';
 import { useDayName } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
@@ -17,16 +19,19 @@ import { dotted, valueNames } from '../../i18n/entryWords';
 import type { ScreenProps } from '../../navigation/routes';
 import { EvidenceCard } from './EvidenceCard';
 import { MatchedWords } from './MatchedWords';
+import { StartPractising } from './StartPractising';
 
 export function PatternScreen({ route }: ScreenProps<'Pattern'>): ReactNode {
   const { t } = useTranslation();
-  const evidence = useQuery(useJournal().insights.evidence(route.params.tag, useToday()));
+  const { tag } = route.params;
+  const evidence = useQuery(useJournal().insights.evidence(tag, useToday()));
   return (
-    <Screen header={<Header title={t('pattern.title')} />}>
+    <Screen header={<Header title={t('pattern.title')} />} footer={<StartPractising tag={tag} />}>
       {evidence ? (
         <>
           <EvidenceCard {...evidence} />
           <Takeaways {...evidence} />
+          <TopicOffer title={t('practice.leadsTo')} catalogueId={TAG_TOPICS[tag]} tag={tag} />
           <LinkedEntries {...evidence} />
         </>
       ) : (

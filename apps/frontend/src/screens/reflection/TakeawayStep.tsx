@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
 import { Heading, Text } from '../../components/Text';
 import { Example, guideOf, SoFar, type StepProps } from './parts';
+import { TopicChoice } from './TopicChoice';
 
 export function TakeawayStep({ form, onChange }: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function TakeawayStep({ form, onChange }: StepProps): ReactNode {
         onChangeText={(takeaway) => onChange({ takeaway })}
       />
       <Example text={t(`events.${guide}.takeaway`)} />
+      <TopicChoice form={form} onChange={onChange} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday, useWatched } from '../../hooks/useWatched';
 import { LogCard } from './LogCard';
+import { SmallStep } from './SmallStep';
 import { StreakBadge } from './StreakBadge';
 import { TakeawayCard } from './TakeawayCard';
 
@@ -42,6 +43,7 @@ export function TodayScreen(): ReactNode {
       />
       <LogCard />
       <TodaysEntries />
+      <SmallStep />
     </Screen>
   );
 }
