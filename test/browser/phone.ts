@@ -12,7 +12,10 @@ export function phoneOptions(language: Language): BrowserContextOptions {
 
 /** What the app keeps in localStorage once that user has signed in. */
 export function storedSession({ token, user, email }: TestUser) {
-  return { name: 'desktide.session', value: JSON.stringify({ token, userId: user.id, email }) };
+  return {
+    name: 'desktide.session',
+    value: JSON.stringify({ token, userId: user.id, email, isNew: !user.onboarded }),
+  };
 }
 
 export async function pushRecords(account: TestUser, records: unknown[]) {

@@ -8,17 +8,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { DialogHost } from './components/DialogHost';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { Themed } from './components/Themed';
 import { ToastHost } from './components/ToastHost';
 import { AppContext } from './hooks/useApp';
 import { createI18n } from './i18n';
 import { Root } from './navigation/Root';
 import type { Services } from './platform/services';
+import { CrashScreen } from './screens/launch/CrashScreen';
 import { createStores } from './stores/app';
 import { FONTS } from './theme/typography';
 
 export function createApp(services: Services): ComponentType {
   const app = createStores(services);
+  services.onUncaught(app.reportCrash);
   const i18n = createI18n(app.appearance.state.getState().language);
   app.appearance.state.subscribe(({ language }) => void i18n.changeLanguage(language));
 
@@ -41,7 +44,9 @@ export function createApp(services: Services): ComponentType {
           <AppContext value={app}>
             <I18nextProvider i18n={i18n}>
               <Themed>
-                {ready && <Root />}
+                <ErrorBoundary onError={app.reportCrash} fallback={(retry) => <CrashScreen onBack={retry} />}>
+                  {ready && <Root />}
+                </ErrorBoundary>
                 <DialogHost />
                 <ToastHost />
               </Themed>

@@ -1,7 +1,7 @@
 import type { Mood } from '@desktide/shared/rules/moods';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { G, Path, Svg } from 'react-native-svg';
 import { FACE_INK, MOOD_COLORS } from '../theme/colors';
 
 const EYES = 'M14.5 16.5v.6M25.5 16.5v.6';
@@ -23,10 +23,19 @@ export function MoodFace({ mood, size, label }: { mood: Mood; size: number; labe
       aria-hidden={!label}
       style={{ width: size, height: size, borderRadius: size, backgroundColor: MOOD_COLORS[mood] }}
     >
-      <Svg width={size} height={size} viewBox="0 0 40 40" stroke={FACE_INK} strokeLinecap="round">
-        <Path d={EYES} strokeWidth={3.6} />
-        <Path d={MOUTHS[mood]} strokeWidth={2} strokeLinejoin="round" fill={mood === 5 ? FACE_INK : 'none'} />
+      <Svg width={size} height={size} viewBox="0 0 40 40">
+        <MoodFeatures mood={mood} />
       </Svg>
     </View>
+  );
+}
+
+/** The eyes and mouth alone, as SVG in a square of 40. */
+export function MoodFeatures({ mood }: { mood: Mood }): ReactNode {
+  return (
+    <G stroke={FACE_INK} strokeLinecap="round">
+      <Path d={EYES} strokeWidth={3.6} />
+      <Path d={MOUTHS[mood]} strokeWidth={2} strokeLinejoin="round" fill={mood === 5 ? FACE_INK : 'none'} />
+    </G>
   );
 }

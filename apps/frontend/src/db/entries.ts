@@ -41,3 +41,10 @@ export async function loggedBetween(database: Database, first: Day, last: Day): 
   );
   return JSON.parse(row?.entries ?? '[]') as Logged[];
 }
+
+export async function countEntries(database: Database): Promise<number> {
+  const [row] = await database.all<{ count: number }>(
+    "SELECT count(*) AS count FROM records WHERE type = 'entry' AND day IS NOT NULL",
+  );
+  return row?.count ?? 0;
+}

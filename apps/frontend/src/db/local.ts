@@ -21,3 +21,11 @@ export function localValue<T>(database: Database, key: string): LocalValue<T> {
     set: (value) => database.transaction((sql) => putLocal(sql, key, value)),
   };
 }
+
+/** Whether any form has a draft that has not become a record. */
+export async function hasDraft(database: Database): Promise<boolean> {
+  const drafts = await database.all(
+    "SELECT 1 FROM local WHERE key LIKE 'draft.%' AND value ->> 'id' NOT IN (SELECT id FROM records)",
+  );
+  return drafts.length > 0;
+}

@@ -7,6 +7,7 @@ import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TopicScreen } from '../screens/topic/TopicScreen';
 import { TopicFormScreen } from '../screens/topicForm/TopicFormScreen';
@@ -26,6 +27,7 @@ export function JournalStack(): ReactNode {
       <Screen name="Assessment" getComponent={() => AssessmentScreen} />
       <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
       <Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />

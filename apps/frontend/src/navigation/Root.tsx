@@ -1,10 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { JournalContext, useApp } from '../hooks/useApp';
+import { JournalContext, useApp, useJournal } from '../hooks/useApp';
+import { useQuery } from '../hooks/useQuery';
 import { OpenFailedScreen } from '../screens/launch/OpenFailedScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useTheme } from '../theme';
 import { JournalStack } from './JournalStack';
+import { SignInStack } from './SignInStack';
 
 /** Chooses what to show from the state of the session. */
 export function Root(): ReactNode {
@@ -16,12 +19,22 @@ export function Root(): ReactNode {
   }, [dark, colors]);
 
   if (session.status === 'failed') return <OpenFailedScreen reason={session.reason} />;
-  if (session.status !== 'open') return null;
+  if (session.status === 'starting') return null;
   return (
-    <JournalContext value={session.journal}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <JournalStack />
-      </NavigationContainer>
-    </JournalContext>
+    <NavigationContainer key={session.status} theme={navigationTheme} documentTitle={{ enabled: false }}>
+      {session.status === 'signedOut' ? (
+        <SignInStack reason={session.reason} />
+      ) : (
+        <JournalContext value={session.journal}>
+          {session.journal.account.isNew ? <OnboardingFirst /> : <JournalStack />}
+        </JournalContext>
+      )}
+    </NavigationContainer>
   );
+}
+
+function OnboardingFirst(): ReactNode {
+  const preferences = useQuery(useJournal().preferences.all);
+  if (!preferences) return null;
+  return preferences.onboarded ? <JournalStack /> : <OnboardingScreen />;
 }

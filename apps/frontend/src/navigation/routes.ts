@@ -4,6 +4,7 @@ import type { Day } from '@desktide/shared/rules/days';
 import type { Mood } from '@desktide/shared/rules/moods';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FailureCode } from '../platform/failure';
 
 export type TabRoutes = {
   Today: undefined;
@@ -12,6 +13,9 @@ export type TabRoutes = {
 };
 
 export type Routes = {
+  /** `reason` is why the last session ended, unless the user signed out. */
+  SignIn: { reason: FailureCode | null };
+  SignInCode: { email: string; resendAt: number };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CheckIn: { mood?: Mood; day?: Day; editId?: string } | undefined;
   /** `aboutId` is the check-in that the reflection starts from. */
@@ -24,6 +28,7 @@ export type Routes = {
   AssessmentForm: { editId: string } | undefined;
   AssessmentResult: { id: string };
   Settings: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

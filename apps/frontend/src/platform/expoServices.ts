@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import config from '../../app.json';
 import type { Services, Watched } from './services';
 
 function watchNetwork(): Watched<boolean> {
@@ -17,9 +19,11 @@ function watchNetwork(): Watched<boolean> {
 /** The services that Expo gives alike on a phone and in a browser. */
 export function expoServices(): Pick<
   Services,
-  'languages' | 'inForeground' | 'online' | 'now' | 'newId' | 'tick'
+  'build' | 'openPage' | 'languages' | 'inForeground' | 'online' | 'now' | 'newId' | 'tick'
 > {
   return {
+    build: { appVersion: config.expo.version, platform: Platform.OS },
+    openPage: (url) => openBrowserAsync(url),
     languages: getLocales().map((locale) => locale.languageCode),
     inForeground: {
       get: () => AppState.currentState === 'active',

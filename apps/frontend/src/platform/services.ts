@@ -1,3 +1,4 @@
+import type { AppleSignIn } from './apple';
 import type { Databases } from './databases';
 import type { Sharing } from './sharing';
 
@@ -19,6 +20,9 @@ export interface Services {
   serverUrl: string;
   databases: Databases;
   vault: Vault;
+  /** Null where the device has no Sign in with Apple. */
+  apple: AppleSignIn | null;
+  build: { appVersion: string; platform: string };
   sharing: Sharing;
   /** Language codes, most wanted first. */
   languages: readonly (string | null)[];
@@ -29,4 +33,8 @@ export interface Services {
   newId(): string;
   /** A light tap that confirms a save. */
   tick(): void;
+  /** Shows a web page over the app. */
+  openPage(url: string): Promise<unknown>;
+  /** Tells of each error and rejection that nothing caught. */
+  onUncaught(listener: (error: unknown) => Promise<void>): void;
 }

@@ -1,8 +1,10 @@
 import type { Services } from '../platform/services';
 import { createAppearance, type Appearance } from './appearance';
 import { createClock, type Clock } from './clock';
+import { createCrashReporter, type CrashReporter } from './crashes';
 import { createDialogs, type Dialogs } from './dialogs';
 import { createSession, type Session } from './session';
+import { createSignIn, type SignIn } from './signIn';
 import { createToasts, type Toasts } from './toasts';
 
 /** The stores of one device. Those of the signed-in account are in the session's journal. */
@@ -13,16 +15,24 @@ export interface App {
   toasts: Toasts;
   dialogs: Dialogs;
   session: Session;
+  signIn: SignIn;
+  reportCrash: CrashReporter;
 }
 
 export function createStores(services: Services): App {
   const appearance = createAppearance(services);
+  const dialogs = createDialogs();
+  const session = createSession(services, appearance);
+  // A question about one journal must not stay over the next screen.
+  session.state.subscribe(() => dialogs.state.getState().asked?.answer(null));
   return {
     services,
     appearance,
     clock: createClock(services),
     toasts: createToasts(),
-    dialogs: createDialogs(),
-    session: createSession(services, appearance),
+    dialogs,
+    session,
+    signIn: createSignIn(services, appearance, session),
+    reportCrash: createCrashReporter(services),
   };
 }

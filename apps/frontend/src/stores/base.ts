@@ -8,6 +8,8 @@ import type { Appearance } from './appearance';
 export interface Account {
   userId: string;
   email: string | null;
+  /** At sign-in it had not been through onboarding, on any device. */
+  isNew: boolean;
 }
 
 /** What every store of an open journal is built from. */

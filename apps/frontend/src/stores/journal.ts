@@ -5,6 +5,7 @@ import type { Account, Base } from './base';
 import { createEntries, type Entries } from './entries';
 import { createInsights, type Insights } from './insights';
 import { createPreferences, type PreferenceStore } from './preferences';
+import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
 import { createSync, type Sync } from './sync';
 import { createTopics, type Topics } from './topics';
 import { createWatcher, type Watcher } from './watcher';
@@ -18,6 +19,7 @@ export interface Journal {
   topics: Topics;
   assessments: Assessments;
   preferences: PreferenceStore;
+  replacedTexts: ReplacedTexts;
   sync: Sync;
   close(): Promise<void>;
 }
@@ -37,6 +39,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     topics: createTopics(base),
     assessments: createAssessments(base),
     preferences: createPreferences(base),
+    replacedTexts: createReplacedTexts(base),
     sync: createSync(base),
     close() {
       life.abort();

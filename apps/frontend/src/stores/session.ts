@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { deleteAccount, endSession } from '../api/auth';
 import { createApi } from '../api/client';
 import { openDatabase } from '../db/database';
 import { failureCode, type FailureCode } from '../platform/failure';
@@ -7,6 +8,7 @@ import type { Services } from '../platform/services';
 import type { Appearance } from './appearance';
 import type { Account } from './base';
 import { createJournal, type Journal } from './journal';
+import type { Unsent } from './sync';
 
 const KEY = 'desktide.session';
 
@@ -25,8 +27,9 @@ export interface Session {
   /** Opens the journal of whoever is signed in, with no network. Call it again to retry. */
   start(): Promise<void>;
   begin(signedIn: SignedIn): Promise<void>;
-  /** A journal that is not wiped waits on the device for the same account. */
-  end(how: { wipe: boolean; reason?: FailureCode }): Promise<void>;
+  /** Sends what it can, then asks. A journal with anything unsent waits here for the same account. */
+  signOut(confirm: (unsent: Unsent | null) => Promise<boolean>): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 function fileOf({ userId }: Account): string {
@@ -38,18 +41,34 @@ export function createSession(services: Services, appearance: Appearance): Sessi
   const state = createStore<SessionState>(() => ({ status: 'starting' }));
   const become = (next: SessionState): void => state.setState(next, true);
   const inTurn = pLimit(1);
+  let api = createApi(services);
 
   function openJournal(): Journal | null {
     const current = state.getState();
     return current.status === 'open' ? current.journal : null;
   }
 
+  function end({ wipe, reason }: { wipe: boolean; reason: FailureCode | null }): Promise<void> {
+    return inTurn(async () => {
+      const journal = openJournal();
+      if (!journal) return;
+      become({ status: 'starting' });
+      try {
+        await journal.close();
+        if (wipe) await databases.remove(fileOf(journal.account));
+        await vault.remove(KEY);
+      } finally {
+        become({ status: 'signedOut', reason });
+      }
+    });
+  }
+
   async function open({ token, ...account }: SignedIn): Promise<void> {
     const database = await openDatabase(databases, fileOf(account));
-    const api = createApi(services, {
+    api = createApi(services, {
       token,
       onRefused(reason) {
-        if (openJournal() === journal) void session.end({ wipe: reason === 'account_deleted', reason });
+        if (openJournal() === journal) void end({ wipe: reason === 'account_deleted', reason });
       },
     });
     const journal = createJournal({ services, appearance, account, database, api });
@@ -73,20 +92,19 @@ export function createSession(services: Services, appearance: Appearance): Sessi
       await inTurn(() => vault.set(KEY, JSON.stringify(signedIn)));
       await session.start();
     },
-    end: ({ wipe, reason }) =>
-      inTurn(async () => {
-        const journal = openJournal();
-        if (!journal) return;
-        become({ status: 'starting' });
-        try {
-          await journal.close();
-          if (wipe) await databases.remove(fileOf(journal.account));
-          await vault.remove(KEY);
-          services.sharing.tidy();
-        } finally {
-          become({ status: 'signedOut', reason: reason ?? null });
-        }
-      }),
+    async signOut(confirm) {
+      const sync = openJournal()?.sync;
+      if (!sync) return;
+      await sync.flush();
+      if (!(await confirm(await sync.unsent()))) return;
+      await end({ wipe: (await sync.unsent()) === null, reason: null });
+      // Offline, the token is only forgotten, and lapses on the server from disuse.
+      endSession(api).catch(() => {});
+    },
+    async deleteAccount() {
+      await deleteAccount(api);
+      await end({ wipe: true, reason: 'account_deleted' });
+    },
   };
   return session;
 }

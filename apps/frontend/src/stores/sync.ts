@@ -1,5 +1,7 @@
 import { BATCH_BYTES } from '@desktide/shared/schemas/limits';
+import { countEntries } from '../db/entries';
 import { hasUnreadable, takeNowReadable } from '../db/inbox';
+import { hasDraft } from '../db/local';
 import { countUnsent, refusedRecords, requeueRefused, type Refused } from '../db/outbox';
 import { exchange, readBookmark, SYNC } from '../sync/exchange';
 import { createSchedule, type Schedule } from '../sync/schedule';
@@ -9,6 +11,14 @@ export type { Refused };
 
 /** A batch is halved after each failure, this many times at most, to suit a slow link or a strict proxy. */
 const MOST_HALVINGS = 5;
+
+const FLUSH_MS = 10_000;
+
+/** What only this device holds. */
+export interface Unsent {
+  records: number;
+  draft: boolean;
+}
 
 export interface SyncStatus {
   /** Null until this device has had the whole journal once. */
@@ -22,8 +32,12 @@ export interface SyncStatus {
 
 export interface Sync extends Schedule {
   status: Query<SyncStatus>;
+  entriesHere: Query<number>;
   /** A run that offers the refused records again. */
   retry(): Promise<void>;
+  /** Sends what is waiting, for as long as a person would wait. */
+  flush(): Promise<void>;
+  unsent(): Promise<Unsent | null>;
 }
 
 export function createSync(base: Base): Sync {
@@ -56,6 +70,15 @@ export function createSync(base: Base): Sync {
         refused: await refusedRecords(database),
         outdated: await hasUnreadable(database),
       }),
+    },
+    entriesHere: { key: 'entries here', subjects: ['entry'], read: () => countEntries(database) },
+    async flush() {
+      if (!services.online.get() || (await countUnsent(database)) === 0) return;
+      await Promise.race([schedule.run(), new Promise((resolve) => setTimeout(resolve, FLUSH_MS))]);
+    },
+    async unsent() {
+      const [records, draft] = await Promise.all([countUnsent(database), hasDraft(database)]);
+      return records > 0 || draft ? { records, draft } : null;
     },
     async retry() {
       await database.transaction(requeueRefused);

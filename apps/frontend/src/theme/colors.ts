@@ -81,3 +81,4 @@ export const MOOD_COLORS: Record<Mood, string> = {
 
 export const FACE_INK = '#1C2530';
 export const SUN = '#F7CF6E';
+export const SEA = { far: '#9CCADB', middle: '#56A0BB', near: '#0A6C8F', foam: '#FFFFFF' } as const;

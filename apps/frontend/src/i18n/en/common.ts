@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Desktide',
   tabs: {
     Today: 'Today',
     Insights: 'Insights',
@@ -49,6 +50,12 @@ export const common = {
     minute: { later: 'Five minutes later', earlier: 'Five minutes earlier' },
     usual: 'Usual times',
     set: 'Set to {{time}}',
+  },
+  legal: { privacy: 'Privacy policy', terms: 'Terms of use' },
+  crashed: {
+    title: 'This screen ran into a problem',
+    text: 'Your saved entries and drafts are safe.',
+    back: 'Back to the start',
   },
   openFailed: {
     title: 'Your journal didn’t open',

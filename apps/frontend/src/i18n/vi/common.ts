@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Desktide',
   tabs: {
     Today: 'Hôm nay',
     Insights: 'Thấu hiểu',
@@ -46,6 +47,12 @@ export const common = {
     minute: { later: 'Muộn hơn năm phút', earlier: 'Sớm hơn năm phút' },
     usual: 'Giờ thường chọn',
     set: 'Đặt lúc {{time}}',
+  },
+  legal: { privacy: 'Quyền riêng tư', terms: 'Điều khoản sử dụng' },
+  crashed: {
+    title: 'Màn hình này gặp trục trặc',
+    text: 'Các ghi chép và bản nháp đã lưu vẫn còn nguyên.',
+    back: 'Về màn hình đầu',
   },
   openFailed: {
     title: 'Chưa mở được nhật ký',

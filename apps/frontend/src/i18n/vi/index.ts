@@ -1,3 +1,4 @@
+export { account } from './account';
 export { assessment } from './assessment';
 export { checkIn } from './checkIn';
 export { common } from './common';
@@ -6,10 +7,13 @@ export { events } from './events';
 export { failure } from './failure';
 export { insights } from './insights';
 export { moods } from './moods';
+export { onboarding } from './onboarding';
 export { pattern } from './pattern';
 export { practice } from './practice';
 export { reflection } from './reflection';
 export { settings } from './settings';
+export { signIn } from './signIn';
+export { sync } from './sync';
 export { tags } from './tags';
 export { takeaway } from './takeaway';
 export { today } from './today';

@@ -9,6 +9,11 @@ export function browserServices(serverUrl: string): Services {
     ...expoServices(),
     serverUrl,
     databases: browserDatabases(),
+    apple: null,
+    onUncaught(listener) {
+      addEventListener('error', ({ error }) => void listener(error));
+      addEventListener('unhandledrejection', ({ reason }) => void listener(reason));
+    },
     vault: {
       get: async (key) => localStorage.getItem(key),
       set: async (key, value) => localStorage.setItem(key, value),

@@ -1,9 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
+import { appleSignIn } from './apple';
 import { phoneSharing } from './sharing';
+import { onUncaught } from './uncaught';
 
 const VAULT_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -12,6 +14,8 @@ export function phoneServices(serverUrl: string): Services {
     ...expoServices(),
     serverUrl,
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
+    apple: Platform.OS === 'ios' ? appleSignIn : null,
+    onUncaught,
     vault: {
       get: (key) => SecureStore.getItemAsync(key, VAULT_OPTIONS),
       set: (key, value) => SecureStore.setItemAsync(key, value, VAULT_OPTIONS),

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { EntryFields } from './EntryFields';
 import { EntryTags } from './EntryTags';
 import { LinkedTopic } from './LinkedTopic';
+import { ReplacedTexts } from './ReplacedTexts';
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
     >
       <EntryFields entry={entry} />
       {entry.topicId !== null && <LinkedTopic id={entry.topicId} />}
+      <ReplacedTexts entryId={entry.id} />
       <EntryTags entry={entry} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useToday, useWatched } from '../../hooks/useWatched';
 import { LogCard } from './LogCard';
 import { SmallStep } from './SmallStep';
 import { StreakBadge } from './StreakBadge';
+import { SyncNotices } from './SyncNotices';
 import { TakeawayCard } from './TakeawayCard';
 
 export function TodayScreen(): ReactNode {
@@ -42,6 +43,7 @@ export function TodayScreen(): ReactNode {
         }
       />
       <LogCard />
+      <SyncNotices />
       <TodaysEntries />
       <SmallStep />
     </Screen>

@@ -1,0 +1,37 @@
+export const sync = {
+  now: 'Sync now',
+  running: 'Syncing',
+  done: 'All synced',
+  paused: 'Sync is paused',
+  unsent_one: '{{count}} change to send',
+  unsent_other: '{{count}} changes to send',
+  offline: 'You’re offline. Your work is saved on this device.',
+  unreachable: 'The server isn’t answering. We’ll keep trying.',
+  outdated: 'Part of your journal was written by a newer Desktide. Update the app to see it here.',
+  first: {
+    title: 'Fetching your journal',
+    starting: 'You can write while it loads.',
+    soFar_one: '{{count}} entry so far. You can write while it loads.',
+    soFar_other: '{{count}} entries so far. You can write while it loads.',
+    paused: 'It will carry on when the server is in reach.',
+  },
+  refused: {
+    title_one: '{{count}} item didn’t sync',
+    title_other: '{{count}} items didn’t sync',
+    text: 'Still safe on this device. Edit and save to try again.',
+  },
+  replaced: {
+    title: 'Earlier text',
+    why: 'This entry was changed on another device.',
+    text: 'This device kept what was replaced. If you restore it, the current text is kept here too.',
+    restore: 'Restore',
+    fields: {
+      note: 'Note',
+      title: 'Title',
+      moment: 'The moment',
+      valueNote: 'What mattered',
+      takeaway: 'Takeaway',
+      followUpNote: 'How it went',
+    },
+  },
+};

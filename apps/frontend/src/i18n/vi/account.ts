@@ -1,0 +1,25 @@
+export const account = {
+  title: 'Đã đăng nhập',
+  section: 'Tài khoản',
+  withApple: 'Bằng Apple',
+  signOut: {
+    label: 'Đăng xuất',
+    title: 'Đăng xuất?',
+    synced: 'Nhật ký đã đồng bộ xong, sẽ được gỡ khỏi máy này và trở lại khi bạn đăng nhập.',
+    unsentTitle: 'Đăng xuất khi còn nội dung chưa gửi?',
+    unsent_other: 'Còn {{count}} thay đổi chưa đồng bộ.',
+    draft: 'Bạn có bản nháp đang viết dở.',
+    kept: 'Nhật ký sẽ ở lại trên máy này và chỉ mở khi chính bạn đăng nhập lại tại đây.',
+  },
+  delete: {
+    label: 'Xóa tài khoản',
+    title: 'Đã xóa là không lấy lại được',
+    text: 'Ghi chép, mọi nội dung đã lưu và thông tin đăng nhập của bạn sẽ bị xóa ngay khỏi máy chủ và máy này. Các máy khác sẽ xóa ở lần kết nối tới.',
+    export: 'Nếu muốn giữ một bản, bạn hãy xuất dòng thời gian trong Cài đặt trước.',
+    subscription:
+      'Việc này không hủy gói Premium. Nếu đang đăng ký, bạn cần hủy trong App Store hoặc Google Play.',
+    word: 'XÓA',
+    type: 'Nhập {{word}} để xác nhận',
+    confirm: 'Xóa tài khoản của tôi',
+  },
+};

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/Card';
+import {
+  ChartSplineIcon,
+  ClockIcon,
+  LockIcon,
+  NotebookPenIcon,
+  RouteIcon,
+  ServerIcon,
+  TrashIcon,
+} from '../../components/icons';
+import { Stack } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { Heading, Text } from '../../components/Text';
+import { TimeSheet } from '../../components/TimeSheet';
+import { ClockDrawing, NotebookDrawing, WeekDrawing } from './drawings';
+
+const POINT_ICONS = {
+  log: NotebookPenIcon,
+  see: ChartSplineIcon,
+  tell: RouteIcon,
+  yours: LockIcon,
+  stored: ServerIcon,
+  erase: TrashIcon,
+};
+
+function Points({ points }: { points: (keyof typeof POINT_ICONS)[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowCard>
+      {points.map((point) => (
+        <ListRow
+          key={point}
+          icon={POINT_ICONS[point]}
+          title={t(`onboarding.points.${point}.title`)}
+          detail={t(`onboarding.points.${point}.text`)}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+export function PurposeCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <WeekDrawing />
+      <Heading size="title">{t('onboarding.purpose')}</Heading>
+      <Points points={['log', 'see', 'tell']} />
+    </>
+  );
+}
+
+export function PrivacyCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NotebookDrawing />
+      <Heading size="title">{t('onboarding.privacy')}</Heading>
+      <Points points={['yours', 'stored', 'erase']} />
+    </>
+  );
+}
+
+export function ReminderCard({ time, onChange }: { time: string; onChange(time: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <ClockDrawing time={time} />
+      <Stack gap="xs">
+        <Heading size="title">{t('onboarding.reminder.title')}</Heading>
+        <Text quiet>{t('onboarding.reminder.text')}</Text>
+      </Stack>
+      <RowCard>
+        <ListRow
+          icon={ClockIcon}
+          title={time}
+          detail={t('onboarding.reminder.change')}
+          onPress={() => setPicking(true)}
+        />
+      </RowCard>
+      {picking && (
+        <TimeSheet
+          label={t('onboarding.reminder.time')}
+          value={time}
+          onChange={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
