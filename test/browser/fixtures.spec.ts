@@ -1,4 +1,19 @@
+import { checkIn } from '../support/records';
 import { expect, test } from './fixtures';
+
+test('a phone opens with its records on screen, as does a second one on that account', async ({
+  openApp,
+}) => {
+  const first = await openApp({ language: 'vi', records: [checkIn({ note: 'Chốt báo giá' })] });
+  // Counting does not wait, so the entry must be there already.
+  expect(await first.page.getByText('Chốt báo giá').count()).toBe(1);
+  await expect(
+    first.page.getByRole('tab', { name: first.t('common.tabs.Today'), selected: true }),
+  ).toBeVisible();
+
+  const second = await openApp({ language: 'vi', email: first.email });
+  expect(await second.page.getByText('Chốt báo giá').count()).toBe(1);
+});
 
 test('a phone keeps its clock, zone, theme and text size across a restart', async ({ openApp }) => {
   const { page } = await openApp({

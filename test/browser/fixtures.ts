@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import type { Language } from '@desktide/shared/content/languages';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
@@ -11,8 +10,6 @@ import { nextSync, settle, watchDatabaseCalls } from './settle';
 import { translator } from './translator';
 
 export { expect };
-
-const APP_SYNCS = existsSync(new URL('../../apps/frontend/src/sync', import.meta.url));
 
 export interface AppOptions extends Partial<Display> {
   language?: Language;
@@ -88,8 +85,6 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
         onboarded = true,
         ...display
       } = options;
-      if (records.length > 0 && !APP_SYNCS)
-        throw new Error('Records reach a phone by sync, which the app lacks.');
       if (isFirst) server.skipTime(new Date(now).getTime() - server.context.now());
 
       const account = await server.signIn(email, language);
@@ -113,7 +108,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const app = { page, context, language, t: translator(language), email, account };
       apps.push(app);
       await setDisplay(page, display);
-      await Promise.all([signedIn && APP_SYNCS && nextSync(page), page.goto('/')]);
+      await Promise.all([signedIn && nextSync(page), page.goto('/')]);
       await page.getByRole('heading').first().waitFor();
       await settle(page);
       return app;
