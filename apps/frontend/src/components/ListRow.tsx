@@ -18,10 +18,21 @@ interface Props {
   /** In place of the chevron. It may be a control only if the row itself is not one. */
   trailing?: ReactNode;
   onPress?(): void;
+  /** Shown under the words. */
+  children?: ReactNode;
 }
 
 /** A row of a `RowCard`. With large text its two ends move above the words, which get the whole width. */
-export function ListRow({ title, detail, icon, tint, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tint,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: Props): ReactNode {
   const { colors, cramped } = useTheme();
   const start = leading ?? (icon && <IconTile glyph={icon} tint={tint} />);
   const end = trailing ?? (onPress && <Icon glyph={ChevronRightIcon} />);
@@ -45,6 +56,7 @@ export function ListRow({ title, detail, icon, tint, leading, trailing, onPress 
             {detail}
           </Text>
         ) : null}
+        {children}
       </Stack>
       {!endsAbove && end}
     </>

@@ -8,9 +8,11 @@ export const MIGRATIONS: readonly string[] = [
      day TEXT,
      time INTEGER,
      body TEXT, -- JSON, or NULL once deleted
-     unreadable TEXT -- in place of the body, when this version of the app cannot read it
+     unreadable TEXT, -- in place of the body, when this version of the app cannot read it
+     search_keys TEXT
    );
    CREATE INDEX records_by_type ON records (type, day, time);
+   CREATE INDEX records_timeline ON records (day, time) WHERE day IS NOT NULL;
    CREATE INDEX records_reflections ON records (type, day, time) WHERE body ->> 'kind' = 'reflection';
    CREATE INDEX records_unsent ON records (sync_state) WHERE sync_state <> 'synced';
    CREATE INDEX records_unreadable ON records (id) WHERE unreadable IS NOT NULL;

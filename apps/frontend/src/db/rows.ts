@@ -1,4 +1,6 @@
 import { dayOf, type Day } from '@desktide/shared/rules/days';
+import { searchKeys } from '@desktide/shared/rules/search';
+import type { TimelineRecord } from '@desktide/shared/rules/timeline';
 import { isRecordType, type Body, type RecordType } from '@desktide/shared/schemas/records';
 import type { SqlValue } from '../platform/databases';
 import type { Sql } from './database';
@@ -15,7 +17,7 @@ export interface Version {
   unreadable?: boolean;
 }
 
-/** Where a record sits in time. It is copied out of the body into indexed columns. */
+/** Where a record sits in time. It is copied out of the body into indexed columns. A day puts it on the timeline. */
 interface Place {
   day?: Day | null;
   time?: number;
@@ -32,9 +34,10 @@ const PLACES: { [T in RecordType]?: (body: Body<T>) => Place } = {
 
 function rowOf({ id, type, updatedAt, body, unreadable }: Version, syncState: SyncState): SqlValue[] {
   const json = body && JSON.stringify(body);
-  if (unreadable) return [id, type, updatedAt, syncState, null, 0, null, json];
+  if (unreadable) return [id, type, updatedAt, syncState, null, 0, null, json, null];
   const place = body && isRecordType(type) ? PLACES[type]?.(body as never) : undefined;
-  return [id, type, updatedAt, syncState, place?.day ?? null, place?.time ?? 0, json, null];
+  const keys = place?.day ? searchKeys({ type, record: body } as TimelineRecord) : null;
+  return [id, type, updatedAt, syncState, place?.day ?? null, place?.time ?? 0, json, null, keys];
 }
 
 /** Stores versions over whatever is there, in one statement. Takes at most a sync batch of them. */
@@ -46,7 +49,7 @@ export async function putVersions(
   if (versions.length === 0) return;
   const rows = versions.map((version) => rowOf(version, syncState));
   await sql.runAsync(
-    `INSERT OR REPLACE INTO records (id, type, updated_at, sync_state, day, time, body, unreadable)
+    `INSERT OR REPLACE INTO records (id, type, updated_at, sync_state, day, time, body, unreadable, search_keys)
      VALUES ${rows.map((row) => `(${placeholders(row)})`).join()}`,
     rows.flat(),
   );

@@ -5,6 +5,11 @@ import { AssessmentResultScreen } from '../screens/assessment/AssessmentResultSc
 import { AssessmentScreen } from '../screens/assessment/AssessmentScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
+import { ExportPreviewScreen } from '../screens/export/ExportPreviewScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { DayScreen } from '../screens/journey/DayScreen';
+import { MilestoneScreen } from '../screens/journey/MilestoneScreen';
+import { SkillScreen } from '../screens/journey/SkillScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -22,6 +27,9 @@ export function JournalStack(): ReactNode {
     <Navigator screenOptions={{ headerShown: false }}>
       <Screen name="Tabs" component={Tabs} />
       <Screen name="Entry" getComponent={() => EntryScreen} />
+      <Screen name="Day" getComponent={() => DayScreen} />
+      <Screen name="Export" getComponent={() => ExportScreen} />
+      <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
       <Screen name="Pattern" getComponent={() => PatternScreen} />
       <Screen name="Topic" getComponent={() => TopicScreen} />
       <Screen name="Assessment" getComponent={() => AssessmentScreen} />
@@ -30,6 +38,8 @@ export function JournalStack(): ReactNode {
       <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
+        <Screen name="Milestone" getComponent={() => MilestoneScreen} />
+        <Screen name="Skill" getComponent={() => SkillScreen} />
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />
         <Screen name="TopicForm" getComponent={() => TopicFormScreen} />
         <Screen name="AssessmentForm" getComponent={() => AssessmentFormScreen} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
-import { ChartSplineIcon, SproutIcon, SunIcon } from '../components/icons';
+import { ChartSplineIcon, RouteIcon, SproutIcon, SunIcon } from '../components/icons';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { space, themedStyles, useTheme } from '../theme';
@@ -13,6 +13,7 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
   Today: SunIcon,
   Insights: ChartSplineIcon,
   Practice: SproutIcon,
+  Journey: RouteIcon,
 };
 
 /** The width in which the four labels just fit at their normal size. */

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useReminders } from '../hooks/useReminders';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { JourneyScreen } from '../screens/journey/JourneyScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
@@ -9,11 +11,13 @@ import { TabBar } from './TabBar';
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
+  useReminders();
   return (
     <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Screen name="Today" component={TodayScreen} />
       <Screen name="Insights" getComponent={() => InsightsScreen} />
       <Screen name="Practice" getComponent={() => PracticeScreen} />
+      <Screen name="Journey" getComponent={() => JourneyScreen} />
     </Navigator>
   );
 }

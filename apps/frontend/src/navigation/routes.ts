@@ -2,14 +2,18 @@ import type { ReadyMade } from '@desktide/shared/content/catalogue/topics';
 import type { Tag } from '@desktide/shared/content/tags';
 import type { Day } from '@desktide/shared/rules/days';
 import type { Mood } from '@desktide/shared/rules/moods';
+import type { ExportChoice } from '@desktide/shared/rules/timeline';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FailureCode } from '../platform/failure';
+
+export type JourneyPart = 'timeline' | 'milestones' | 'skills' | 'streak';
 
 export type TabRoutes = {
   Today: undefined;
   Insights: undefined;
   Practice: undefined;
+  Journey: { part: JourneyPart } | undefined;
 };
 
 export type Routes = {
@@ -21,6 +25,11 @@ export type Routes = {
   /** `aboutId` is the check-in that the reflection starts from. */
   Reflection: { editId?: string; aboutId?: string } | undefined;
   Entry: { id: string };
+  Day: { day: Day };
+  Milestone: { id: string } | undefined;
+  Skill: { id: string } | undefined;
+  Export: undefined;
+  ExportPreview: ExportChoice;
   Pattern: { tag: Tag };
   Topic: { id: string };
   TopicForm: { editId?: string; readyMade?: ReadyMade } | undefined;

@@ -1,5 +1,6 @@
 import type { AppleSignIn } from './apple';
 import type { Databases } from './databases';
+import type { Notifier } from './notifier';
 import type { Sharing } from './sharing';
 
 /** A value of the device's that can change while the app is open. */
@@ -24,6 +25,8 @@ export interface Services {
   apple: AppleSignIn | null;
   build: { appVersion: string; platform: string };
   sharing: Sharing;
+  /** Null in a browser, which cannot schedule a notification. */
+  notifier: Notifier | null;
   /** Language codes, most wanted first. */
   languages: readonly (string | null)[];
   textScale: Watched<number>;

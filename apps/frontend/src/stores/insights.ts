@@ -1,4 +1,5 @@
 import type { Tag } from '@desktide/shared/content/tags';
+import { loggedDaysOf, type LoggedDay } from '@desktide/shared/rules/calendar';
 import { addDays, type Day } from '@desktide/shared/rules/days';
 import { evidenceFor, type Evidence } from '@desktide/shared/rules/evidence';
 import { dayMoods, type DayMood } from '@desktide/shared/rules/moods';
@@ -13,6 +14,7 @@ export interface Insights {
   findings(today: Day): Query<Findings>;
   evidence(tag: Tag, today: Day): Query<Evidence>;
   moods(first: Day, last: Day): Query<DayMood[]>;
+  days(first: Day, last: Day): Query<LoggedDay[]>;
 }
 
 export function createInsights({ database, records }: Base): Insights {
@@ -39,6 +41,11 @@ export function createInsights({ database, records }: Base): Insights {
       key: `evidence ${tag} ${today}`,
       subjects,
       read: async () => evidenceFor(tag, await entriesBetween(records, twoWindowsAgo(today), today), today),
+    }),
+    days: (first, last) => ({
+      key: `days ${first} ${last}`,
+      subjects,
+      read: async () => loggedDaysOf(await loggedBetween(database, first, last)),
     }),
     moods: (first, last) => ({
       key: `moods ${first} ${last}`,

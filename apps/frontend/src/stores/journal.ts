@@ -2,11 +2,15 @@ import { createChanges } from '../db/changes';
 import { createRecords } from '../db/records';
 import { createAssessments, type Assessments } from './assessments';
 import type { Account, Base } from './base';
+import { createMilestones, createSkills, type Collection } from './collection';
 import { createEntries, type Entries } from './entries';
+import { createExporter, type Exporter } from './exporter';
 import { createInsights, type Insights } from './insights';
 import { createPreferences, type PreferenceStore } from './preferences';
 import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
+import { createReminders, type Reminders } from './reminders';
 import { createSync, type Sync } from './sync';
+import { createTimeline, type Timeline } from './timeline';
 import { createTopics, type Topics } from './topics';
 import { createWatcher, type Watcher } from './watcher';
 
@@ -20,6 +24,11 @@ export interface Journal {
   assessments: Assessments;
   preferences: PreferenceStore;
   replacedTexts: ReplacedTexts;
+  reminders: Reminders;
+  timeline: Timeline;
+  milestones: Collection<'milestone'>;
+  skills: Collection<'skill'>;
+  exporter: Exporter;
   sync: Sync;
   close(): Promise<void>;
 }
@@ -30,6 +39,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
   const changes = createChanges();
   const records = createRecords(database, changes, services.now);
   const base: Base = { ...parts, records, changes, closing: life.signal };
+  const preferences = createPreferences(base);
 
   return {
     account,
@@ -38,8 +48,13 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     insights: createInsights(base),
     topics: createTopics(base),
     assessments: createAssessments(base),
-    preferences: createPreferences(base),
     replacedTexts: createReplacedTexts(base),
+    preferences,
+    reminders: createReminders(base, preferences),
+    timeline: createTimeline(base),
+    milestones: createMilestones(base),
+    skills: createSkills(base),
+    exporter: createExporter(base),
     sync: createSync(base),
     close() {
       life.abort();

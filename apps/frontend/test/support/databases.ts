@@ -11,6 +11,8 @@ export function fileDatabases() {
   const folder = mkdtempSync(join(tmpdir(), 'desktide-'));
   const databases = {
     folder,
+    /** The one opened last. */
+    connection: null,
     before: async (_sql) => {},
     async open(name) {
       const db = new sqlite.Database(join(folder, name));
@@ -18,12 +20,13 @@ export function fileDatabases() {
         await databases.before(sql);
         return run(sql, params);
       };
-      return {
+      databases.connection = {
         execAsync: via((sql) => db.exec(sql)),
         runAsync: via((sql, params) => db.run(sql, params)),
         getAllAsync: via((sql, params) => db.all(sql, params)),
         closeAsync: async () => db.close(),
       };
+      return databases.connection;
     },
     remove: async (name) => rmSync(join(folder, name)),
     dispose: () => rmSync(folder, { recursive: true, force: true }),

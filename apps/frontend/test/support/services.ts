@@ -36,6 +36,7 @@ export function testServices(overrides = {}) {
     build: { appVersion: '1.0.0', platform: 'ios' },
     openPage: async () => {},
     onUncaught: () => {},
+    notifier: null,
     languages: ['en'],
     textScale: settable(1),
     inForeground: settable(true),

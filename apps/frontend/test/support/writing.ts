@@ -1,11 +1,12 @@
 import { vi } from 'vitest';
+import { putVersions } from '../../src/db/rows';
 import { openDevice } from './device';
 
 /** A device whose clock and zone a test moves, with short ways to write in its journal and read it. */
-export async function openWriter(zone = 'Asia/Ho_Chi_Minh') {
+export async function openWriter(zone = 'Asia/Ho_Chi_Minh', services = {}) {
   vi.stubEnv('TZ', zone);
   let now = new Date('2027-01-12T09:00').getTime();
-  const device = await openDevice({ now: () => now });
+  const device = await openDevice({ ...services, now: () => now });
   const today = () => device.app.clock.today.get();
 
   const writer = Object.assign(device, {
@@ -21,6 +22,8 @@ export async function openWriter(zone = 'Asia/Ho_Chi_Minh') {
       await device.journal.entries.add(form);
       return form.id;
     },
+    /** Puts built records in the journal as they are. */
+    store: (records) => putVersions(device.services.databases.connection, records, 'synced'),
     reflectionForm: (fields = {}) => ({
       ...device.journal.entries.newForm('reflection'),
       title: 'Demo',

@@ -65,13 +65,13 @@ export function bodyOf({ id, ...form }: EntryForm): Body<'entry'> {
 }
 
 /** The fields that differ, so that saving an edit leaves alone what another phone changed meanwhile. */
-export function editsOf(form: EntryForm, original: Entry): Partial<Entry> {
+export function editsOf<Form extends object>(form: Form, original: Form): Partial<Form> {
   return Object.fromEntries(
     Object.entries(form).filter(
       ([field, value]) =>
-        JSON.stringify(value || null) !== JSON.stringify(original[field as keyof Entry] || null),
+        JSON.stringify(value || null) !== JSON.stringify(original[field as keyof Form] || null),
     ),
-  );
+  ) as Partial<Form>;
 }
 
 /** A reflection that begins with what a check-in already says. */

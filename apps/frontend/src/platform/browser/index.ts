@@ -20,6 +20,7 @@ export function browserServices(serverUrl: string): Services {
       remove: async (key) => localStorage.removeItem(key),
     },
     sharing: browserSharing(),
+    notifier: null,
     textScale: watchTextScale(),
   };
 }

@@ -4,6 +4,7 @@ import { Dimensions, Platform } from 'react-native';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { appleSignIn } from './apple';
+import { phoneNotifier } from './notifier';
 import { phoneSharing } from './sharing';
 import { onUncaught } from './uncaught';
 
@@ -22,6 +23,7 @@ export function phoneServices(serverUrl: string): Services {
       remove: (key) => SecureStore.deleteItemAsync(key, VAULT_OPTIONS),
     },
     sharing: phoneSharing,
+    notifier: phoneNotifier,
     textScale: {
       get: () => Dimensions.get('window').fontScale,
       subscribe(listener) {

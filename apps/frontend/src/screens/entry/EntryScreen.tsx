@@ -17,6 +17,7 @@ import { EntryFields } from './EntryFields';
 import { EntryTags } from './EntryTags';
 import { LinkedTopic } from './LinkedTopic';
 import { ReplacedTexts } from './ReplacedTexts';
+import { ShareStory } from './ShareStory';
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   const { t } = useTranslation();
@@ -56,8 +57,10 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
             label={t('common.edit')}
             onPress={() => navigation.navigate(isCheckIn ? 'CheckIn' : 'Reflection', { editId: entry.id })}
           />
-          {isCheckIn && (
+          {isCheckIn ? (
             <Button grow={3} icon={NotebookPenIcon} label={t('entry.reflect')} onPress={reflect} />
+          ) : (
+            <ShareStory reflection={entry} />
           )}
         </Wrap>
       }

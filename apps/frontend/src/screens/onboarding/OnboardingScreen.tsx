@@ -1,3 +1,4 @@
+import { USUAL_REMINDER_TIME } from '@desktide/shared/rules/reminders';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,12 +19,15 @@ const CARDS = 3;
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { preferences, sync } = useJournal();
+  const { preferences, reminders, sync } = useJournal();
   const language = useLanguage();
   const [card, setCard] = useState(1);
-  const [time, setTime] = useState('17:00');
+  const [time, setTime] = useState(USUAL_REMINDER_TIME);
   const finish = useAction(
-    (reminderTime: string | null) => preferences.set({ language, reminderTime, onboarded: true }),
+    async (reminderTime: string | null) => {
+      await reminders.setTime(reminderTime);
+      await preferences.set({ language, onboarded: true });
+    },
     { once: true },
   );
   const back = (): void => setCard(card - 1);

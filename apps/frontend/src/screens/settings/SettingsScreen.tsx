@@ -4,8 +4,10 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
+import { ExportSection } from './ExportSection';
 import { LanguageSection } from './LanguageSection';
 import { LeavingSection } from './LeavingSection';
+import { ReminderSection } from './ReminderSection';
 import { ThemeSection } from './ThemeSection';
 
 export function SettingsScreen(): ReactNode {
@@ -15,6 +17,8 @@ export function SettingsScreen(): ReactNode {
       <AccountSection />
       <LanguageSection />
       <ThemeSection />
+      <ReminderSection />
+      <ExportSection />
       <LeavingSection />
       <AboutSection />
     </Screen>

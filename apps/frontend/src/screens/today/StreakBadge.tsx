@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { FlameIcon } from '../../components/icons';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useJournal } from '../../hooks/useApp';
 import { useQuery } from '../../hooks/useQuery';
@@ -11,15 +13,15 @@ import { radius, space, TOUCH, useTheme } from '../../theme';
 
 export function StreakBadge(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors, scale } = useTheme();
   const streak = useQuery(useJournal().insights.streak(useToday()));
   if (!streak) return null;
 
   const { ink, ground } = colors.tints[streak.current > 0 ? 'workload' : 'neutral'];
   return (
-    <View
-      accessible
-      role="img"
+    <Tappable
+      onPress={() => navigation.navigate('Tabs', { screen: 'Journey', params: { part: 'streak' } })}
       aria-label={t('today.streak', { count: streak.current })}
       style={[styles.badge, { backgroundColor: ground }]}
     >
@@ -27,7 +29,7 @@ export function StreakBadge(): ReactNode {
       <Text strong color={ink} maxScale={1.75}>
         {streak.current}
       </Text>
-    </View>
+    </Tappable>
   );
 }
 

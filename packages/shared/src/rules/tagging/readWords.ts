@@ -19,7 +19,7 @@ const SENTENCE_END = /[.!?\n]/;
 const ENGLISH_ENDING = /^([a-z]{3,}?)(s|es|ed|ing|ies|ied)$/;
 
 /** Keyboards disagree on which vowel of "oa", "oe" and "uy" takes the tone. Phrases write hòa, not hoà. */
-function placeTone(word: string): string {
+export function placeTone(word: string): string {
   return word
     .normalize('NFD')
     .replace(/(o(?=[ae])|(?<!q)u(?=y))(.)([\u0300\u0301\u0303\u0309\u0323])$/, '$1$3$2')

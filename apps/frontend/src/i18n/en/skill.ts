@@ -1,0 +1,22 @@
+export const skill = {
+  title: 'Skill',
+  new: 'New skill',
+  delete: 'Delete this skill?',
+  name: 'Name',
+  example: 'Such as: Planning',
+  repeated: '“{{name}}” is already among your skills. Open it there to change its level.',
+  level: 'Level',
+  standing: '{{name}} · {{level}} of {{top}}',
+  levels: {
+    '1': { name: 'Starting out', meaning: 'I am learning the basics' },
+    '2': { name: 'Getting there', meaning: 'I can do it with some help' },
+    '3': { name: 'Capable', meaning: 'I do it on my own' },
+    '4': { name: 'Strong', meaning: 'I handle the hard cases' },
+    '5': { name: 'Expert', meaning: 'Others learn it from me' },
+  },
+  empty: {
+    title: 'No skills yet',
+    text: 'List what you can do, and raise each level as you grow.',
+    action: 'Add a skill',
+  },
+};

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { EntryCard } from '../../components/EntryCard';
+import { Header } from '../../components/Header';
+import { PlusIcon } from '../../components/icons';
+import { Screen } from '../../components/Screen';
+import { useJournal } from '../../hooks/useApp';
+import { useDayName } from '../../hooks/useFormats';
+import { useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function DayScreen({ route, navigation }: ScreenProps<'Day'>): ReactNode {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const { day } = route.params;
+  const entries = useQuery(useJournal().entries.between(day, day));
+  return (
+    <Screen
+      header={<Header title={dayName(day, 'long')} />}
+      footer={
+        <Button
+          icon={PlusIcon}
+          label={t('streak.addCheckIn')}
+          onPress={() => navigation.navigate('CheckIn', { day })}
+        />
+      }
+    >
+      {entries?.map((entry) => (
+        <EntryCard key={entry.id} entry={entry} />
+      ))}
+      {entries?.length === 0 && <EmptyState fill title={t('streak.notLogged')} />}
+    </Screen>
+  );
+}
