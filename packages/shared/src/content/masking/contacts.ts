@@ -9,7 +9,7 @@ export const PHONE_LABELS = wordList(`
 
 /** Words after which a number is a code, even one that is shaped like a phone. */
 export const CODE_LABELS = wordList(`
-  id, ref, job reference, requisition, req, code, isbn, issn, doi, orcid, patent, licence, license
+  id, ref, reference, requisition, req, code, isbn, issn, doi, orcid, patent, licence, license
   registration, certificate, credential, membership, account, invoice, order, serial, company number
   abn, acn, ein, npi, vat, tax
   mã, mã số, mã tin, mst, mã số thuế, mssv, mã sinh viên, số doanh nghiệp, đkkd, gpkd, cmnd, cccd, căn cước

@@ -5,11 +5,13 @@ export const COMMON_FAMILY_NAMES = wordList(`
   Nguyễn, Trần, Lê, Phạm, Hoàng, Huỳnh, Phan, Vũ, Võ, Đặng, Bùi, Đỗ, Ngô, Trịnh
 `);
 
+/** The first line is Chinese and Korean names that are spelled like Vietnamese syllables. */
 export const OTHER_FAMILY_NAMES = wordList(`
+  Chan, Chen, Cheng, Cheung, Choi, Chong, Chua, Huang, Kang, Leung, Li, Lim, Lin, Liu, Ong, Tan, Teo
   Hồ, Dương, Lý, Đinh, Đoàn, Trương, Lâm, Mai, Đào, Cao, Hà, Lưu, Lương, Thái, Châu, Chu, Tạ, Phùng, Tô
   Vương, Quách, Kiều, Tôn, Tống, Triệu, La, Lã, Lại, Lò, Lư, Lữ, Lục, Mạc, Mã, Nông, Nghiêm, Ninh, Phí, Thân
   Thạch, Tăng, Từ, Văn, Vi, Đàm, Đậu, Đồng, Diệp, Giang, Hứa, Khổng, Khúc, Khuất, Kim, Liêu, Âu, Bạch, Bế
-  Cù, Chung, Giáp, Hàn, Sầm, Sơn, Thiều, Tiêu, Uông, Vàng, Giàng, Lim, Tan, Chan, Chen, Ong, Biện, Bành, Cấn
+  Cù, Chung, Giáp, Hàn, Sầm, Sơn, Thiều, Tiêu, Uông, Vàng, Giàng, Biện, Bành, Cấn
   Chử, Danh, Doãn, Dư, Hạ, Kha, Khương, Lăng, Lều, Lỗ, Mạch, Ngụy, Nhâm, Nhữ, Ôn, Thẩm, Trà, Trầm, Vưu
 `);
 
@@ -65,7 +67,7 @@ export const GIVEN_NAMES = wordList(`
 
 /** Written in lower case inside a name. */
 export const NAME_PARTICLES = wordList(`
-  van, von, der, den, ter, de, del, della, di, da, dos, du, la, le, bin, binti, binte, al, el, s/o, d/o
+  ap, van, von, der, den, ter, de, del, della, di, da, dos, du, la, le, bin, binti, binte, al, el, s/o, d/o
 `);
 
 export const TITLES = wordList(`

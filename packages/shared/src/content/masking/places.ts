@@ -41,7 +41,7 @@ export const STREET_PREFIXES = wordList(`
 /** Followed by a number or a letter: "Flat 2", "Lô C14". */
 export const UNITS = wordList(`
   flat, unit, apt, apartment, suite, ste, room, floor, level, block, blk, lot, plot, house, villa, shop, no
-  alley, lane, số, số nhà, sn, nhà, căn, căn hộ, phòng, tầng, lầu, lô, tòa, dãy, tổ, đội, khu, kp, km, app
+  alley, lane, số, số nhà, sn, nhà, căn, căn hộ, phòng, tầng, lầu, lô, tòa, dãy, tổ, đội, khối, khu, kp, km, app
   apto, piso
 `);
 

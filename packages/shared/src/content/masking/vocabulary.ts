@@ -21,7 +21,7 @@ export const SECTION_HEADINGS = wordList(`
   awards, achievements, publications, interests, hobbies, activities, volunteering, responsibilities
   requirements, benefits, duties, overview, mục tiêu, tóm tắt, giới thiệu, kinh nghiệm, quá trình, học tập
   học vấn, trình độ, bằng cấp, kỹ năng, ngoại ngữ, ngôn ngữ, tin học, dự án, chứng chỉ, giải thưởng
-  thành tích, hoạt động, sở thích, mô tả, yêu cầu, quyền lợi
+  thành tích, hoạt động, sở thích, tác phẩm, mô tả, yêu cầu, quyền lợi
 `);
 
 /** Labels of more than one word, which end the value before them on a shared line. */
@@ -93,7 +93,7 @@ export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ce
 
 /** Fields of work, tools and other words that are often capitalised and are nobody's name. */
 export const OTHER_WORDS = wordList(`
-  clients, customers, patients, students, suppliers, targets, users, managers, engineers, directors
+  pm, clients, customers, patients, students, suppliers, targets, users, managers, engineers, directors
   account, accounting, accounts, address, adobe, age, analysis, analytics, and, android, apache, apply, at
   audit, available, aws, bachelor, backend, banking, birth, brand, budget, business, call, care, careers
   cell, certified, chartered, chinese, citizen, civil, client, clinical, cloud, commercial, community

@@ -98,7 +98,8 @@ function findSpot(part: string): number {
 const COUNTED_THINGS = /^ [a-z]{4,}s\b/;
 
 function kindOf(part: string, hasSpot: boolean, before: string, after: string): AddressPart['kind'] {
-  if (STREET.test(part) && !/\b(?:an?|the) $/.test(before) && !COUNTED_THINGS.test(after)) return 'street';
+  if (STREET.test(part) && !/\b(?:an?|the|our) $/.test(before) && !COUNTED_THINGS.test(after))
+    return 'street';
   if (POSTCODE.test(part)) return 'postcode';
   const words = wordsOf(part);
   const ordinary = findPhrase(words, NEVER_PLACES);

@@ -10,6 +10,7 @@ import type { Span } from '../text';
 import { ABBREVIATION, findPartRuns, POSTCODE, REGION } from './addressParts';
 import { findHomeAreas, findInRun } from './addressRuns';
 import { CELL_EDGES, isBesideContact, labelPattern, readValue, startsCell } from './layout';
+import { isFamiliarName } from './nameShape';
 import { anyOf, matched, spanAt, textAfter, textBefore } from './patterns';
 import { mentions, NEVER_PLACES } from './vocabulary';
 
@@ -21,8 +22,7 @@ const NOT_POSTAL = /\b(?:ip|ipv\d|mac|e-?mail|mail|web|website|url|facebook|link
 const SENTENCE_END = new RegExp(String.raw`(?<!${ABBREVIATION}|\b(?:St|Rd|Ave))\. (?=[A-Z])|$`);
 const HOME_CUE = String.raw`\b${anyOf(HOME_CUES)}:?\s`;
 
-function readAddress(text: string, start: number): string {
-  const value = readValue(textAfter(text, start, LONGEST));
+function firstSentence(value: string): string {
   return value.slice(0, value.search(SENTENCE_END));
 }
 
@@ -30,7 +30,9 @@ function findLabelled(text: string, isCv: boolean): Span[] {
   const labels = [...text.matchAll(LABEL), ...(isCv ? text.matchAll(/⌂\s?(?![\w ]{0,20}:)/g) : [])];
   return labels.flatMap(({ 0: label, index }) => {
     const before = textBefore(text, index, 10);
-    const value = readAddress(text, index + label.length);
+    const value = firstSentence(readValue(textAfter(text, index + label.length, LONGEST)));
+    // A job ad may offer a place to live: "Cho o: cong ty bo tri".
+    if (!isCv && !/[A-Z\d]/.test(value)) return [];
     const isLabel =
       label.includes(':') || ((label[0] === '⌂' || startsCell(before)) && !mentions(value, NEVER_PLACES));
     const isPostal = !NOT_POSTAL.test(matched(/[\w-]+ $/, before) + label);
@@ -51,22 +53,38 @@ const CLOSES_ADDRESS = new RegExp(
     String.raw`|^\S+ (?:\w+ ){1,2}${anyOf(STREET_TYPES)}(?:,? \w{2,20}){0,4}$`,
   'i',
 );
-const NUMBERED_PLACE = /^(?=[^,]*\d)(?=[^,]*[A-Z][a-z])(?!.*\b[a-z]+ [a-z]+ )[^,]*, .*[A-Z][a-z]/;
 const SENTENCE_OR_DATE =
   /\b(?:years?|yrs|months?|tuoi|across|from|19\d\d|20[0-3]\d)\b|\d (?:nam|thang)\b|\d[.,]\d{3}|[%$£€+]/i;
+const NAMES_ONLY = /^(?!.*\b[a-z]+ [a-z]+ )(?:.*?\b[A-Z][a-z]){2}/;
+const NUMBERED_PLACE = /^(?!\d+[.)] )(?=[^,]*\d)[^,]*[A-Z][a-z][^,]*, |\bN[or][.:] ?\d/;
+const WITH_POSTCODE = new RegExp(String.raw`^\d{5} [A-Z]|,.* \d{5}(?:,|$)|,.*(?:${POSTCODE.source})$`);
+const WITH_REGION = new RegExp(String.raw`,.*, (?:TP\.? ?)?${REGION}$`);
 
-/** Addresses that follow no known form: typed in lower case, or a foreign one among a CV's contacts. */
+/** Among contacts, a row of names and numbers is an address in whatever language it is written. */
+function isRowOfPlaces(cell: string, before: string, after: string, isCv: boolean): boolean {
+  // The first word may be a unit that reads as something else: "Group 3", "Office 12".
+  if (!NAMES_ONLY.test(cell) || mentions(cell.replace(/^\w+ \d+,/, ''), NEVER_PLACES)) return false;
+  if (isFamiliarName(matched(/^[^,\d]*(?=,)/, cell))) return false;
+  if (isCv && WITH_POSTCODE.test(cell)) return true;
+  const isNumbered = isCv && startsCell(before) && NUMBERED_PLACE.test(cell) && !mentions(cell, NEVER_PLACES);
+  return (isNumbered || WITH_REGION.test(cell)) && isBesideContact(before, after.replace(/^\n\d{5} .*/, ''));
+}
+
+/** Addresses that follow no known form, being foreign or typed in lower case. */
 function findWholeCells(text: string, isCv: boolean): Span[] {
   return [...text.matchAll(CELL)].flatMap(({ 0: lead, index }) => {
     const start = index + lead.length;
-    const cell = readAddress(text, start);
-    if (cell.length < 12 || SENTENCE_OR_DATE.test(cell) || mentions(cell, NEVER_PLACES)) return [];
-    const isForeign =
-      isCv &&
-      NUMBERED_PLACE.test(cell) &&
-      !lead.includes(':') &&
-      isBesideContact(textBefore(text, start), textAfter(text, start + cell.length));
-    return isForeign || (OPENS_ADDRESS.test(cell) && CLOSES_ADDRESS.test(cell)) ? [spanAt(start, cell)] : [];
+    const cell = readValue(textAfter(text, start, LONGEST).replace(/(?<=\b(?:No|[A-Z])):(?=\d)/g, '.'));
+    if (cell.length < 12) return [];
+    const sentence = firstSentence(cell);
+    if (SENTENCE_OR_DATE.test(sentence)) return [];
+    if (OPENS_ADDRESS.test(sentence) && CLOSES_ADDRESS.test(sentence) && !mentions(sentence, NEVER_PLACES)) {
+      return [spanAt(start, sentence)];
+    }
+    const [before, after] = [textBefore(text, start), textAfter(text, start + cell.length)];
+    return !SENTENCE_OR_DATE.test(cell) && isRowOfPlaces(cell, before, after, isCv)
+      ? [spanAt(start, cell)]
+      : [];
   });
 }
 

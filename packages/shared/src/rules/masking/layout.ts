@@ -11,7 +11,9 @@ export const NEXT_LABEL = String.raw`(?:${anyOf(FIELD_LABELS)}|[A-Za-z/-]{1,20})
 const CELL_START = new RegExp(String.raw`[${CELL_EDGES}][ #>+,/-]{0,4}(?:\d{1,2}[.)] ?|[A-Za-z]: ?)?$`);
 const CELL_END = new RegExp(String.raw`^[ .,/-]{0,3}(?:[${CELL_EDGES}]|${NEXT_LABEL})`);
 const VALUE_END = new RegExp(String.raw`[${CELL_EDGES};]|(?:^|\s)${NEXT_LABEL}|$`);
-const CONTACT_ABOVE = new RegExp(String.raw`${CONTACT}[^\n${Object.values(MARKS).join('')}]*(?:\n.*)?$`);
+const CONTACT_ABOVE = new RegExp(
+  String.raw`${CONTACT}[^\n${Object.values(MARKS).join('')}]*(?:\n[\w.:]+/\S+){0,2}(?:\n.*)?$`,
+);
 const CONTACT_BELOW = new RegExp(String.raw`^(?:.*\n)?.*${CONTACT}`);
 
 export function startsCell(before: string): boolean {
@@ -22,7 +24,7 @@ export function endsCell(after: string): boolean {
   return CELL_END.test(after);
 }
 
-/** Whether a contact stands on the same line or the one next to it. */
+/** Whether a contact stands on the same line or the one next to it, links aside. */
 export function isBesideContact(before: string, after: string): boolean {
   return CONTACT_ABOVE.test(before) || CONTACT_BELOW.test(after);
 }
@@ -35,7 +37,7 @@ export function labelPattern(label: string): RegExp {
 
 /** What a label introduces: the rest of its cell, up to the next label. */
 export function readValue(after: string): string {
-  return /^.*[^\s.,(/-]/.exec(after.slice(0, after.search(VALUE_END)))?.[0] ?? '';
+  return /^.*[^\s.,(/~-]/.exec(after.slice(0, after.search(VALUE_END)))?.[0] ?? '';
 }
 
 /** A contact that comes straight after a name. */

@@ -22,6 +22,8 @@ const FIELD_END = new RegExp(
   String.raw`^\.? ?(?:[${CELL_EDGES},:;()/<"]|- |${NEXT_LABEL}|${anyOf(CREDENTIALS, ['cv', 'resume', 'curriculum'])}\b)`,
 );
 const LOWER_CASE_NAME = /^[a-z'-]+(?: [a-z'-]+){1,3}/;
+/** "Smith, Jonathan" and "CHEUNG Ka-ho, Anson". */
+const FAMILY_NAME_FIRST = /^\S+$|^[A-Z]{2,} [A-Z][a-z]/;
 const GIVEN_NAMES_LAST = /^, ([A-Z][\w-]{2,}(?: [A-Z]\w*\.?){0,2})(?= ?[\n\t|(]| - )/;
 
 function sectionOpenedBy(line: string): Section | undefined {
@@ -53,7 +55,7 @@ function readFirstField(text: string): string {
   const name = readName(text) || matched(LOWER_CASE_NAME, text);
   const after = text.slice(name.length);
   if (!couldBeName(name)) return '';
-  const given = name.includes(' ') ? '' : matched(GIVEN_NAMES_LAST, after);
+  const given = FAMILY_NAME_FIRST.test(name) ? matched(GIVEN_NAMES_LAST, after) : '';
   if (couldBeName(given)) return `${name}, ${given}`;
   if (FIELD_END.test(after)) return withSecondLine(name, after);
   // A PDF table runs its cells together, so a job title or a date may follow after one space.

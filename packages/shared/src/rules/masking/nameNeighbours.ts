@@ -30,19 +30,30 @@ function findEarlier(text: string, start: number): Span[] {
     : [];
 }
 
-function findLater(text: string, end: number, most: number): Span[] {
+function findNext(text: string, end: number): Span | undefined {
   const gap = matched(GAP_NEXT, textAfter(text, end, 8));
-  if (!gap || most === 0) return [];
+  if (!gap) return undefined;
   const rest = textAfter(text, end + gap.length);
   const author = matched(AUTHOR_NEXT, rest);
   const name = author || readName(rest);
-  if (!(author ? couldBeName(name) : isFamiliarName(name)) || namesOrganisation('', rest.slice(name.length)))
-    return [];
-  const span = spanAt(end + gap.length, name);
-  return [span, ...findLater(text, span.end, most - 1)];
+  const isName = author ? couldBeName(name) : isFamiliarName(name);
+  return isName && !namesOrganisation('', rest.slice(name.length))
+    ? spanAt(end + gap.length, name)
+    : undefined;
 }
 
-/** People listed together with a known one, as the authors of a paper are. */
-export function findCompanions(text: string, { start, end }: Span): Span[] {
-  return [...findEarlier(text, start), ...findLater(text, end, LONGEST_LIST)];
+/** People listed together with known ones, as the authors of a paper are. */
+export function findCompanions(text: string, known: Span[]): Span[] {
+  const companions = [...new Set(known.map(({ start }) => start))].flatMap((start) =>
+    findEarlier(text, start),
+  );
+  // The set grows while it is walked, so each list is followed to its end once.
+  const ends = new Set(known.map(({ end }) => end));
+  ends.forEach((end) => {
+    const next = findNext(text, end);
+    if (!next) return;
+    companions.push(next);
+    ends.add(next.end);
+  });
+  return companions;
 }

@@ -1,8 +1,8 @@
 import { NAME_PARTICLES } from '../../content/masking/people';
 import type { Span } from '../text';
-import { isPlace, namesOrganisation, titleLength } from './nameShape';
+import { isFamiliarName, isPlace, namesOrganisation, titleLength } from './nameShape';
 import { matched, spanAt, spansOf, textAfter, textBefore } from './patterns';
-import { isVietnamese, mentions, ORDINARY, wordsOf } from './vocabulary';
+import { isAllVietnamese, isVietnamese, mentions, ORDINARY, wordsOf } from './vocabulary';
 
 const WORD = /[A-Za-z]+(?:'[A-Za-z]{2,})?/g;
 const MOST_WORDS = 7;
@@ -55,7 +55,8 @@ function standsAlone(part: string, before: string, after: string): boolean {
   const isOneWord = wordsOf(part).length === 1;
   if (right && (isOneWord || !mentions(right, ORDINARY))) return false;
   if (!left || titleLength(left + part) > 0) return true;
-  const fitsBefore = !isOneWord || ADDRESSES_SOMEONE.test(left) || mentions(left, ORDINARY);
+  const followsVerb = /^ [a-z]/.test(after) && !isAllVietnamese(part) && !isFamiliarName(left + part);
+  const fitsBefore = !isOneWord || followsVerb || ADDRESSES_SOMEONE.test(left) || mentions(left, ORDINARY);
   return fitsBefore && OPENS_SENTENCE.test(before.slice(0, -left.length));
 }
 
@@ -72,7 +73,11 @@ function standsForPerson(part: string, before: string, after: string): boolean {
   if (!standsAlone(part, before, after) || namesOrganisation(before, after)) return false;
   if (words.length > 1) return true;
   // Before a number it is a month or a page: "May 2019".
-  if (/^ \d/.test(after) || NAME_PARTICLES.includes(part.toLowerCase())) return false;
+  if (
+    /^(?:jan|april|may|june|august|page|trang|nam|thang|quy) \d/i.test(part + after) ||
+    NAME_PARTICLES.includes(part.toLowerCase())
+  )
+    return false;
   return !words.every(isVietnamese) || isCalledByName(part, before, after);
 }
 

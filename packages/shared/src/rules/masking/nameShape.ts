@@ -21,10 +21,12 @@ const VIETNAMESE_GIVEN_NAMES = foldedSet(people.VIETNAMESE_GIVEN_NAMES);
 const PLACES = foldedSet(REGIONS);
 
 export const TITLE = String.raw`${anyOf(people.TITLES)}(?:\. ?| )`;
-const TITLES = new RegExp(String.raw`^(?:${TITLE}|(?:Ong|Ba|Thay|Co|Chi|anh|chi|ong|ba|thay|co) (?=[A-Z]))*`);
+const TITLES = new RegExp(
+  String.raw`^(?:${TITLE}|(?:Ong|Ba|Thay|Co|Chi|anh|chi|ong|ba|thay|co|chu|bac) (?=[A-Z]))*`,
+);
 const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St)\.(?= [A-Z])|(?:d'|al-|el-)?[A-Z](?:(?:-|'(?!s\b))?[A-Za-z]){0,40}\b)`;
 const CAPITALISED = new RegExp(
-  String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')}) ){0,2}${WORD}){0,7}`,
+  String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')}) ){0,2}(?:"[A-Z][a-z]+" )?${WORD}){0,7}`,
 );
 const ABSTRACT_NOUN =
   /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|ist|ness|ical|ives?|ance|holders|'ll|'re)$/;
@@ -68,7 +70,7 @@ export function couldBeName(name: string): boolean {
   if (words.length === 0 || words.length > LONGEST_NAME + 2 || isPlace(name)) return false;
   if (isVietnameseName(words)) return true;
   if (findPhrase(words, ORDINARY) >= 0 || words.every((word) => word.length < 2)) return false;
-  return GIVEN_NAMES.has(words[0] ?? '') || !words.some((word) => ABSTRACT_NOUN.test(word));
+  return !words.slice(GIVEN_NAMES.has(words[0] ?? '') ? 2 : 0).some((word) => ABSTRACT_NOUN.test(word));
 }
 
 /** Two or more words that include a well-known family or given name where one belongs. */

@@ -79,6 +79,6 @@ export function findNames(text: string, { isCv, likelyName, emails }: NameClues)
   ].flatMap((span) => [span, ...findAlias(text, span)]);
   const names = [...new Set([largest, ...found.map(textOf)])];
   const repeats = findRepeats(text, names);
-  const companions = repeats.flatMap((span) => findCompanions(text, span));
+  const companions = findCompanions(text, repeats);
   return [...found, ...repeats, ...companions, ...findNamesInLinks(text, names, isCv)];
 }

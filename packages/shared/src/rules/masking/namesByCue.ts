@@ -51,7 +51,8 @@ function isLikelyPerson(mention: CuedMention): boolean {
     // One capitalised word may only open a sentence, so the contact must come right after it.
     return /[a-z]/.test(name) && REACHED_AT.test(after);
   }
-  const isShapedLikeName = !isAllVietnamese(name) || (cue.includes(':') && hasGivenNames(name));
+  const isShapedLikeName =
+    !isAllVietnamese(name) || (/:|^(?:hi|hello|dear) /i.test(cue) && hasGivenNames(name));
   const isWholeValue = endsCell(after) || /^(?:[,.!]| and )/.test(after);
   return hasContact(mention) || hasJobTitle(mention) || (isShapedLikeName && isWholeValue);
 }
@@ -112,9 +113,12 @@ const IN_LOWER_CASE = new RegExp(
   'g',
 );
 
-/** "lh chi huong 0933 …": with no capitals, only a title and a contact around it mark a name. */
+const MY_SOMEONE = /\b(my (?:name is|[a-z]+) )(([a-z]+)(?: (?!will |would |from )[a-z]{4,})?)\b/g;
+
+/** With no capitals, only the words around a name mark it: "lh chi huong 0933 …", "my manager ruth kerr". */
 function findLowerCaseNames(text: string): Span[] {
-  return [...text.matchAll(IN_LOWER_CASE)].flatMap(({ 1: title = '', 2: name = '', index }) =>
+  const related = [...text.matchAll(MY_SOMEONE)].filter(({ 3: given = '' }) => GIVEN_NAMES.has(given));
+  return [...text.matchAll(IN_LOWER_CASE), ...related].flatMap(({ 1: title = '', 2: name = '', index }) =>
     couldBeName(name) ? [spanAt(index + title.length, name)] : [],
   );
 }

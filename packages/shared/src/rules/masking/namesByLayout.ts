@@ -31,6 +31,8 @@ function isContactPerson(field: NameField): boolean {
   if (AFTER_PHONE.test(before) && /^[A-Z][a-z]/.test(name)) {
     return isFamiliarName(name) || isAllVietnamese(name) || GIVEN_NAMES.has(name.toLowerCase());
   }
+  if (startsCell(before) && CONTACT_NEXT.test(after) && isFamiliarName(name) && hasGivenNames(name))
+    return true;
   if ((section !== 'referees' && !CONTACT_IN_BLOCK.test(after)) || !isFullName(name)) return false;
   const separator = matched(/\b\W*$/, before);
   const previous =

@@ -11,7 +11,8 @@ import {
 import { matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, ORDINARY, wordsOf } from './vocabulary';
 
-const TWO_WORDS = /(?<![\w'-])[A-Z](?=[\w'.-]{0,30} [A-Za-z])/g;
+/** A PDF can glue a name to the heading in capitals before it. */
+const TWO_WORDS = /(?:(?<![\w'-])(?![AP]M )|(?<=[A-Z]{2})(?=[A-Z][a-z]))[A-Z](?=[\w'.-]{0,30} [A-Za-z])/g;
 const DESCRIPTION = /^ is an? ((?:(?!(?:for|of|in|with|that|seeking|looking|hiring) )[\w-]+[ ,.]){1,4})/;
 /** Job words that also describe firms and things. */
 const LOOSE_JOB_WORD =
@@ -49,6 +50,14 @@ function isFullVietnameseName(name: string): boolean {
   return given !== undefined && isTypical && isAllVietnamese(name);
 }
 
+/** "Dia oc Hoang Quan Thinh 2019 - 2025": a trade, a name and a date are an employer or a prize. */
+function isDatedEntry({ before, after }: Mention): boolean {
+  const opening = matched(/\n[\d\s/.:-]*[A-Z][a-z]*(?: [a-z]+){1,2} $/, before);
+  return (
+    opening !== '' && !mentions(opening, JOBS) && /\b20\d\d\b/.test(opening + matched(/^[\d (/.-]*/, after))
+  );
+}
+
 /** Wording that an employer fits too, so the name itself must be a familiar one. */
 function isProbablyPerson(mention: Mention, lead: string): boolean {
   const { name, before, after } = mention;
@@ -56,7 +65,8 @@ function isProbablyPerson(mention: Mention, lead: string): boolean {
     return true;
   return (
     isFamiliarName(name) &&
-    (isFullVietnameseName(name) ||
+    ((isFullVietnameseName(name) && !isDatedEntry(mention)) ||
+      (before.endsWith('" - ') && hasJobTitle(mention)) ||
       HUMAN_SEQUEL.test(after) ||
       (hasContact(mention) && !/^[A-Z]/.test(lead)) ||
       (/^(?:with|under|by|cung|boi) /.test(lead) && !/^ [a-z]{4,}s\b/.test(after)) ||
@@ -79,7 +89,7 @@ export function findNamesInProse(text: string, ownsEmail: (name: string) => bool
   const spans: Span[] = [];
   let end = 0;
   for (const { index } of text.matchAll(TWO_WORDS)) {
-    if (index < end) continue;
+    if (index < end && /\W/.test(text.charAt(index - 1))) continue;
     const mention = readMention(text, index);
     const { name, before, after } = mention;
     end = mention.end;

@@ -16,6 +16,7 @@ const LOCAL_FORMATS = [
   /^(?!\d{6}\D)(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s./-]{0,3}\d{3}[\s.-]{0,3}\d{4}$/, // North America
   /^[2-8]\d\d-(?:0\d{3}|(?!19|20)\d{3}[1-9])$/, // The same without an area code, unlike 500-1000
   /^[6-9]\d{4} \d{5}$|^[6-9]\d{4}-\d\d(?!000)\d{3}$/, // India
+  /^\([1-9]\d\d?\)\s?\d{4,5}[\s.-]?\d{4}$/, // A country or area code in brackets
   /^0[1-9]\d\d[ -]\d{4}[ -]?\d{4}$/, // Mobiles in Germany and Indonesia
   /^[3689]\d{3} \d\d(?!00)\d\d$/, // Singapore and Hong Kong
   /^1[389]00[ .]?(?:\d{4}|\d{3}[ .]?\d{3}|\d\d(?:[ .]?\d\d){1,2})$/, // Hotlines
@@ -39,6 +40,7 @@ const PHONE_LABEL = endsWithLabel(PHONE_LABELS);
 const CODE_LABEL = endsWithLabel(CODE_LABELS);
 const SHORT_LABEL =
   /(?:☎|(?<![\w/])[tmpc] ?[:.]|[\n\t|] ?(?:[tmp]|home|work|office|day|daytime|evening|direct))[\s:]{0,2}$/i;
+const IN_BRACKETS = /^\([2-9]\d{2,3} \d(?!000)\d{3}\)/;
 const AFTER_EMAIL = new RegExp(String.raw`${MARKS.EMAIL}[\s|,/-]{1,3}$`);
 const BEFORE_EMAIL = new RegExp(String.raw`^[\s|,/-]{1,3}${MARKS.EMAIL}`);
 const CURRENCY_BEFORE = new RegExp(String.raw`(?:[$£€₫¥₹]|\b${anyOf(CURRENCIES)}) ?$`, 'i');
@@ -107,7 +109,9 @@ function readPhone(before: string, text: string): string | undefined {
   const shaped = possible.filter(isShapedLikePhone);
   const isExpected = isLabelled || SHORT_LABEL.test(before) || AFTER_EMAIL.test(before);
   const phones =
-    shaped.length > 0 ? shaped : possible.filter((number) => isExpected || BEFORE_EMAIL.test(after(number)));
+    shaped.length > 0
+      ? shaped
+      : possible.filter((number) => isExpected || BEFORE_EMAIL.test(after(number)) || IN_BRACKETS.test(text));
   return phones.find((phone) => endsHere(phone, after(phone))) ?? phones.at(-1);
 }
 
@@ -122,6 +126,9 @@ function isInsideCode(before: string, rest: string): boolean {
 
 const EXTENSION = /^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
 
+/** "208 · 555 · 0139": the bullets that part cells can part digits too. */
+const BULLETED = /(?<![\d.,])\d{3,4}( ?\| ?)\d{3}\1\d{3,4}\b/g;
+
 const SPELLED_OUT = new RegExp(
   String.raw`\b${anyOf(['không', 'zero', 'oh'])}(?:[ ,.-]{1,2}(?:${anyOf(DIGIT_WORDS)}|\d)\b){8,11}`,
   'g',
@@ -129,7 +136,7 @@ const SPELLED_OUT = new RegExp(
 
 /** Job ads on social sites spell digits out, or type O for 0, to get past filters. */
 export function findPhones(typed: string): Span[] {
-  const text = typed.replace(/\b[Oo](?=\d\d)/g, '0');
+  const text = typed.replace(/\b[Oo](?=\d\d)/g, '0').replace(BULLETED, (phone) => phone.replace(/\|/g, '.'));
   const spans = spansOf(text, SPELLED_OUT);
   let end = -Infinity;
   for (const { index } of text.matchAll(START)) {
