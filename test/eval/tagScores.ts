@@ -1,44 +1,51 @@
-import { readJsonLines } from './files';
+import { findTags } from '@desktide/shared/rules/tagging/findTags';
 
 export interface LabelledNote {
   id: string;
   text: string;
   lang?: string;
-  /** Must be found. */
-  tags?: string[];
-  /** Count neither for nor against. */
-  maybe?: string[];
+  /** The expected tags. */
+  tags?: string[] | null;
+  /** Tags that count neither for nor against. */
+  maybe?: string[] | null;
+}
+
+export interface PredictedNote extends LabelledNote {
+  predictedTags: string[];
 }
 
 export interface Score {
-  notes: number;
-  right: number;
-  wrong: number;
-  missed: number;
+  truePositives: number;
+  falsePositives: number;
+  falseNegatives: number;
   precision: number;
   recall: number;
   f1: number;
 }
 
-export function readNotes(file: string | URL): LabelledNote[] {
-  return readJsonLines(file);
+export function predictTags(note: LabelledNote): PredictedNote {
+  return { ...note, predictedTags: findTags(note.text).map(({ tag }) => tag) };
 }
 
-/** Micro-averaged over every tag of every note. A ratio with nothing to divide by is NaN. */
-export function scoreNotes(notes: (LabelledNote & { found: string[] })[]): Score {
-  let [right, wrong, missed] = [0, 0, 0];
-  for (const { found, tags = [], maybe = [] } of notes) {
-    right += found.filter((tag) => tags.includes(tag)).length;
-    wrong += found.filter((tag) => !tags.includes(tag) && !maybe.includes(tag)).length;
-    missed += tags.filter((tag) => !found.includes(tag)).length;
+/** Micro-averages over every tag of every note. A ratio whose denominator is zero is NaN. */
+export function scoreNotes(notes: PredictedNote[]): Score {
+  let truePositives = 0;
+  let falsePositives = 0;
+  let falseNegatives = 0;
+  for (const { predictedTags, tags, maybe } of notes) {
+    const expectedTags = tags ?? [];
+    truePositives += predictedTags.filter((tag) => expectedTags.includes(tag)).length;
+    falsePositives += predictedTags.filter(
+      (tag) => !expectedTags.includes(tag) && !maybe?.includes(tag),
+    ).length;
+    falseNegatives += expectedTags.filter((tag) => !predictedTags.includes(tag)).length;
   }
   return {
-    notes: notes.length,
-    right,
-    wrong,
-    missed,
-    precision: right / (right + wrong),
-    recall: right / (right + missed),
-    f1: (2 * right) / (2 * right + wrong + missed),
+    truePositives,
+    falsePositives,
+    falseNegatives,
+    precision: truePositives / (truePositives + falsePositives),
+    recall: truePositives / (truePositives + falseNegatives),
+    f1: (2 * truePositives) / (2 * truePositives + falsePositives + falseNegatives),
   };
 }

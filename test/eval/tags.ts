@@ -1,23 +1,23 @@
-import { findTags } from '@desktide/shared/rules/tagging/findTags';
-import { readArguments, writeJsonLines } from './files';
-import { readNotes, scoreNotes } from './tagScores';
+import { readArguments, readJsonLines, writeJsonLines } from './files';
+import { predictTags, scoreNotes, type LabelledNote } from './tagScores';
+
+function formatRatio(ratio: number): string {
+  return Number.isNaN(ratio) ? 'n/a' : ratio.toFixed(3);
+}
 
 const { file, out } = readArguments('npm run -s eval:tags -- FILE [--out PREDICTIONS]');
+const notes = readJsonLines<LabelledNote>(file).map(predictTags);
 
-const notes = readNotes(file).map((note) => ({ ...note, found: findTags(note.text).map(({ tag }) => tag) }));
-const show = (ratio: number): string => (Number.isNaN(ratio) ? 'n/a' : ratio.toFixed(3));
-
-for (const lang of [...new Set(notes.map((note) => note.lang))].sort()) {
-  const score = scoreNotes(notes.filter((note) => note.lang === lang));
+for (const language of [...new Set(notes.map(({ lang }) => lang))].sort()) {
+  const languageNotes = notes.filter(({ lang }) => lang === language);
+  const { precision, recall, f1, truePositives, falsePositives, falseNegatives } = scoreNotes(languageNotes);
   console.log(
-    `${lang ?? 'all'}: precision ${show(score.precision)}, recall ${show(score.recall)}, F1 ${show(score.f1)}` +
-      ` (${score.notes} notes; tags: ${score.right} right, ${score.wrong} wrong, ${score.missed} missed)`,
+    `${language ?? 'unspecified'}: precision ${formatRatio(precision)}, recall ${formatRatio(recall)}, F1 ${formatRatio(f1)}` +
+      ` (${languageNotes.length} notes; TP ${truePositives}, FP ${falsePositives}, FN ${falseNegatives})`,
   );
 }
 
 if (out) {
-  writeJsonLines(
-    out,
-    notes.map(({ id, found }) => ({ id, tags: found })),
-  );
+  const predictions = notes.map(({ id, predictedTags }) => ({ id, tags: predictedTags }));
+  writeJsonLines(out, predictions);
 }

@@ -1,6 +1,5 @@
 import type { Marked } from './excerpt';
-import { placeTone } from './tagging/readWords';
-import { foldAccents } from './text';
+import { foldAccents, normalizeToneMark } from './text';
 import type { TimelineRecord } from './timeline';
 
 /** A word, or one sign such as % or an emoji. */
@@ -18,7 +17,7 @@ export type Label = [id: LabelId, text: string];
 
 /** One spelling for all the ways to type a word: any case, composed or not, "hoà" or "hòa". */
 export function spelling(word: string): string {
-  return NOT_ASCII.test(word) ? placeTone(word.toLowerCase()) : word.toLowerCase();
+  return NOT_ASCII.test(word) ? normalizeToneMark(word.toLowerCase()) : word.toLowerCase();
 }
 
 /** A word answers to its spelling and to its bare letters, so only typed accents have to match. */

@@ -46,3 +46,11 @@ export function paragraphs(text: string): string {
 export function oneLine(text: string): string {
   return paragraphs(text).replace(/\s+/g, ' ');
 }
+
+/** Keyboards disagree on which vowel of a final "oa", "oe" or "uy" takes the tone. Returns hòa for hoà, in NFC. */
+export function normalizeToneMark(word: string): string {
+  return word
+    .normalize('NFD')
+    .replace(/(o(?=[ae])|(?<!q)u(?=y))(.)([\u0300\u0301\u0303\u0309\u0323])$/, '$1$3$2')
+    .normalize();
+}

@@ -1,25 +1,22 @@
 import type { Tag, TAG_FAMILIES, TagFamily } from '../tags';
 
 /**
- * Phrases in lower case, parted by commas or line ends. docs/tagging.md has examples.
+ * Lower-case phrases, separated by commas or line ends. docs/tagging.md has examples.
  *
  *   (a|b c)  one of these              ~3   up to three words, with no punctuation
- *   [a|b c]  one of these, or nothing  ...  a little later, even in the next sentence
- *   @boss    any phrase of that class  ..   the same, with nobody from `@role` in between
+ *   [a|b c]  one of these, or nothing  ...  up to 14 words or punctuation marks
+ *   @boss    any phrase of that class  ..   the same, with no `@role` in between
  *   #        any number                ^ $  punctuation, or the start or end of the text
- *   =word    only as written: not inflected, and not without its accents
+ *   ##       a number from 20 up       =word  exact: neither inflected nor without its accents
  */
 export type Phrases = string;
 
-export interface TagKeywords {
-  /** Enough on their own. */
-  says: Phrases;
-  /** Also said of life at large, so they count only in a text that has a word from `@work`. */
-  atWork?: Phrases;
-  /** Too weak alone: two different ones earn the tag. */
-  hints?: Phrases;
-  /** Look-alikes, whose words earn this tag nothing. */
-  except?: Phrases;
+/** The points of each list. A tag needs four from nearby cues in a text about work, and five in any other. */
+export const CUE_POINTS = { certain: 5, likely: 4, strong: 3, medium: 2, subjects: 2, weak: 1 };
+
+export interface TagKeywords extends Partial<Record<keyof typeof CUE_POINTS, Phrases>> {
+  /** Look-alikes. A cue that shares a word with one of these scores nothing for this tag. */
+  exceptions: Phrases;
 }
 
 export type FamilyKeywords<Family extends TagFamily> = {
@@ -27,23 +24,23 @@ export type FamilyKeywords<Family extends TagFamily> = {
 };
 
 export interface Grammar {
-  /** Denials, plans, wishes and outsiders. The closing gap says how far each one reaches. */
-  cancels: Phrases;
-  /** Words that end that reach early, and idioms that only look like a denial. */
-  resumes: Phrases;
-  /** Set phrases whose words earn no tag at all. */
-  neutral: Phrases;
+  /** Denials, plans, wishes and other people's news. The trailing gap of each is its scope. */
+  negations: Phrases;
+  /** Words that end the scope of a negation, and idioms that only look like a negation. */
+  terminators: Phrases;
+  /** Fixed expressions whose words score for no tag. */
+  stopPhrases: Phrases;
 }
 
 export interface KeywordMap {
   /** A word as the phrases spell it, then its irregular forms, abbreviations and common misspellings. */
   spellings: Phrases;
-  /** Classes of the same name are pooled across languages, since people mix them in one sentence. */
+  /** Classes of the same name are merged across languages, since people mix them in one sentence. */
   classes: Record<string, Phrases>;
   grammar: Grammar;
   tags: Record<Tag, TagKeywords>;
 }
 
-export function listPhrases(phrases: Phrases): string[] {
+export function splitPhrases(phrases: Phrases): string[] {
   return phrases.trim().split(/[,\n]\s*/);
 }

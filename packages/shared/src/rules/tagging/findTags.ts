@@ -1,107 +1,73 @@
+import { CUE_POINTS } from '../../content/keywords/keywordMap';
 import { TAGS, type Tag } from '../../content/tags';
 import type { Span } from '../text';
-import { findPhrases, type Found } from './findPhrases';
-import { gatherKeywords, type Cue, type Keywords } from './keywords';
-import { readWords, type Word } from './readWords';
+import {
+  collectSentences,
+  collectTokenIndexes,
+  filterByList,
+  removeAmbiguous,
+  removeNegated,
+  removeOverlapping,
+} from './filterMatches';
+import { buildLexicon, type Lexicon } from './lexicon';
+import { matchPhrases, type Match } from './matchPhrases';
+import { selectEvidence } from './selectEvidence';
+import { tokenizeText, type Token } from './tokenize';
 
 export interface TagMatch {
   tag: Tag;
-  /** The words that earned the tag, in order and never overlapping. */
+  /** The words that earned the tag, sorted and never overlapping. */
   spans: Span[];
 }
 
-type Phrase = Found<Cue>;
+/** In a work journal, a text up to this length is assumed to be about work unless it names leisure. */
+const MAX_SHORT_TEXT_TOKENS = 24;
+/** A gap up to this length inside a phrase is highlighted with the phrase. */
+const MAX_HIGHLIGHTED_GAP_TOKENS = 3;
 
-let keywords: Keywords | undefined;
+/** Built on first use, which keeps the keyword maps out of start-up. */
+let cachedLexicon: Lexicon | undefined;
 
-function ofKind(phrases: Phrase[], kind: Cue['kind']): Phrase[] {
-  return phrases.filter(({ label }) => label.kind === kind);
-}
-
-function positionsOf(phrases: Phrase[]): Set<number> {
-  return new Set(phrases.flatMap(({ at }) => at));
-}
-
-function clearOf(phrases: Phrase[], positions: Set<number>): Phrase[] {
-  return phrases.filter(({ at }) => !at.some((position) => positions.has(position)));
-}
-
-/** Among English or accented words, one bare word means what it says: "met" is not "mệt". */
-function dropUnlikelyGuesses(phrases: Phrase[], words: Word[]): Phrase[] {
-  const english = new Set(ofKind(phrases, '@english').map(({ at }) => words[at[0]!]!.sentence));
-  return phrases.filter(({ at, guesses }) => {
-    const { sentence } = words[at[0]!]!;
-    return guesses !== 1 || !(sentence.hasAccents || english.has(sentence));
-  });
-}
-
-/** Drops what is denied, planned or wished for. A phrase that holds its own "not" is left standing. */
-function dropCancelled(phrases: Phrase[]): Phrase[] {
-  const resumes = positionsOf(ofKind(phrases, 'resumes'));
-  const cancelledBy = new Map<number, number>();
-  for (const { at, end } of clearOf(ofKind(phrases, 'cancels'), resumes)) {
-    const last = at.at(-1)!;
-    for (let position = last; position < end && !resumes.has(position); position++) {
-      cancelledBy.set(position, last);
+function buildSpans(evidence: Match[], tokens: Token[]): Span[] {
+  const highlightedIndexes = collectTokenIndexes(evidence);
+  for (const { tokenIndexes } of evidence) {
+    for (let index = 1; index < tokenIndexes.length; index++) {
+      const gapStart = tokenIndexes[index - 1]! + 1;
+      const gap = tokens.slice(gapStart, tokenIndexes[index]);
+      if (gap.length > MAX_HIGHLIGHTED_GAP_TOKENS || gap.some((token) => token.isBoundary)) continue;
+      gap.forEach((_, offset) => highlightedIndexes.add(gapStart + offset));
     }
   }
-  return phrases.filter(
-    ({ label, at }) =>
-      label.tag && at.every((position) => at.includes(cancelledBy.get(position) ?? position)),
-  );
-}
 
-function hasTwoDifferent(hints: Phrase[], words: Word[]): boolean {
-  const spell = ({ at }: Phrase): string[] => at.map((position) => words[position]!.forms[0]!);
-  const first = hints[0] ? spell(hints[0]) : [];
-  return hints.some((hint) => !spell(hint).some((word) => first.includes(word)));
-}
-
-/** Neighbouring words join into one span, as do the parts of a phrase around a short gap. */
-function toSpans(phrases: Phrase[], words: Word[]): Span[] {
-  const marked = positionsOf(phrases);
-  for (const { at } of phrases) {
-    at.forEach((position, index) => {
-      const gap = words.slice(position + 1, at[index + 1] ?? 0);
-      if (gap.length <= 3 && !gap.some((word) => word.isPause))
-        gap.forEach((_, n) => marked.add(position + 1 + n));
-    });
-  }
   const spans: Span[] = [];
-  words.forEach(({ start, end }, position) => {
-    if (!marked.has(position)) return;
-    if (marked.has(position - 1)) spans.at(-1)!.end = end;
+  for (const index of [...highlightedIndexes].sort((a, b) => a - b)) {
+    const { start, end } = tokens[index]!;
+    if (highlightedIndexes.has(index - 1)) spans.at(-1)!.end = end;
     else spans.push({ start, end });
-  });
+  }
   return spans;
 }
 
-/** The tags that a text earns, in Vietnamese, English or a mix, each with the words that earned it. */
+/** Returns the tags that `text` earns, in Vietnamese, English or a mix, each with its evidence. */
 export function findTags(text: string): TagMatch[] {
-  keywords ??= gatherKeywords();
-  const words = readWords(text, keywords.spellings);
-  const found = findPhrases(keywords.tree, words);
-  for (const phrase of found) phrase.at = phrase.at.filter((position) => !words[position]!.isPause);
-  const phrases = dropUnlikelyGuesses(
-    found.filter(({ at }) => at.length > 0),
-    words,
-  );
+  cachedLexicon ??= buildLexicon();
+  const { root, spellings, tagsWithSubjects } = cachedLexicon;
 
-  const neutral = positionsOf(ofKind(phrases, 'neutral'));
-  const isAboutWork = clearOf(ofKind(phrases, '@work'), neutral).length > 0;
-  const offDuty = new Set(
-    isAboutWork ? [] : ofKind(phrases, '@leisure').map(({ at }) => words[at[0]!]!.sentence),
-  );
-  const standing = clearOf(dropCancelled(phrases), neutral).filter(
-    ({ at }) => !offDuty.has(words[at[0]!]!.sentence),
-  );
-  const exceptions = ofKind(phrases, 'except');
+  const tokens = tokenizeText(text, spellings);
+  const candidates = removeAmbiguous(matchPhrases(root, tokens));
+  const matches = removeNegated(removeOverlapping(candidates, filterByList(candidates, 'stopPhrases')));
+
+  const hasWorkTerm = filterByList(matches, '@work').length > 0;
+  const leisureSentences = collectSentences(hasWorkTerm ? [] : filterByList(matches, '@leisure'));
+  const isAboutWork = hasWorkTerm || (leisureSentences.size === 0 && tokens.length <= MAX_SHORT_TEXT_TOKENS);
+  const minPoints = isAboutWork ? CUE_POINTS.likely : CUE_POINTS.certain;
+  const tagMatches = matches.filter(({ phrase, sentence }) => phrase.tag && !leisureSentences.has(sentence));
 
   return TAGS.flatMap((tag) => {
-    const isOwn = ({ label }: Phrase): boolean => label.tag === tag;
-    const own = clearOf(standing.filter(isOwn), positionsOf(exceptions.filter(isOwn)));
-    const clear = [...ofKind(own, 'says'), ...(isAboutWork ? ofKind(own, 'atWork') : [])];
-    const reasons = clear.length === 0 && hasTwoDifferent(own, words) ? own : clear;
-    return reasons.length > 0 ? [{ tag, spans: toSpans(reasons, words) }] : [];
+    const ownMatches = tagMatches.filter(({ phrase }) => phrase.tag === tag);
+    // An exception overlaps itself, so only cues remain.
+    const cues = removeOverlapping(ownMatches, filterByList(ownMatches, 'exceptions'));
+    const evidence = selectEvidence(cues, { minPoints, isSubjectRequired: tagsWithSubjects.has(tag) });
+    return evidence.length > 0 ? [{ tag, spans: buildSpans(evidence, tokens) }] : [];
   });
 }

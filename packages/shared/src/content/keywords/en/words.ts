@@ -26,39 +26,62 @@ export const CLASSES: Record<string, Phrases> = {
     (team|tech|shift|line|project|floor|crew|group|site|my|our) (lead|leader), (the|new) =lead, head of, higher ups
     (the|my|our|department|dept|deputy|assistant) =head (said|told|teacher|called|just|keeps|has|wants|of)
     (head|sous|exec|executive) chef, (^|the) =chef, (charge|head) nurse, ward sister, matron, (the|my|our) attending
-    (^|the|senior|audit|managing) =partner, (^|the|store|shop|our) =owner, (my|the|our|^) (editor|pi|advisor)`,
+    (^|the|senior|audit|managing) =partner, (^|the|store|shop|our) =owner, (my|the|our|^) (editor|pi|advisor)
+    (management|leadership|sup|sarge|registrar), (^|the) (surgeon|consultant|captain|producer)`,
   peer: `(colleague|coworker|teammate|workmate|peer|crew|teammember|counterpart), co (worker|teacher), team (mate|member)
     (my|the|our|whole|other|another|^) team, (day|night|morning|evening|other|last|previous|late|early) (shift|staff)
     (another|other|fellow|senior|junior|new) (nurse|teacher|dev|developer|engineer|rep|server|driver|designer|analyst|cook|agent|guy|girl|tech|cashier|department|staff)
     (sales|marketing|finance|ops|qa|product|design|dev|backend|frontend|kitchen|warehouse) (team|guy|lot|people|staff)
-    the (girls|guys|lads|others) (in|at|on|from), (guy|girl|woman|someone|people|lady) (at work|on my team|in the office)`,
+    the (girls|guys|lads|others) (in|at|on|from), (guy|girl|woman|someone|people|lady) (at work|on my team|in the office)
+    (other|another|fellow) (@staff|stylist|barista|mechanic|waiter|waitress|receptionist|cleaner|guard|trainer|operator|lad), (staffroom|staff room|break room|breakroom|deskmate|the lads)
+    (guy|girl|woman|bloke) (next to|opposite|beside) me, (sales|dispatch|kitchen|ops|qa|design|product|marketing|finance) (and|vs) (sales|dispatch|ops|qa|dev|engineering|production|front|support)`,
   client: `(client|customer|patient|pt|guest|passenger|caller|shopper|diner|tenant|buyer|prospect|homeowner|patron|punter)
     (a|one|angry|another|the|this|that|^) (parent|relative|resident|regular|rider|visitor), table #, the (bride|couple)
     (patient|pt|pupil|student|resident|kids|childs|boys|girls) (mum|mom|dad|mother|father|parent|son|daughter|wife|husband|family)
     (a|one|another) (mum|mom|dad|father|mother|family member), (bed|room) # [s] (son|daughter|wife|husband|family)
-    (man|woman|lady|guy|bloke) (at|on|in) [the|my] (counter|till|register|checkout|phone|table|queue|line|window|drive|reception|bar|bus)`,
+    (man|woman|lady|guy|bloke) (at|on|in) [the|my] (counter|till|register|checkout|phone|table|queue|line|window|drive|reception|bar|bus)
+    (pts|landlady|groom|applicant|claimant|subscriber), (dog|cat|pet|car|home) owner, (a|gym) member`,
   outsider: `(wife|husband|hubby|boyfriend|girlfriend|bf|gf|fiance|fiancee|spouse|roommate|flatmate|housemate|neighbour|neighbor|landlord)
     (cousin|uncle|aunt|grandma|grandpa|grandmother|grandfather|niece|nephew|grandson|granddaughter|toddler|brother)
     (my|our|^) [little|older|younger|best|old|oldest|youngest] (mum|mom|dad|mother|father|sister|son|daughter|friend|baby|dog|cat)
     my (partner|parents|kid|child|children|family|ex|mate), (a|old) friend`,
+  /** Common given names. One that spells a Vietnamese syllable needs English context. */
+  name: `(aaron|abby|adam|ahmed|aisha|alan|alex|ali|alice|alison|amanda|amara|amir|amy|ana|andre|andrea|andrew|andy|angela|anika|anita|ann)
+    (anna|anne|anya|arjun|ashley|barb|barry|baz|becky|beth|bev|bob|brad|brenda|brett|brian|callum|carl|carla|carlos|carmen|carol|cath)
+    (charlie|chen|chloe|chris|claire|colin|connor|craig|dana|daniel|danny|darren|dave|david|deb|debbie|dee|denise|derek|diane|diego)
+    (dmitri|dom|donna|doug|ed|eddie|elena|ellie|emily|emma|eric|erin|farah|fatima|femi|fiona|fran|gareth|gary|gaz|gemma|george|gina)
+    (gloria|graham|greg|hana|hannah|harry|hassan|heather|helen|ian|imran|ines|ivan|jack|jackie|jake|jamal|james|jamie|jane|janet|janice)
+    (jason|jay|jeff|jen|jenna|jenny|jess|jill|jim|jo|joan|joe|john|jon|jonas|jordan|jorge|jose|josh|juan|jules|julie|kai|karen|karl|kat)
+    (kate|katie|kayla|keith|kelly|ken|kev|kevin|kofi|kyle|laura|lauren|leah|lee|lena|leo|liam|linda|lisa|liz|lorna|lou|lucy|luis|luke)
+    (lynn|maggie|mandy|marco|marcus|maria|marie|marta|martin|mary|matt|maureen|maya|meg|megan|mei|mel|mia|michael|michelle|mick|miguel)
+    (mike|mira|moira|nadia|naomi|natalie|neil|nick|nicole|nina|noah|nora|olga|olivia|ollie|omar|owen|pam|pat|paul|paula|pedro|pete)
+    (peter|phil|priya|rachel|raj|ravi|ray|richard|rick|rita|rob|ron|rosa|ross|ruth|ryan|sally|sandra|sandy|sanjay|sara|sarah|scott|sean)
+    (shane|sharon|shaz|sheila|simon|sofia|sophie|stacey|steph|steve|stu|susan|tanya|tara|tariq|tash|terry|tess|theo|tina|todd|tom|tomas)
+    (tony|tracy|trev|trevor|trish|tyler|val|vik|wei|wendy|yusuf|zara|zoe)
+    (with|and|but|from|when|because) (=ben|=dan|=kim|=mo|=sam|=tim), ^ (=sam|=dan|=kim)`,
   role: '(@boss|@peer|@client|@outsider)',
 
   /** A text with one of these is about work. */
   work: `(@boss|@peer|@client|@task|@meeting), (=work|working|worked|job|office|shift|company|employer|employee|staff|team|management|workplace)
     (career|role|department|desk|ward|clinic|warehouse|factory|site|rota|roster|payroll|salary|deadline|overtime|sales|inbox|slack)
     (prod|production|sprint|classroom|student|pupil|vendor|supplier|stakeholder|intern|trainee|apprentice|mentor|senior|leadership|handover)
-    (nurse|dispatch|depot|finance|legal|qa|ops|marketing|procurement|maintenance|kpi|quota|appraisal|probation|workload|admin|=hr|excel|pallet)`,
+    (nurse|dispatch|depot|finance|legal|qa|ops|marketing|procurement|maintenance|kpi|quota|appraisal|probation|workload|admin|=hr|excel|pallet)
+    (lab|studio|salon|pharmacy|surgery|ambulance|theatre|shop floor|stockroom|loading|dock|bay|yard|plant|mill|farm|harvest|branch|firm|agency|store|counter|the =till|reception)
+    (van|truck|lorry|forklift|crane|scaffold|concrete|plaster|weld|lathe|spindle|rig|install|sparky|electrician|plumber|contractor|subbie|inspector|engineer|developer|solicitor|lawyer|accountant|auditor|reviewer|editor|teacher|tech|carer|chef|cashier|barista|driver|mechanic|union)
+    (orders|stops|parcels|deliveries|route|caseload|referral|samples|scripts|meds|dose|scrubs|uniform|hi vis|hard hat|lesson|curriculum|research|experiment|grant|portfolio|newsletter|roadmap|server|database|query|ledger|accounts|tax|vat|claim|refund|stock|quote|deal|commission|promotion|colleagues|training|on call|clock out|clock in|head office|service|grill|batch|line #|year #|funding|permit|court|recruiting|profession|business|industry|hired)`,
   /** In a text that is not about work, a sentence with one of these earns nothing. */
   leisure: `@outsider, (gym|workout|hike|marathon|yoga|jog|swim|football|soccer|basketball|tennis|golf|netflix|movie|film|tv|episode|game|gaming)
     (puzzle|crossword|novel|party|concert|festival|wedding|beach|camping|garden|hobby|guitar|piano|recipe|sourdough|knit|crochet|laundry|lawn)
-    (homework|diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy), (work|worked|working) out at, (5|10) k, (long|morning|mile) (run|ride|walk), moving house`,
+    (homework|diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy), (work|worked|working) out at, (5|10) k, (long|morning|mile) (run|ride|walk), moving house
+    (stag|hen do|pint|pub quiz|zelda|xbox|playstation|driving test|at home|my house|my flat|my apartment|vacation|exam|college|semester|relationship|dating|therapist)`,
 
   task: `(task|project|report|ticket|bug|feature|release|migration|deck|slides|presentation|proposal|draft|invoice|audit|contract|spreadsheet)
     (backlog|paperwork|marking|grading|charting|budget|forecast|tender|bid|pitch|demo|campaign|submission|deliverable|shipment|rollout)
     (email|code|pr|deploy|deployment|launch|reconciliation|rec|stocktake|inventory|dashboard|prototype|mockup|spec|manuscript|filing|estimate)
     (month|year|quarter) end, lesson plan, go live`,
   meeting: `(=meeting|meetings|mtg|standup|sync|retro|zoom|huddle|briefing|debrief|townhall|1:1|kickoff), (stand|catch) ups, check ins
-    (conference|status|video|teams|planning|weekly|update|alignment) call, all hands, town hall`,
+    (conference|status|video|teams|planning|weekly|update|alignment) call, all hands, town hall
+    (steerco|brainstorm|scrum|toolbox talk|sprint planning|grooming|offsite|inset)`,
   system: `(system|server|network|vpn|internet|wifi|portal|database|staging|ci|pipeline|environment|env|software|computer|laptop|printer|scanner)
     (machine|line|press|forklift|crane|conveyor|oven|till|pos|erp|sap|crm|emr|ehr|power|rig|api|build|site|van|truck|equipment|github|jira)`,
   goAhead: `(approval|signoff|signature|access|permission|permit|credentials|login|licence|license|clearance|authorisation|authorization|po)
@@ -99,7 +122,8 @@ export const CLASSES: Record<string, Phrases> = {
     call me [a|an] (stupid|idiot|useless|incompetent|names|liar|lazy|bitch|moron|thief), (cuss|curse) me out, make fun of (me|my), laugh (at me|in my face)
     (snide|snarky|nasty|sarcastic|catty|rude|sexist|racist|bitchy|cutting|snotty|condescending|shitty|snippy) [little] (comment|remark|email|message|reply|note|joke|tone|dig)
     passive aggressive, (silent treatment|cold shoulder), behind my back, (a|another|little) dig (at|about), make me cry, shut me down, storm (off|out)
-    slam the (door|phone), mind my own business, tell me to (shut up|fuck off|piss off|get over it|suck it up|deal with it), give me (attitude|grief|hell|a hard time)`,
+    slam the (door|phone), mind my own business, tell me to (shut up|fuck off|piss off|get over it|suck it up|deal with it), give me (attitude|grief|hell|a hard time)
+    call me (every name|petty|needy|pathetic|a joke|a waste|a cow|a snake|dramatic)`,
   quarrel: `(argue|argument|clash|fight|quarrel|bicker|squabble|spat|tiff|feud|friction|tension|conflict|confrontation|standoff|blowup|beef)
     (a|big|huge|another|massive|blazing|proper) row (with|over|about), (fall|falling) out, (butt|lock) (heads|horns), have words, get into it, a run in
     (shouting|screaming|slanging) match, (heated|tense|ugly|frosty) (exchange|discussion|conversation|call|words|chat|moment|meeting|1:1), (get|turn) (heated|tense|ugly|nasty|personal)`,
@@ -109,18 +133,39 @@ export const CLASSES: Record<string, Phrases> = {
     well done, spot on, (proud of|impressed with|impressed by|pleased with|happy with|thrilled with|delighted with) (@me|@my|how i|you|the work|the result)
     the (best|cleanest|clearest|neatest|tidiest|strongest|fastest|smoothest|kindest|nicest), a (lifesaver|star|natural|legend|rockstar|godsend|credit to), an asset
     (handle|do|done|run|explain|manage) ~3 (well|brilliantly|perfectly|beautifully|great), (nailed|smashed|crushed) it, make ~2 difference, without (me|you), lucky to have`,
+  stranger: `(^|a|some|this|one|old|drunk) (man|woman|lady|guy|bloke|dude|gentleman|couple)`,
+  staff: `(nurse|people|person|staff|cook|chef|server|driver|men|guy|teacher|tech|carer|aide|picker|packer|agent|porter|doctor|dev|body|pair of hands)`,
+  unit: `(patient|order|class|case|table|account|request|client|delivery|stop|parcel|drop|cover|essay|room|bed|resident|family|form|sample|script|referral|claim|return|call|chart|pallet|box|checkout|booking|appointment|visit|kid|student|file|application|job|package|paper|unit)`,
+  alert: `(phone|slack|=teams|bell|buzzer|radio|pager|bleep|doorbell|notification|ping|whatsapp|call light|walkie|tannoy|intercom|dms|messages)`,
+  brief: `(instruction|direction|requirement|brief|spec|priority|goal|expectation|scope|guidance|guideline|objective|strategy|roadmap|ownership|criteria|remit|policy|procedure|protocol|job description|drawings)`,
+  unsure: `(no idea|no clue|not sure|unsure|who knows|anyones guess), @not (know|understand), @cant (tell|work out|figure out|say)`,
+  voice: `(idea|suggestion|input|proposal|point|concern|contribution|effort|=work|opinion|warning|research|photos)`,
+  rage: `(yell|shout|scream|swear|curse|cuss|rant|rage|threaten|explode|=snapped|berate), (kick off|lose it|blow up|go off on|go ballistic|go mad|flip out|have a go at|make a scene|throw a fit|tantrum|meltdown)`,
+  mistreated: `(yelled|shouted|screamed|snapped|sworn|barked|cursed|spat) at, (humiliated|belittled|bullied|undermined|threatened|overruled|mocked|patronised|abused|insulted|berated|punched|harassed|cussed out|chewed out)`,
+  sickOf: `(hate|resent|confront|sick of|fed up with|tired of|had it with|stand up to|snap at|scared of|@cant stand|@not trust), (furious|angry|mad|annoyed|frustrated|pissed) (at|with)`,
+  slight: `(sigh|smirk|scoff|sneer|tut|huff|glare|sulk|shrug|mock|refuse|sarcastic|rude|petty|needy|dramatic|oversensitive|snarky|nerve|audacity|eye roll|liar|lied|threat), (he|she|they|just) laughed
+    (act|acts) like (im|i), tell me (not to be|to stop|to grow|to calm|to smile|to toughen), too sensitive, throw my, when i (raised|brought|asked|pushed|complained|objected|mentioned)`,
+  faulted: `(sloppy|careless|lazy|amateur|amateurish|unprofessional|unacceptable|subpar|substandard|incompetent|disorganised|disorganized|abrasive|underwhelming|shoddy|naive|weak|thin|poor|garbage|rubbish|trash|crap|useless)
+    (boring|bland|dull|messy|terrible|awful|embarrassing|disappointing|unreadable|generic|dated|unhelpful|robotic|lifeless|clunky|derivative|shallow|superficial|inadequate|unprepared|unconvincing|disgrace|lack|mediocre|inedible|worst|rambling)
+    (@not good enough|not up to|half baked|a mess|a joke|below standard|all over the place), too (slow|quiet|blunt|long|soft|wordy|salty|harsh|basic|negative|aggressive)`,
+  handle: `(send|give|use|order|put|enter|book|load|ship|deliver|attach|email|cut|pick|print|charge|quote|pay|type|key|delete|merge|push|deploy|run|hang|grab|call|write|mark|label|upload|install|drill|pour|serve|ring|rang|take|bring|read|copy|paste|post|file|sign|tell|set|pack|bill|invoice|pull|wire|paint|make|drive|drop|chart|log|scan|submit|share|teach|approve|fit|measure|add|apply|get|program|mix|spray|dispense|refund|text|publish|go to)`,
+  finished: `(finished|completed|submitted|delivered|fixed|cleared|closed|wrapped|filed|published|cracked|sorted|drafted|sent off|handed in|handed over|knocked out|got through|powered through|turned in|signed off|caught up on)`,
+  upset: `(ugh|argh|fml|ffs|wtf|again|insane|ridiculous|unbelievable|seriously|fuming|furious|annoyed|annoying|frustrated|frustrating|stressed|stressful|stress|gutted|cried|tears|shaking|hate|fed up|sick of|help $|😩|😤|😡|🙄|🙃|😬|😭)`,
+  glad: `(proud|chuffed|buzzing|thrilled|relief|relieved|satisfying|yay|woohoo|happy|glad|touched|beaming|love|feel good|feel great|made my day|made my week|🥹|😊|🥳|🎉)`,
+  able: `(good|smart|clever|talented|fast|quick|experienced|qualified|strong|capable|skilled|senior|technical|tough|competent|creative|bright)`,
 };
 
 export const GRAMMAR: Grammar = {
-  cancels: `(@not|cant|cannot|couldnt|@nobody|nothing|without|hardly|barely) ~4, (no|zero|less|fewer|neither|nor|rarely) ~3, no longer ~4
+  negations: `(@not|cant|cannot|couldnt|@nobody|nothing|without|hardly|barely) ~4, (no|zero|less|fewer|neither|nor|rarely) ~3, no longer ~4
     (hope|hopefully|wish|if|unless|whether|imagine|pretend|dreamt|dreamed) ~7, (would|will|ill|gonna|should|must|wanna|gotta|might|lets) ~3
     (want|need|plan|=going|aim|try|intend|about|supposed|meant|like|love|yet|promise|hope|expect|forward|ready|fail|refuse) to ~3
     (=thought|expect|worried|afraid|feared|sure|assumed) (id|i would|wed|hed|shed|theyd|it would|i was going to) ~5, (expected|expecting|braced for) ~4
-    (nearly|almost) ~1, (avoid|dodge|instead of|rather than|lack of|free of|free from) ~3, (goal|plan|todo|to do) [for] [@soon|next week] $ ~6
-    @outsider (be|get|have|feel|keep|lose|work|say|just|finally|might|start) ~7, (article|podcast|book|documentary|news|video|post|story) (about|on) ~5`,
-  resumes: `(but|and|because|though|although|then|until|when|while|since|after|except|which|im|just), so (i|we), # k
+    (nearly|almost) ~1, (avoid|dodge|rather than|lack of|free of|free from) ~3, (goal|plan|todo|to do) [for] [@soon|next week] $ ~6
+    @outsider (be|get|have|feel|keep|lose|work|say|just|finally|might|start) ~7, (article|podcast|book|documentary|news|video|post|story) (about|on) ~5
+    (his|her) (firm|company|boss|job|manager|employer) ~8, (news|article|paper|radio|headline) say ~9, read (that|about) ~8`,
+  terminators: `(but|and|because|though|although|then|until|when|while|since|after|except|which|im|just), so (i|we), # k
     @cant (stop|believe|help|shake|remember|deal with|handle|take|cope with|face|stand), (never|not) (been|felt) (so|this|more), not (only|to mention|gonna lie)
     no (wonder|joke|surprise|idea|matter|doubt|lunch|break|sleep|warning|notice|reason), nothing but, (as|even) if, (didnt|never|wasnt) expect, without (being asked|asking|warning)`,
-  neutral: `(tech|it|customer|child|life|technical) support, support (ticket|queue|bracket|worker|staff|role|agent|desk), (machine|deep|e) learning
+  stopPhrases: `(tech|it|customer|child|life|technical) support, support (ticket|queue|bracket|worker|staff|role|agent|desk), (machine|deep|e) learning
     learning (support|disability|difficulty|objective|platform), fire (drill|alarm|up|off), thank (god|goodness|heavens|fuck|christ)`,
 };

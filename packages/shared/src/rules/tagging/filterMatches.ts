@@ -1,0 +1,59 @@
+import type { ListName } from './lexicon';
+import type { Match } from './matchPhrases';
+import type { Sentence } from './tokenize';
+
+export function filterByList(matches: Match[], listName: ListName): Match[] {
+  return matches.filter(({ phrase }) => phrase.listName === listName);
+}
+
+export function collectTokenIndexes(matches: Match[]): Set<number> {
+  return new Set(matches.flatMap(({ tokenIndexes }) => tokenIndexes));
+}
+
+export function collectSentences(matches: Match[]): Set<Sentence> {
+  return new Set(matches.map(({ sentence }) => sentence));
+}
+
+/** Removes the `matches` that share a token with one of `exclusions`. */
+export function removeOverlapping(matches: Match[], exclusions: Match[]): Match[] {
+  const excludedIndexes = collectTokenIndexes(exclusions);
+  return matches.filter(({ tokenIndexes }) => !tokenIndexes.some((index) => excludedIndexes.has(index)));
+}
+
+/** In an English or accented sentence, a single unaccented word is taken literally: "met" is not "mệt". */
+export function removeAmbiguous(matches: Match[]): Match[] {
+  const englishSentences = collectSentences(filterByList(matches, '@english'));
+  return matches.filter(
+    ({ unaccentedCount, sentence }) =>
+      unaccentedCount !== 1 || !(sentence.hasAccents || englishSentences.has(sentence)),
+  );
+}
+
+/** Maps each token index in the scope of a negation to the index of that negation's first token. */
+function findNegationScopes(matches: Match[]): Map<number, number> {
+  const terminators = filterByList(matches, 'terminators');
+  const terminatorIndexes = collectTokenIndexes(terminators);
+  const scopes = new Map<number, number>();
+  for (const { tokenIndexes, endIndex } of removeOverlapping(
+    filterByList(matches, 'negations'),
+    terminators,
+  )) {
+    const negationIndex = tokenIndexes[0]!;
+    for (let index = negationIndex; index < endIndex && !terminatorIndexes.has(index); index++) {
+      scopes.set(index, negationIndex);
+    }
+  }
+  return scopes;
+}
+
+/** A match survives if it contains the negation itself ("not good enough"), or is only `weak` context. */
+export function removeNegated(matches: Match[]): Match[] {
+  const scopes = findNegationScopes(matches);
+  const isNegated = ({ tokenIndexes }: Match): boolean =>
+    tokenIndexes.some((index) => scopes.has(index) && !tokenIndexes.includes(scopes.get(index)!));
+  return matches.filter((match) => !isNegatable(match) || !isNegated(match));
+}
+
+function isNegatable({ phrase }: Match): boolean {
+  return phrase.tag !== undefined && phrase.listName !== 'weak' && phrase.listName !== 'exceptions';
+}

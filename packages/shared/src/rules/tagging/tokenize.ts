@@ -1,0 +1,90 @@
+import { foldAccents, normalizeToneMark, type Span } from '../text';
+
+/** A word, a number, an emoji, or a boundary: punctuation, or either end of the text. */
+export interface Token extends Span {
+  /** Every term of a phrase that matches this token. The first is the token as typed, normalised. */
+  terms: string[];
+  isBoundary: boolean;
+  /** One object is shared by all tokens of a sentence. */
+  sentence: Sentence;
+}
+
+export interface Sentence {
+  hasAccents: boolean;
+}
+
+// The length of a word is capped because normalising a long run of combining marks takes quadratic time.
+const WORD = /[a-zÀ-ÖØ-öø-ưẠ-ỹ][a-z\dÀ-ÖØ-öø-ưẠ-ỹ\u0300-\u036f]{0,40}(?:['’‘`][a-z]{1,2})?|[%&]/;
+const NUMBER = /\d+(?:[.,:]\d+)?/;
+const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[☀-➿]/;
+const PUNCTUATION = /[.,;:!?…()\r\n—–]|-\s/;
+const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|(${EMOJI.source})|${PUNCTUATION.source}`, 'gi');
+
+const SENTENCE_TERMINATORS = '.!?…\r\n';
+const BOUNDARY_TERMS = ['^', '$'];
+const MIN_LARGE_NUMBER = 20;
+
+/** Returns the candidate stems of a regular English inflection. A wrong candidate matches no phrase. */
+function getStems(word: string): string[] {
+  const [, stem, ending] = /^([a-z]{3,}?|[a-z]{2}(?=ie))(s|es|ed|ing|ies|ied)$/.exec(word) ?? [];
+  if (!stem) return [];
+  if (ending === 's') return [stem];
+  if (ending === 'ies' || ending === 'ied') return [`${stem}y`];
+  const hasDoubledLetter = stem.at(-1) === stem.at(-2);
+  return [stem, hasDoubledLetter ? stem.slice(0, -1) : `${stem}e`];
+}
+
+/** Also drops the apostrophe and shortens letters repeated for emphasis: "sooo", "mệtttt". */
+function normalizeWord(word: string): string {
+  const lowerCase = word.toLowerCase().replace(/['’‘`]/, '');
+  const composed = /\W/.test(lowerCase) ? normalizeToneMark(lowerCase) : lowerCase;
+  return composed.replace(/(.)\1\1+/g, '$1');
+}
+
+function getWordTerms(word: string, spellings: Map<string, string>): string[] {
+  const terms = [word, `=${word}`, ...getStems(word)];
+  const spelling = spellings.get(word);
+  return spelling && !terms.includes(spelling) ? [...terms, spelling] : terms;
+}
+
+function getNumberTerms(number: string): string[] {
+  const terms = new Set([number, String(parseInt(number, 10)), '#']);
+  const withoutThousandsSeparator = number.replace(/[.,](?=\d{3})/, '');
+  if (Number(withoutThousandsSeparator) >= MIN_LARGE_NUMBER) terms.add('##');
+  return [...terms];
+}
+
+export function tokenizeText(text: string, spellings: Map<string, string>): Token[] {
+  const tokens: Token[] = [];
+  let sentence: Sentence = { hasAccents: false };
+
+  function addToken(start: number, source: string, terms: string[]): void {
+    tokens.push({ start, end: start + source.length, terms, isBoundary: false, sentence });
+  }
+
+  function addBoundary(offset: number): void {
+    if (tokens.at(-1)?.isBoundary) return;
+    tokens.push({ start: offset, end: offset, terms: BOUNDARY_TERMS, isBoundary: true, sentence });
+  }
+
+  addBoundary(0);
+  for (const match of text.matchAll(TOKEN)) {
+    const [source, word, number, emoji] = match;
+    if (word) {
+      const normalized = normalizeWord(word);
+      sentence.hasAccents ||= /\W/.test(normalized) && normalized !== foldAccents(normalized);
+      addToken(match.index, word, getWordTerms(normalized, spellings));
+    } else if (number) {
+      addToken(match.index, number, getNumberTerms(number));
+    } else if (emoji) {
+      addBoundary(match.index);
+      addToken(match.index, emoji, [emoji]);
+      addBoundary(match.index + emoji.length);
+    } else {
+      addBoundary(match.index);
+      if (SENTENCE_TERMINATORS.includes(source)) sentence = { hasAccents: false };
+    }
+  }
+  addBoundary(text.length);
+  return tokens;
+}
