@@ -1,8 +1,16 @@
+import type { FileRefusal } from '@desktide/shared/rules/documentFile';
 import type { ErrorCode } from '@desktide/shared/schemas/errors';
 import type { Refusal } from '@desktide/shared/schemas/records';
 
 export type FailureCode =
-  ErrorCode | Refusal | 'offline' | 'storage' | 'journal_in_use' | 'journal_too_new' | 'unknown';
+  | ErrorCode
+  | Refusal
+  | FileRefusal
+  | 'offline'
+  | 'storage'
+  | 'journal_in_use'
+  | 'journal_too_new'
+  | 'unknown';
 
 /** Something that went wrong in a way the user can be told about: each code has its translated text. */
 export class Failure extends Error {

@@ -1,5 +1,6 @@
 import type { AppleSignIn } from './apple';
 import type { Databases } from './databases';
+import type { DocumentPicker } from './documentPicker';
 import type { Notifier } from './notifier';
 import type { Sharing } from './sharing';
 
@@ -20,6 +21,7 @@ export interface Vault {
 export interface Services {
   serverUrl: string;
   databases: Databases;
+  documentPicker: DocumentPicker;
   vault: Vault;
   /** Null where the device has no Sign in with Apple. */
   apple: AppleSignIn | null;

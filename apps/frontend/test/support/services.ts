@@ -26,6 +26,7 @@ export function testServices(overrides = {}) {
   return {
     serverUrl: 'http://localhost',
     databases: fileDatabases(),
+    documentPicker: { pickFile: async () => null },
     vault: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),

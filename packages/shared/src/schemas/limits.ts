@@ -22,3 +22,9 @@ export const RECORD_BYTES = 128 * 1024;
 /** Most that one sync request or reply carries. */
 export const BATCH_RECORDS = 500;
 export const BATCH_BYTES = 1024 * 1024;
+
+/** Largest file that the JD/CV reader opens. */
+export const MAX_DOCUMENT_FILE_BYTES = 5 * 1024 * 1024;
+
+/** A document of more UTF-16 code units cannot fit a record, so it is refused before any further work. */
+export const MAX_DOCUMENT_CODE_UNITS = RECORD_BYTES;

@@ -1,6 +1,7 @@
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { browserDatabases } from './databases';
+import { browserDocumentPicker } from './documentPicker';
 import { browserSharing } from './sharing';
 import { watchTextScale } from './textScale';
 
@@ -9,6 +10,7 @@ export function browserServices(serverUrl: string): Services {
     ...expoServices(),
     serverUrl,
     databases: browserDatabases(),
+    documentPicker: browserDocumentPicker,
     apple: null,
     onUncaught(listener) {
       addEventListener('error', ({ error }) => void listener(error));

@@ -4,6 +4,7 @@ import { Dimensions, Platform } from 'react-native';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { appleSignIn } from './apple';
+import { phoneDocumentPicker } from './documentPicker';
 import { phoneNotifier } from './notifier';
 import { phoneSharing } from './sharing';
 import { onUncaught } from './uncaught';
@@ -15,6 +16,7 @@ export function phoneServices(serverUrl: string): Services {
     ...expoServices(),
     serverUrl,
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
+    documentPicker: phoneDocumentPicker,
     apple: Platform.OS === 'ios' ? appleSignIn : null,
     onUncaught,
     vault: {
