@@ -1,9 +1,13 @@
-import { chromium, type Page } from '@playwright/test';
+import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
+import { chromiumOptions } from '../test/support/chromium';
 
-export async function withPage(work: (page: Page) => Promise<void>): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+export async function withPage(
+  work: (page: Page) => Promise<void>,
+  options?: BrowserContextOptions,
+): Promise<void> {
+  const browser = await chromium.launch(chromiumOptions());
   try {
-    await work(await browser.newPage());
+    await work(await browser.newPage(options));
   } finally {
     await browser.close();
   }

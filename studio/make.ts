@@ -1,6 +1,15 @@
+import { makeAudio } from './audio/make';
+import { makeDocuments } from './documents/make';
 import { makeIcons } from './icons/make';
+import { makeLectures, makeSlides } from './lectures/make';
 
-const JOBS = new Map<string, (only: string[]) => Promise<void>>([['icons', makeIcons]]);
+const JOBS = new Map<string, (only: string[]) => Promise<void>>([
+  ['icons', makeIcons],
+  ['audio', makeAudio],
+  ['slides', makeSlides],
+  ['lectures', makeLectures],
+  ['documents', makeDocuments],
+]);
 
 const [name = '', ...only] = process.argv.slice(2);
 const job = JOBS.get(name);
