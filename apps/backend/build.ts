@@ -8,7 +8,7 @@ const [target, web] = process.argv.slice(2);
 if (!target || !web) throw new Error('Usage: tsx build.ts <folder to write> <folder of the web build>');
 
 await build({
-  entryPoints: ['main.ts', 'afterRestore.ts'].map((name) => join(shippedFolder('src'), name)),
+  entryPoints: ['main.ts', 'afterRestore.ts', 'publish.ts'].map((name) => join(shippedFolder('src'), name)),
   outdir: join(target, 'server'),
   outExtension: { '.js': '.mjs' },
   bundle: true,
@@ -19,7 +19,7 @@ await build({
   banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
 });
 
-const folders = { web, migrations: shippedFolder('migrations') };
+const folders = { web, migrations: shippedFolder('migrations'), content: shippedFolder('content') };
 for (const [name, source] of Object.entries(folders)) {
   await rm(join(target, name), { recursive: true, force: true });
   await cp(source, join(target, name), { recursive: true });

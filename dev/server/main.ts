@@ -8,7 +8,9 @@ import { runCommand } from '@desktide/backend/core/command';
 import { openDatabase } from '@desktide/backend/core/database';
 import { createLog } from '@desktide/backend/core/log';
 import { createSmtpMailer } from '@desktide/backend/core/mail';
+import { shippedFolder } from '@desktide/backend/paths';
 import { startServer, stopSignal } from '@desktide/backend/server';
+import { publishLibrary } from '@desktide/backend/services/library/publish';
 import { aiStandIn } from '../../test/ai/standIn';
 import { codeIn, SENDER, startInbox } from './inbox';
 import { localPurchaseCheck } from './localPurchases';
@@ -59,11 +61,13 @@ runCommand(async () => {
     now: Date.now,
     makeCode: makeDevCode,
     ipLimit: Infinity,
+    contentDirectory: shippedFolder('content'),
     ai: aiStandIn,
     purchases: localPurchaseCheck,
     webOrigins: [host, 'localhost', '127.0.0.1'].map((name) => `http://${name}:${appPort}`),
   };
   await seedLogins(options);
+  await publishLibrary(options);
   const server = await startServer(options, lan ? '0.0.0.0' : '127.0.0.1', Number(serverPort));
   const serverUrl = `http://${host}:${server.port}`;
 

@@ -2,8 +2,10 @@ import type { AppOptions } from '@desktide/backend/app';
 import { openDatabase } from '@desktide/backend/core/database';
 import { createLog } from '@desktide/backend/core/log';
 import { createSmtpMailer, type Mail } from '@desktide/backend/core/mail';
+import { shippedFolder } from '@desktide/backend/paths';
 import { startServer } from '@desktide/backend/server';
 import { randomCode } from '@desktide/backend/services/emailSignIn';
+import { publishLibrary } from '@desktide/backend/services/library/publish';
 import { SENDER, startInbox } from '../../dev/server/inbox';
 import { localPurchaseCheck } from '../../dev/server/localPurchases';
 import { aiStandIn } from '../ai/standIn';
@@ -16,6 +18,7 @@ export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
 /**
  * The real app on a free loopback port, with a database and an SMTP inbox of its own. Give `webRoot` to serve
  * a web build from the same origin, `now` to set the clock, or a service as `undefined` to leave it out.
+ * It publishes the catalogue in `contentDirectory`, which defaults to the starter set.
  */
 export async function startTestServer(overrides: Partial<AppOptions> = {}) {
   const mails: Mail[] = [];
@@ -33,11 +36,13 @@ export async function startTestServer(overrides: Partial<AppOptions> = {}) {
     secret: crypto.randomUUID(),
     makeCode: randomCode,
     ipLimit: Infinity,
+    contentDirectory: shippedFolder('content'),
     ai: aiStandIn,
     purchases: localPurchaseCheck,
     ...overrides,
     now: () => (overrides.now ?? Date.now)() + skipped,
   };
+  await publishLibrary(context);
   const listener = await startServer(context, '127.0.0.1', 0);
   const url = `http://127.0.0.1:${listener.port}`;
 

@@ -7,6 +7,7 @@ import { crashRoutes } from './api/crash';
 import { answerFailure, notFound } from './api/failures';
 import { healthRoutes } from './api/health';
 import { legalRoutes } from './api/legal';
+import { createLibraryRouter } from './api/library';
 import { requestLog } from './api/requestLog';
 import { syncRoutes } from './api/sync';
 import { securityHeaders, webRoutes } from './api/web';
@@ -32,6 +33,7 @@ export function createApp({ webRoot, webOrigins, proxies = 0, contact, ...contex
   app.use(authRoutes(context));
   app.use(billingRoutes(context));
   app.use(aiRoutes(context));
+  app.use(createLibraryRouter(context));
   app.use(crashRoutes(context));
   app.use(healthRoutes(context));
   app.use(legalRoutes(contact));

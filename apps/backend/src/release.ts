@@ -5,6 +5,7 @@ import { openDatabase } from './core/database';
 import { createLog } from './core/log';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, type Settings } from './core/settings';
+import { shippedFolder } from './paths';
 import { randomCode } from './services/emailSignIn';
 
 /** Reads the environment, and `.env` in the working folder for whatever the environment leaves unset. */
@@ -24,6 +25,7 @@ export async function releaseContext({ apple, ...settings }: Settings): Promise<
     now: Date.now,
     makeCode: randomCode,
     ipLimit: settings.IP_LIMIT,
+    contentDirectory: settings.CONTENT_DIR ?? shippedFolder('content'),
     apple:
       apple &&
       createApple({

@@ -8,9 +8,11 @@ import { ownServer, sharedServer } from './support/servers';
 
 const server = await sharedServer();
 
-/** Every row of every table, so that a table added later is checked too. */
+/** Every row of every table but the operator's `library_items`, so that a table added later is checked too. */
 async function everyRow({ db: { $client: pool } }: TestServer) {
-  const tables = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
+  const tables = await pool.query(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'library_items'`,
+  );
   const rows = await Promise.all(
     tables.rows.map(
       async ({ tablename }) => (await pool.query(`select '${tablename}' as table, * from ${tablename}`)).rows,

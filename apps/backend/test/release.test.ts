@@ -48,6 +48,21 @@ test('a browser gets the web app at any page, while a missing file or route is a
   expect((await api.get('/%E0%A4')).code).toBe('invalid_request');
 });
 
+test('the publish command publishes the shipped starter set to a running server', async () => {
+  const { api } = await release.start();
+
+  await release.run(['server/publish.mjs']);
+
+  expect((await api.get('/library/weekly-review/file')).body).toMatch(/^%PDF-/);
+});
+
+test('the publish command fails and names a CONTENT_DIR that has no catalogue', async () => {
+  await expect(release.run(['server/publish.mjs'], { CONTENT_DIR: 'missing' })).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Nothing was published. Cannot read missing'),
+  });
+});
+
 test('a sync under way finishes before the server stops', async () => {
   const server = await release.start();
   const { token } = await server.signIn();

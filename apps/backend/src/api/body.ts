@@ -27,7 +27,12 @@ export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
   if (nestsDeeperThan(MOST_LEVELS, body)) {
     throw new ApiError('invalid_request', `The body nests deeper than ${MOST_LEVELS} levels.`);
   }
-  const result = schema.safeParse(body);
+  return validateInput(body, schema);
+}
+
+/** Parses `input` with `schema`, or throws an `ApiError` that names the first invalid field. */
+export function validateInput<T>(input: unknown, schema: z.ZodMiniType<T>): T {
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const field = result.error.issues[0]?.path.join('.');

@@ -17,6 +17,8 @@ export interface Context {
   makeCode: (email: string) => string;
   /** How often one IP address may call each route that needs no session, in an hour. */
   ipLimit: number;
+  /** The directory that holds the library's `catalogue.json` and media files. */
+  contentDirectory: string;
   apple?: Apple;
   ai?: AiModel;
   purchases?: PurchaseCheck;

@@ -32,6 +32,7 @@ const GENERAL = {
   ),
   MAIL_FROM: setting(z.string().check(z.includes('@')), 'the address that sign-in codes come from'),
   CONTACT_EMAIL: setting(z.optional(z.email()), 'an e-mail address'),
+  CONTENT_DIR: setting(z.optional(z.string()), "the directory that holds the library's catalogue.json"),
   HOST: setting(z._default(z.string(), '127.0.0.1'), 'the address to listen on'),
   PORT: setting(wholeNumber(0, 65_535, 4000), 'a port number'),
   PROXIES: setting(wholeNumber(0, 10, 0), 'the number of proxies in front of the server'),

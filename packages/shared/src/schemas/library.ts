@@ -4,9 +4,11 @@ export const LIBRARY_TYPES = ['video', 'document', 'certificate', 'audio'] as co
 
 export type LibraryType = (typeof LIBRARY_TYPES)[number];
 
+/** An id that matches needs no escaping in a URL or a file name. */
+export const LIBRARY_ID_PATTERN = /^[a-z0-9-]{1,64}$/;
+
 export const libraryItem = z.object({
-  /** Lower-case letters, digits and hyphens, so it is safe in a path or a file name. */
-  id: z.string(),
+  id: z.string().check(z.regex(LIBRARY_ID_PATTERN)),
   type: z.enum(LIBRARY_TYPES),
   titleVi: z.string(),
   titleEn: z.string(),

@@ -1,0 +1,45 @@
+import { LANGUAGES } from '@desktide/shared/content/languages';
+import type { LibraryList } from '@desktide/shared/schemas/library';
+import { type ErrorRequestHandler, type Request, Router } from 'express';
+import * as z from 'zod/mini';
+import type { Context } from '../core/context';
+import { authorizeFile, createFileAddress, type FileRequest } from '../services/library/access';
+import { listItems } from '../services/library/items';
+import { validateInput } from './body';
+import { accountOf, signedIn } from './guards';
+
+const fileRequestSchema = z.object({
+  id: z.string(),
+  language: z._default(z.enum(LANGUAGES), 'vi'),
+  expires: z.optional(z.string()),
+  signature: z.optional(z.string()),
+});
+
+function parseFileRequest({ query, params }: Request): FileRequest {
+  return validateInput({ ...query, ...params }, fileRequestSchema);
+}
+
+/** Media players expect an empty 416 response. `sendFile` has already set `Content-Range`. */
+const handleUnsatisfiableRange: ErrorRequestHandler = (error, _request, response, next) => {
+  if (error.status === 416) response.status(416).end();
+  else next(error);
+};
+
+export function createLibraryRouter(context: Context): Router {
+  return Router()
+    .get('/library', signedIn(context), async (_request, response) => {
+      response.json({ items: await listItems(context) } satisfies LibraryList);
+    })
+    .get('/library/:id/address', signedIn(context), async (request, response) => {
+      response.json(await createFileAddress(context, accountOf(response), parseFileRequest(request)));
+    })
+    .get('/library/:id/file', async (request, response) => {
+      const { path, mimeType } = await authorizeFile(context, parseFileRequest(request));
+      response.sendFile(path, {
+        root: context.contentDirectory,
+        dotfiles: 'allow',
+        headers: { 'Content-Type': mimeType, 'Cache-Control': 'private, no-cache' },
+      });
+    })
+    .use(handleUnsatisfiableRange);
+}
