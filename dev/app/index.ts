@@ -1,5 +1,8 @@
 import { createApp } from '@desktide/frontend/app';
 import { deviceServices } from '@desktide/frontend/device';
 import { registerRootComponent } from 'expo';
+import { createLocalBilling } from './localBilling';
 
-registerRootComponent(createApp(deviceServices(process.env.EXPO_PUBLIC_SERVER_URL)));
+const services = deviceServices(process.env.EXPO_PUBLIC_SERVER_URL);
+
+registerRootComponent(createApp({ ...services, billing: createLocalBilling(services) }));

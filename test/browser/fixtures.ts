@@ -108,7 +108,15 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const app = { page, context, language, t: translator(language), email, account };
       apps.push(app);
       await setDisplay(page, display);
-      await Promise.all([signedIn && nextSync(page), page.goto('/')]);
+      await Promise.all([
+        signedIn && nextSync(page),
+        signedIn &&
+          page.waitForEvent('requestfinished', {
+            predicate: (request) => request.url().endsWith('/billing/proof'),
+            timeout: 0,
+          }),
+        page.goto('/'),
+      ]);
       await page.getByRole('heading').first().waitFor();
       await settle(page);
       return app;

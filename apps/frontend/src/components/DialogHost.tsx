@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApp } from '../hooks/useApp';
 import { Button } from './Button';
+import { RowCard } from './Card';
 import { Stack } from './layout';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -16,6 +18,13 @@ export function DialogHost(): ReactNode {
   return (
     <Sheet title={asked.title} onClose={dismiss}>
       {asked.message ? <Text quiet>{asked.message}</Text> : null}
+      {asked.items && (
+        <RowCard>
+          {asked.items.map((item) => (
+            <ListRow key={item.title} {...item} />
+          ))}
+        </RowCard>
+      )}
       <Stack gap="sm">
         {asked.answers.map(({ id, label, look }) => (
           <Button key={id} label={label} look={look} onPress={() => asked.answer(id)} />

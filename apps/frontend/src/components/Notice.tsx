@@ -12,15 +12,22 @@ interface Props {
   text: string;
   tint?: TintName;
   icon?: Glyph;
+  /** Screen readers announce it when it appears. */
+  isAlert?: boolean;
 }
 
-export function Notice({ text, tint = 'accent', icon = InfoIcon }: Props): ReactNode {
+export function Notice({
+  text,
+  tint = 'accent',
+  icon = InfoIcon,
+  isAlert = tint === 'danger',
+}: Props): ReactNode {
   const { colors, gutter, cramped } = useTheme();
   const { ink, ground } = colors.tints[tint];
   return (
     <Row
-      role={tint === 'danger' ? 'alert' : undefined}
-      aria-live={tint === 'danger' ? 'assertive' : undefined}
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'assertive' : undefined}
       style={{
         paddingVertical: space.md,
         paddingHorizontal: gutter,

@@ -11,6 +11,7 @@ import { DayScreen } from '../screens/journey/DayScreen';
 import { MilestoneScreen } from '../screens/journey/MilestoneScreen';
 import { SkillScreen } from '../screens/journey/SkillScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -43,6 +44,7 @@ export function JournalStack(): ReactNode {
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />
         <Screen name="TopicForm" getComponent={() => TopicFormScreen} />
         <Screen name="AssessmentForm" getComponent={() => AssessmentFormScreen} />
+        <Screen name="Paywall" getComponent={() => PaywallScreen} />
       </Group>
     </Navigator>
   );

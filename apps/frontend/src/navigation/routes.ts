@@ -36,6 +36,8 @@ export type Routes = {
   Assessment: undefined;
   AssessmentForm: { editId: string } | undefined;
   AssessmentResult: { id: string };
+  /** Open it with `useRequirePremium` or `useOpenPaywall` to continue after a purchase. */
+  Paywall: undefined;
   Settings: undefined;
   DeleteAccount: undefined;
 };

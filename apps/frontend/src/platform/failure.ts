@@ -2,10 +2,13 @@ import type { FileRefusal } from '@desktide/shared/rules/documentFile';
 import type { ErrorCode } from '@desktide/shared/schemas/errors';
 import type { Refusal } from '@desktide/shared/schemas/records';
 
+type BillingFailureCode = 'purchase_failed' | 'purchase_unconfirmed' | 'store_unreachable';
+
 export type FailureCode =
   | ErrorCode
   | Refusal
   | FileRefusal
+  | BillingFailureCode
   | 'offline'
   | 'storage'
   | 'journal_in_use'

@@ -1,4 +1,5 @@
 import type { AppleSignIn } from './apple';
+import type { Billing } from './billing';
 import type { Databases } from './databases';
 import type { DocumentPicker } from './documentPicker';
 import type { Notifier } from './notifier';
@@ -25,6 +26,8 @@ export interface Services {
   vault: Vault;
   /** Null where the device has no Sign in with Apple. */
   apple: AppleSignIn | null;
+  /** Null until an entry point connects a store. */
+  billing: Billing | null;
   build: { appVersion: string; platform: string };
   sharing: Sharing;
   /** Null in a browser, which cannot schedule a notification. */

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Question<Id extends string = string> {
   title: string;
   message?: string;
+  /** A list shown under `message`. */
+  items?: { title: string; detail: string }[];
   answers: { id: Id; label: string; look?: 'filled' | 'tinted' | 'danger' }[];
   /** In place of "Cancel". */
   cancelLabel?: string;

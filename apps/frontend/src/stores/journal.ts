@@ -1,5 +1,6 @@
 import { createChanges } from '../db/changes';
 import { createRecords } from '../db/records';
+import { createAiAccess, type AiAccess } from './aiAccess';
 import { createAssessments, type Assessments } from './assessments';
 import type { Account, Base } from './base';
 import { createMilestones, createSkills, type Collection } from './collection';
@@ -7,6 +8,7 @@ import { createEntries, type Entries } from './entries';
 import { createExporter, type Exporter } from './exporter';
 import { createInsights, type Insights } from './insights';
 import { createPreferences, type PreferenceStore } from './preferences';
+import { createPremium, type Premium } from './premium';
 import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
 import { createReminders, type Reminders } from './reminders';
 import { createSync, type Sync } from './sync';
@@ -30,6 +32,8 @@ export interface Journal {
   skills: Collection<'skill'>;
   exporter: Exporter;
   sync: Sync;
+  premium: Premium;
+  aiAccess: AiAccess;
   close(): Promise<void>;
 }
 
@@ -40,6 +44,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
   const records = createRecords(database, changes, services.now);
   const base: Base = { ...parts, records, changes, closing: life.signal };
   const preferences = createPreferences(base);
+  const sync = createSync(base);
 
   return {
     account,
@@ -55,7 +60,9 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     milestones: createMilestones(base),
     skills: createSkills(base),
     exporter: createExporter(base),
-    sync: createSync(base),
+    sync,
+    premium: createPremium(base),
+    aiAccess: createAiAccess(base, preferences, sync),
     close() {
       life.abort();
       return database.close();

@@ -34,6 +34,7 @@ export function testServices(overrides = {}) {
     },
     sharing: recordedSharing(),
     apple: null,
+    billing: null,
     build: { appVersion: '1.0.0', platform: 'ios' },
     openPage: async () => {},
     onUncaught: () => {},

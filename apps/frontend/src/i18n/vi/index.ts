@@ -1,4 +1,5 @@
 export { account } from './account';
+export { ai } from './ai';
 export { assessment } from './assessment';
 export { checkIn } from './checkIn';
 export { common } from './common';
@@ -13,6 +14,7 @@ export { moods } from './moods';
 export { onboarding } from './onboarding';
 export { pattern } from './pattern';
 export { practice } from './practice';
+export { premium } from './premium';
 export { reflection } from './reflection';
 export { reminder } from './reminder';
 export { settings } from './settings';

@@ -12,6 +12,7 @@ export function browserServices(serverUrl: string): Services {
     databases: browserDatabases(),
     documentPicker: browserDocumentPicker,
     apple: null,
+    billing: null,
     onUncaught(listener) {
       addEventListener('error', ({ error }) => void listener(error));
       addEventListener('unhandledrejection', ({ reason }) => void listener(reason));

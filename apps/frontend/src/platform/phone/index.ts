@@ -18,6 +18,7 @@ export function phoneServices(serverUrl: string): Services {
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
     documentPicker: phoneDocumentPicker,
     apple: Platform.OS === 'ios' ? appleSignIn : null,
+    billing: null,
     onUncaught,
     vault: {
       get: (key) => SecureStore.getItemAsync(key, VAULT_OPTIONS),

@@ -52,15 +52,17 @@ export function TodayScreen(): ReactNode {
 
 function TodaysEntries(): ReactNode {
   const { t } = useTranslation();
-  const { entries, sync } = useJournal();
+  const { entries, sync, premium } = useJournal();
   const today = useToday();
   const logged = useQuery(entries.between(today, today));
   const reflections = useQuery(entries.latestReflections);
-  // The launch's sync waits until the day is on screen, so that it never holds start-up back.
+  // The launch requests wait until the entries have rendered, so that they never delay start-up.
   const drawn = Boolean(logged && reflections);
   useEffect(() => {
-    if (drawn) sync.wake();
-  }, [drawn, sync]);
+    if (!drawn) return;
+    sync.wake();
+    premium.startRefreshing();
+  }, [drawn, sync, premium]);
   if (!logged || !reflections) return null;
 
   const takeaway = returningTakeaway(reflections, logged, today);

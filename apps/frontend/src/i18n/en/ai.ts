@@ -1,0 +1,20 @@
+export const ai = {
+  consent: {
+    title: 'Before you use AI',
+    message: 'When you ask, Desktide sends this to its AI provider. You can turn it off in Settings.',
+    entries: {
+      title: 'Assistant and analysis',
+      detail: 'Your saved entries of the last {{days}} days and the recent chat. Never a draft.',
+    },
+    steps: { title: 'Step suggestions', detail: 'Only the name of the topic.' },
+    documents: {
+      title: 'JD and CV reader',
+      detail: 'Your skills and the masked text you confirm. Never the file.',
+    },
+    agree: 'Agree and continue',
+    decline: 'Not now',
+    setting: 'Allow AI features',
+    settingDetail: 'Entries are sent only when you ask',
+  },
+  disclaimer: 'AI can be wrong. Check it against your own entries.',
+};

@@ -1,0 +1,21 @@
+export const ai = {
+  consent: {
+    title: 'Trước khi dùng AI',
+    message:
+      'Khi bạn yêu cầu, Desktide gửi những nội dung sau đến nhà cung cấp AI. Bạn có thể tắt trong Cài đặt.',
+    entries: {
+      title: 'Trợ lý và phân tích',
+      detail: 'Các ghi chép đã lưu trong {{days}} ngày qua và đoạn trò chuyện gần đây. Không gửi bản nháp.',
+    },
+    steps: { title: 'Gợi ý các bước', detail: 'Chỉ tên chủ đề.' },
+    documents: {
+      title: 'Đọc JD và CV',
+      detail: 'Kỹ năng của bạn và văn bản đã che mà bạn xác nhận. Không gửi tệp gốc.',
+    },
+    agree: 'Đồng ý và tiếp tục',
+    decline: 'Để sau',
+    setting: 'Cho phép dùng AI',
+    settingDetail: 'Chỉ gửi ghi chép khi bạn yêu cầu',
+  },
+  disclaimer: 'AI có thể sai. Bạn nên đối chiếu với ghi chép của mình.',
+};
