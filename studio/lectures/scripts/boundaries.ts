@@ -75,7 +75,7 @@ export const boundaries: Lecture = {
           label: { en: 'One line is enough', vi: 'Một câu là đủ' },
           text: {
             en: '“I’m off chat after seven. If it can’t wait, call me.”',
-            vi: '“Sau 7 giờ em không xem tin. Có việc gấp, anh chị cứ gọi em.”',
+            vi: '“Sau 7 giờ tối em không xem tin nhắn. Có việc gấp, anh chị cứ gọi em.”',
           },
         },
       ],
@@ -152,7 +152,7 @@ export const boundaries: Lecture = {
     {
       illustration: 'night',
       overline: { en: 'Step 4 · Keep it', vi: 'Bước 4 · Giữ vững' },
-      title: { en: 'Keep it with yourself too', vi: 'Giữ lời\ncả với chính mình' },
+      title: { en: 'Keep your word to yourself too', vi: 'Giữ lời\ncả với chính mình' },
       text: {
         en: 'Each reply at midnight teaches people to expect the next. Write down tomorrow’s first task, mute the chat, and let the day end.',
         vi: 'Bạn trả lời lúc nửa đêm một lần, người ta sẽ chờ lần nữa. Hãy ghi ra việc đầu tiên của ngày mai, tắt thông báo, rồi nghỉ.',
@@ -166,7 +166,7 @@ export const boundaries: Lecture = {
         { en: 'Find what wears on you.', vi: 'Tìm điều làm bạn mệt nhất.' },
         { en: 'Word it as “I will…”', vi: 'Viết thành câu “Mình sẽ…”' },
         { en: 'Tell the people it affects.', vi: 'Báo cho người liên quan.' },
-        { en: 'Keep it, and note what really happened.', vi: 'Giữ đúng như vậy, rồi ghi lại kết quả.' },
+        { en: 'Keep it, and write down what really happened.', vi: 'Giữ đúng như vậy, rồi ghi lại kết quả.' },
       ],
     },
   ],

@@ -66,7 +66,7 @@ export const feedback: Lecture = {
           label: { en: 'A fact', vi: 'Sự việc' },
           text: {
             en: '“On Tuesday we agreed on noon, and the figures reached me at five.”',
-            vi: '“Hôm thứ Ba mình hẹn nhau 12 giờ, nhưng 5 giờ chiều mình mới nhận được số liệu.”',
+            vi: '“Hôm thứ Ba đã hẹn 12 giờ, nhưng đến 5 giờ chiều mình mới nhận được số liệu.”',
           },
         },
       ],
@@ -74,7 +74,7 @@ export const feedback: Lecture = {
     {
       illustration: 'dominoes',
       overline: { en: 'Part 2 · What followed', vi: 'Ý 2 · Ảnh hưởng' },
-      title: { en: 'Give the effect, don’t guess the motive', vi: 'Nêu ảnh hưởng, đừng đoán ý đồ' },
+      title: { en: 'Give the effect,\ndon’t guess the motive', vi: 'Nêu ảnh hưởng, đừng đoán ý đồ' },
       cards: [
         {
           variant: 'avoid',

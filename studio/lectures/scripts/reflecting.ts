@@ -11,7 +11,7 @@ export const reflecting: Lecture = {
       title: { en: 'Reflect without going in circles', vi: 'Suy ngẫm mà không luẩn quẩn' },
       text: {
         en: 'Four steps that turn one moment at work into something you can use.',
-        vi: 'Bốn bước để một khoảnh khắc ở chỗ làm trở thành bài học dùng được.',
+        vi: 'Bốn bước để một chuyện ở chỗ làm trở thành bài học dùng được.',
       },
     },
     {
@@ -164,7 +164,7 @@ export const reflecting: Lecture = {
         { en: 'Pick one event.', vi: 'Chọn một sự việc.' },
         { en: 'Recount one moment.', vi: 'Kể lại một khoảnh khắc.' },
         { en: 'Name what mattered.', vi: 'Gọi tên điều quan trọng.' },
-        { en: 'Choose one thing to do next time.', vi: 'Rút ra một việc sẽ làm vào lần sau.' },
+        { en: 'Choose one thing to do differently next time.', vi: 'Rút ra một việc sẽ làm vào lần sau.' },
       ],
     },
   ],
