@@ -15,12 +15,14 @@ interface Options {
   once?: boolean;
   /** Tells of a failure in a toast, where there is no form to show it on. */
   toast?: boolean;
+  /** Disables the lock, for an idempotent write whose next call may carry different arguments. */
+  concurrent?: boolean;
 }
 
 /** Work that a tap starts. Further taps do nothing while it runs. */
 export function useAction<Args extends unknown[] = []>(
   work: (...args: Args) => Promise<unknown>,
-  { once = false, toast = false }: Options = {},
+  { once = false, toast = false, concurrent = false }: Options = {},
 ): Action<Args> {
   const { t } = useTranslation();
   const { toasts } = useApp();
@@ -29,7 +31,7 @@ export function useAction<Args extends unknown[] = []>(
   const [state, setState] = useState<Omit<Action<Args>, 'run'>>({ busy: false, failure: null });
 
   async function run(...args: Args): Promise<void> {
-    if (locked.current) return;
+    if (locked.current && !concurrent) return;
     locked.current = true;
     setState({ busy: true, failure: null });
     let failure: FailureCode | null = null;

@@ -22,6 +22,7 @@ export function EntryTags({ entry }: { entry: Entry }): ReactNode {
   const [adding, setAdding] = useState(false);
   const correct = useAction((tag: Tag, belongs: boolean) => entries.correctTag(entry.id, tag, belongs), {
     toast: true,
+    concurrent: true,
   });
 
   function add(tag: Tag): void {

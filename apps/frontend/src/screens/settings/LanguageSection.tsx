@@ -9,7 +9,7 @@ import { useLanguage } from '../../hooks/useFormats';
 
 export function LanguageSection(): ReactNode {
   const { t } = useTranslation();
-  const choose = useAction(useJournal().preferences.set, { toast: true });
+  const choose = useAction(useJournal().preferences.set, { toast: true, concurrent: true });
   return (
     <Section title={t('settings.language')}>
       <Segments

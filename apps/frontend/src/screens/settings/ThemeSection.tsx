@@ -10,7 +10,7 @@ import { THEME_CHOICES } from '../../stores/appearance';
 export function ThemeSection(): ReactNode {
   const { t } = useTranslation();
   const { appearance } = useApp();
-  const choose = useAction(appearance.choose, { toast: true });
+  const choose = useAction(appearance.choose, { toast: true, concurrent: true });
   return (
     <Section title={t('settings.theme')}>
       <Segments

@@ -20,7 +20,7 @@ export function Cover(): ReactNode {
   const { wordsOnly } = useTheme();
   const styles = useStyles();
   const typing = useKeyboardOpen();
-  const choose = useAction(useApp().appearance.choose);
+  const choose = useAction(useApp().appearance.choose, { concurrent: true });
   return (
     <>
       <Wrap apart style={styles.top}>
