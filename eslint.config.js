@@ -149,7 +149,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [`${APP}/components/{Text,Field}.tsx`],
+    files: [`${APP}/components/{Text,Field,FormScrollView}.tsx`],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: [...ICON_BARRELS, ALERT] }] },
   },
   {

@@ -3,6 +3,7 @@ import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles, useTheme } from '../theme';
+import { FormScrollView } from './FormScrollView';
 
 interface FrameProps {
   header?: ReactNode;
@@ -18,10 +19,10 @@ export function Screen({ header, footer, children, ref }: FrameProps & { ref?: R
   const pinned = !useTheme().wordsOnly;
   return (
     <ScreenFrame header={header} footer={pinned && footer}>
-      <ScrollView ref={ref} {...useScrollProps()}>
+      <FormScrollView ref={ref} {...useScrollProps()}>
         {children}
         {!pinned && footer ? <View style={styles.following}>{footer}</View> : null}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../theme';
 import { Arrive } from './Arrive';
+import { FormScrollView } from './FormScrollView';
 import { Heading } from './Text';
 
 interface Props {
@@ -34,14 +35,14 @@ export function Sheet({ title, onClose, holdsTyping, children }: Props): ReactNo
           onResponderRelease={dismiss}
         />
         <Arrive style={styles.sheet}>
-          <ScrollView
+          <FormScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             <Heading>{title}</Heading>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Arrive>
       </KeyboardAvoidingView>
     </Modal>
