@@ -1,12 +1,13 @@
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { Dimensions, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { appleSignIn } from './apple';
 import { phoneDocumentPicker } from './documentPicker';
 import { phoneNotifier } from './notifier';
 import { phoneSharing } from './sharing';
+import { phoneTextScale } from './textScale';
 import { onUncaught } from './uncaught';
 
 const VAULT_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -27,12 +28,6 @@ export function phoneServices(serverUrl: string): Services {
     },
     sharing: phoneSharing,
     notifier: phoneNotifier,
-    textScale: {
-      get: () => Dimensions.get('window').fontScale,
-      subscribe(listener) {
-        const subscription = Dimensions.addEventListener('change', listener);
-        return () => subscription.remove();
-      },
-    },
+    textScale: phoneTextScale,
   };
 }
