@@ -12,14 +12,16 @@ import {
   topicStep,
 } from '../../../test/support/records';
 import { createI18n } from '../src/i18n';
+import { formatDocument, omitParagraphs } from '../src/i18n/exportDocument';
 import { formatsFor } from '../src/i18n/formats';
 import { openWriter } from './support/writing';
 
 const voice = (language) => ({ t: createI18n(language).t, formats: formatsFor(language) });
 
-async function exported(phone, choice, language = 'en') {
+async function exportText(phone, choice, { language = 'en', omittedIds = [] } = {}) {
   const { exporter } = phone.journal;
-  await exporter.share(choice, await exporter.text(choice, voice(language)).read());
+  const document = await exporter.queryDocument(choice, voice(language)).read();
+  await exporter.shareText(choice, formatDocument(voice(language).t, omitParagraphs(document, omittedIds)));
   const { text } = phone.services.sharing.shared.at(-1);
   expect(text[0], 'The mark that says it is UTF-8').toBe('\ufeff');
   return text.slice(1);
@@ -58,7 +60,7 @@ test('everything is written out by date, in words, with the text as typed and no
   await phone.journal.entries.reflectionDraft.keep({ id: form.id, form, step: 1 });
   await phone.journal.entries.remove(await phone.checkIn({ note: 'Deleted' }));
 
-  expect(await exported(phone, { purpose: 'everything' })).toMatchInlineSnapshot(`
+  expect(await exportText(phone, { purpose: 'everything' })).toMatchInlineSnapshot(`
     "MY WORK JOURNAL
     31 December 2026 – 12 January 2027
     1 milestone · 2 reflections · 1 check-in · 1 finished topic · 1 self-assessment
@@ -116,10 +118,10 @@ test.each(['en', 'vi'])(
     await phone.store(ages.map((age) => checkIn({ occurredOn: daysAgo(age), note: 'Private' })));
     await phone.store(ages.map((age) => story({ occurredOn: daysAgo(age), title: `#${age}` })));
 
-    const text = await exported(
+    const text = await exportText(
       phone,
       { purpose: 'review', first: daysAgo(365), last: daysAgo(1) },
-      language,
+      { language },
     );
     expect(text.match(/#\d+/g)).toEqual(
       ages
@@ -133,13 +135,76 @@ test.each(['en', 'vi'])(
   },
 );
 
+test('a review has one section per kind of record, with milestones first', async () => {
+  const phone = await openWriter();
+  const listening = topic({ status: 'done', completedOn: '2027-01-02' });
+  await phone.store([
+    assessment({ takenAt: Date.parse('2026-12-31T06:00') }),
+    listening,
+    topicStep({ topicId: listening.id, text: 'Say it back', doneAt: Date.parse('2027-01-02T10:00') }),
+    reflection({ occurredOn: '2027-01-04' }),
+    milestone({ date: '2027-01-05', note: 'Six people' }),
+    milestone({ date: '2027-01-01', title: 'First talk', category: 'other' }),
+    skill(),
+  ]);
+
+  expect(await exportText(phone, { purpose: 'review' })).toMatchInlineSnapshot(`
+    "NOTES FOR MY REVIEW
+    31 December 2026 – 5 January 2027
+    2 milestones · 1 reflection · 1 finished topic · 1 self-assessment
+
+    Milestones
+    --------
+    First talk
+    1 January 2027
+
+    Team lead
+    5 January 2027 · Promotion
+    Six people
+
+    Moments I learned from
+    --------
+    Demo
+    4 January 2027
+    The moment: We showed the new version.
+    Takeaway: Ask first
+
+    What I practised
+    --------
+    Listening
+    2 January 2027
+    - Say it back
+
+    Self-assessment
+    --------
+    45 of 75
+    31 December 2026
+    Clarity 3.0 · Boundaries 3.0 · Dialogue 3.0 · Growth 3.0 · Resilience 3.0
+
+    Skills
+    --------
+    Negotiation: Capable · 3 of 5
+    "
+  `);
+});
+
+test('an omitted record leaves no text, heading or count', async () => {
+  const phone = await openWriter();
+  await phone.store([milestone()]);
+  const expected = await exportText(phone, { purpose: 'review' });
+
+  const omitted = story();
+  await phone.store([omitted]);
+  expect(await exportText(phone, { purpose: 'review' }, { omittedIds: [omitted.id] })).toBe(expected);
+});
+
 test('a period with nothing in it gives no text', async () => {
   const phone = await openWriter();
   await phone.store([checkIn(), skill()]);
-  expect(await phone.journal.exporter.text({ purpose: 'review' }, voice('en')).read()).toEqual([]);
+  expect(await phone.journal.exporter.queryDocument({ purpose: 'review' }, voice('en')).read()).toBeNull();
 });
 
-test('a shared story tells what happened without its mood or tags, and no copy outlasts signing out', async () => {
+test('a shared story tells what happened without its mood or tags', async () => {
   const phone = await openWriter();
   await phone.journal.exporter.shareStory(itemOf(story()), voice('vi'));
   expect(phone.services.sharing.shared[0].text).toMatchInlineSnapshot(`
@@ -155,6 +220,12 @@ test('a shared story tells what happened without its mood or tags, and no copy o
 
     Kết quả: Ổn"
   `);
-  await phone.app.session.end({ wipe: false });
+});
+
+test('signing out deletes the cached copy of an export', async () => {
+  const phone = await openWriter();
+  await phone.store([story()]);
+  await exportText(phone, { purpose: 'everything' });
+  await phone.app.session.signOut(async () => true);
   expect(phone.services.sharing.shared).toEqual([]);
 });

@@ -137,7 +137,7 @@ test('reminders follow the language, and end when turned off or signed out', asy
   expect(phone.system.pending).toEqual([]);
 
   await phone.set('18:00');
-  await phone.app.session.end({ wipe: false });
+  await phone.app.session.signOut(async () => true);
   await reminders.settled();
   expect(phone.system.pending).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { isEventType } from '@desktide/shared/content/reflection';
 import { isTag } from '@desktide/shared/content/tags';
 import { scoreOf } from '@desktide/shared/rules/assessment';
 import { nearestMood } from '@desktide/shared/rules/moods';
+import type { TimelineItem } from '@desktide/shared/rules/timeline';
 import type { Entry, Item } from '@desktide/shared/schemas/records';
 import type { TFunction } from 'i18next';
 import { totalWords } from './assessmentWords';
@@ -48,19 +49,14 @@ export function storyText(voice: Voice, reflection: Entry): string {
   return [heading, ...storyParts(voice, reflection)].join('\n\n');
 }
 
-export function reflectionText(voice: Voice, reflection: Entry): string {
-  return lines(
-    labelled(voice.t('entry.kinds.reflection'), reflection.title),
-    ...storyParts(voice, reflection),
-  );
-}
-
-/** The whole of an entry, its private parts too. */
-export function entryText(voice: Voice, entry: Entry): string {
+/** Every field of `entry`, including mood and tags. */
+function formatFullEntry(voice: Voice, entry: Entry): string {
   const { t } = voice;
   const { kind, mood, questionId, choice, note, eventType, tags, followUp } = entry;
   return lines(
-    kind === 'reflection' ? reflectionText(voice, entry) : t('entry.kinds.checkin'),
+    kind === 'reflection'
+      ? lines(labelled(t('entry.kinds.reflection'), entry.title), ...storyParts(voice, entry))
+      : t('entry.kinds.checkin'),
     followUp && followUp.answer !== 'tried' && labelled(t('exporting.labels.outcome'), followUp.note),
     isEventType(eventType) && labelled(t('exporting.labels.event'), t(`events.${eventType}.name`)),
     mood !== null && labelled(t('exporting.labels.mood'), t(`moods.${nearestMood(mood)}`)),
@@ -78,30 +74,64 @@ export function entryText(voice: Voice, entry: Entry): string {
   );
 }
 
-export function milestoneText({ t }: Voice, { title, category, note }: Item<'milestone'>): string {
-  const kind = category === 'other' ? '' : ` (${t(`milestone.categories.${category}`)})`;
-  return lines(labelled(t('milestone.title'), title + kind), note);
-}
-
-export function assessmentText({ t, formats }: Voice, { total, answers }: Item<'assessment'>): string {
-  return lines(
-    labelled(t('assessment.title'), totalWords(t, total)),
-    dotted(
-      ...DIMENSIONS.map(
-        (dimension) =>
-          `${t(`assessment.dimensions.${dimension}.name`)} ${formats.score(scoreOf(answers, dimension))}`,
-      ),
+function formatDimensionScores({ t, formats }: Voice, { answers }: Item<'assessment'>): string {
+  return dotted(
+    ...DIMENSIONS.map(
+      (dimension) =>
+        `${t(`assessment.dimensions.${dimension}.name`)} ${formats.score(scoreOf(answers, dimension))}`,
     ),
   );
 }
 
-export function topicText(
-  { t }: Voice,
-  { name }: Item<'topic'>,
+function formatCompletedSteps(steps: readonly Item<'topicStep'>[]): string {
+  return lines(...steps.map(({ text, doneAt }) => doneAt !== null && `- ${text}`));
+}
+
+function getCategoryLabel(t: TFunction, { category }: Item<'milestone'>): string | null {
+  return category === 'other' ? null : t(`milestone.categories.${category}`);
+}
+
+/** For a section headed by a date, so the text names the item's type. `steps` applies to a topic. */
+export function formatJournalItem(
+  voice: Voice,
+  { type, record }: TimelineItem,
   steps: readonly Item<'topicStep'>[],
 ): string {
-  return lines(
-    labelled(t('journey.topicDone'), name),
-    ...steps.map(({ text, doneAt }) => doneAt !== null && `- ${text}`),
-  );
+  const { t } = voice;
+  switch (type) {
+    case 'entry':
+      return formatFullEntry(voice, record);
+    case 'milestone': {
+      const category = getCategoryLabel(t, record);
+      const title = category ? `${record.title} (${category})` : record.title;
+      return lines(labelled(t('milestone.title'), title), record.note);
+    }
+    case 'topic':
+      return lines(labelled(t('journey.topicDone'), record.name), formatCompletedSteps(steps));
+    case 'assessment':
+      return lines(
+        labelled(t('assessment.title'), totalWords(t, record.total)),
+        formatDimensionScores(voice, record),
+      );
+  }
+}
+
+/** For a section headed by a type, so the text has the item's date. It has no mood or tags. */
+export function formatReviewItem(
+  voice: Voice,
+  { type, record, day }: TimelineItem,
+  steps: readonly Item<'topicStep'>[],
+): string {
+  const { t, formats } = voice;
+  const date = formats.day(day, 'date');
+  switch (type) {
+    case 'entry':
+      return lines(record.title, date, ...storyParts(voice, record));
+    case 'milestone':
+      return lines(record.title, dotted(date, getCategoryLabel(t, record)), record.note);
+    case 'topic':
+      return lines(record.name, date, formatCompletedSteps(steps));
+    case 'assessment':
+      return lines(totalWords(t, record.total), date, formatDimensionScores(voice, record));
+  }
 }

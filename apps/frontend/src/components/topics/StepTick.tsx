@@ -1,12 +1,10 @@
 import { ticksOf, type Step, type Topic } from '@desktide/shared/rules/topics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useApp, useJournal } from '../../hooks/useApp';
-import { radius, themedStyles, useTheme } from '../../theme';
-import { Icon, usePictureScale } from '../Icon';
-import { CheckIcon } from '../icons';
+import { CheckMark } from '../CheckMark';
 import { Row, Stack } from '../layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -16,9 +14,6 @@ export function StepTick({ topic, step, detail }: { topic: Topic; step: Step; de
   const { t } = useTranslation();
   const { clock, services, toasts } = useApp();
   const { topics } = useJournal();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const side = Math.round(26 * usePictureScale());
   const done = step.doneAt !== null;
 
   const toggle = useAction(
@@ -34,9 +29,7 @@ export function StepTick({ topic, step, detail }: { topic: Topic; step: Step; de
   return (
     <Tappable role="checkbox" aria-checked={done} onPress={toggle.run} style={styles.step}>
       <Row folds>
-        <View style={[styles.ring, done && styles.ticked, { width: side, height: side }]}>
-          {done && <Icon glyph={CheckIcon} size={16} color={colors.onAccent} />}
-        </View>
+        <CheckMark isChecked={done} />
         <Stack gap="none" fill>
           <Text quiet={done}>{step.text}</Text>
           {detail ? (
@@ -50,14 +43,4 @@ export function StepTick({ topic, step, detail }: { topic: Topic; step: Step; de
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  step: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colors.secondary,
-  },
-  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ step: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 } });

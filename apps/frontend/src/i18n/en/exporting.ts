@@ -26,11 +26,19 @@ export const exporting = {
   from: 'From',
   to: 'To',
   preview: 'Preview',
-  readFirst: 'These are your own words. Read them through before you pass them on.',
+  readFirst: 'Read it through before you pass it on. Untick anything you would rather keep to yourself.',
+  omitted: 'Left out',
   share: 'Share',
   empty: {
     title: 'Nothing to export in this period',
     action: 'Change the choices',
+  },
+  sections: {
+    milestone: 'Milestones',
+    reflection: 'Moments I learned from',
+    checkin: 'Check-ins',
+    topic: 'What I practised',
+    assessment: 'Self-assessment',
   },
   counts: {
     milestone_one: '{{count}} milestone',

@@ -27,11 +27,19 @@ export const exporting = {
   from: 'Từ ngày',
   to: 'Đến ngày',
   preview: 'Xem trước',
-  readFirst: 'Đây là lời của chính bạn. Bạn đọc lại một lượt trước khi gửi đi nhé.',
+  readFirst: 'Bạn đọc lại một lượt trước khi gửi nhé. Mục nào muốn giữ cho riêng mình thì bỏ chọn.',
+  omitted: 'Không đưa vào',
   share: 'Chia sẻ',
   empty: {
     title: 'Khoảng này chưa có gì để xuất',
     action: 'Chọn lại',
+  },
+  sections: {
+    milestone: 'Cột mốc',
+    reflection: 'Bài học từ công việc',
+    checkin: 'Ghi nhanh',
+    topic: 'Những điều đã rèn luyện',
+    assessment: 'Tự đánh giá',
   },
   counts: {
     milestone_other: '{{count}} cột mốc',

@@ -1,90 +1,116 @@
-import type { ReactNode } from 'react';
+import type { ExportChoice } from '@desktide/shared/rules/timeline';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { ShareIcon } from '../../components/icons';
-import { FailureNotice } from '../../components/Notice';
+import { Stack } from '../../components/layout';
+import { FailureNotice, Notice } from '../../components/Notice';
 import { Screen, ScreenFrame, useScrollProps } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
+import {
+  formatCounts,
+  formatDocument,
+  isSectionStart,
+  omitParagraphs,
+  type ExportDocument,
+} from '../../i18n/exportDocument';
 import type { ScreenProps } from '../../navigation/routes';
-import { radius, space, themedStyles } from '../../theme';
+import { ParagraphCard } from './ParagraphCard';
 
-/** The whole text, word for word as it will be shared. */
 export function ExportPreviewScreen({ route, navigation }: ScreenProps<'ExportPreview'>): ReactNode {
   const { t } = useTranslation();
   const { exporter } = useJournal();
-  const scroll = useScrollProps();
-  const styles = useStyles();
-  const paragraphs = useQuery(exporter.text(route.params, { t, formats: useFormats() }));
-  const share = useAction((text: string[]) => exporter.share(route.params, text));
-  const header = <Header title={t('exporting.preview')} />;
+  const document = useQuery(exporter.queryDocument(route.params, { t, formats: useFormats() }));
+  if (document) return <Preview choice={route.params} document={document} />;
+  return (
+    <Screen header={<Header title={t('exporting.preview')} />}>
+      {document === null ? (
+        <EmptyState fill title={t('exporting.empty.title')}>
+          <Button label={t('exporting.empty.action')} onPress={() => navigation.popTo('Export')} />
+        </EmptyState>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
 
-  if (!paragraphs?.length) {
-    return (
-      <Screen header={header}>
-        {paragraphs ? (
-          <EmptyState fill title={t('exporting.empty.title')}>
-            <Button label={t('exporting.empty.action')} onPress={() => navigation.popTo('Export')} />
-          </EmptyState>
-        ) : (
-          <Loading />
-        )}
-      </Screen>
-    );
+/** Shows every paragraph of `document` in full, and shares the checked ones. */
+function Preview({ choice, document }: { choice: ExportChoice; document: ExportDocument }): ReactNode {
+  const { t } = useTranslation();
+  const { exporter } = useJournal();
+  const scrollProps = useScrollProps();
+  const [omittedIds, setOmittedIds] = useState<string[]>([]);
+  const selection = omitParagraphs(document, omittedIds);
+  const share = useAction(() => exporter.shareText(choice, formatDocument(t, selection)));
+
+  function toggleParagraph(id: string): void {
+    setOmittedIds((ids) => (ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
   }
+
   return (
     <ScreenFrame
-      header={header}
+      header={<Header title={t('exporting.preview')} />}
       footer={
         <>
           <FailureNotice failure={share.failure} />
-          <Button
-            icon={ShareIcon}
-            label={t('exporting.share')}
-            busy={share.busy}
-            onPress={() => share.run(paragraphs)}
-          />
+          <DoubleTapGuard>
+            <Button
+              icon={ShareIcon}
+              label={t('exporting.share')}
+              disabled={selection.paragraphs.length === 0}
+              busy={share.busy}
+              onPress={share.run}
+            />
+          </DoubleTapGuard>
         </>
       }
     >
       <FlatList
-        {...scroll}
-        contentContainerStyle={[scroll.contentContainerStyle, styles.list]}
-        ListHeaderComponent={
-          <Text size="small" quiet style={styles.advice}>
-            {t('exporting.readFirst')}
-          </Text>
-        }
-        data={paragraphs}
-        renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.paper,
-              index === 0 && styles.top,
-              index === paragraphs.length - 1 && styles.bottom,
-            ]}
-          >
-            <Text size="small" selectable>
-              {item}
-            </Text>
-          </View>
-        )}
+        {...scrollProps}
+        ListHeaderComponent={<Summary document={selection} />}
+        data={document.paragraphs}
+        extraData={omittedIds}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => {
+          const card = (
+            <ParagraphCard
+              paragraph={item}
+              isIncluded={!omittedIds.includes(item.id)}
+              onToggle={() => toggleParagraph(item.id)}
+            />
+          );
+          return isSectionStart(document, index) ? <Section title={item.heading}>{card}</Section> : card;
+        }}
         windowSize={7}
       />
     </ScreenFrame>
   );
 }
 
-const useStyles = themedStyles(({ colors, gutter }) => ({
-  list: { gap: 0 },
-  advice: { paddingHorizontal: space.xs, paddingBottom: space.md },
-  paper: { paddingHorizontal: gutter, paddingBottom: space.lg, backgroundColor: colors.card },
-  top: { paddingTop: space.lg, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-}));
+function Summary({ document }: { document: ExportDocument }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Card>
+        <Stack gap="xs">
+          <Heading>{document.title}</Heading>
+          <Text size="small">{document.period}</Text>
+          <Text size="small" quiet>
+            {formatCounts(t, document)}
+          </Text>
+        </Stack>
+      </Card>
+      <Notice tint="neutral" text={t('exporting.readFirst')} />
+    </Stack>
+  );
+}
