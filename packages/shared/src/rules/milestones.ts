@@ -1,11 +1,11 @@
 import { TEXT_LIMITS } from '../schemas/limits';
 import type { Body } from '../schemas/records';
-import { fitsLimit, isFilled, oneLine, paragraphs } from './text';
+import { fitsLimit, oneLine, paragraphs } from './text';
 
 type Milestone = Body<'milestone'>;
 
-export function canSaveMilestone({ title, note }: Milestone): boolean {
-  return isFilled(title, TEXT_LIMITS.milestoneTitle) && fitsLimit(note ?? '', TEXT_LIMITS.milestoneNote);
+export function isMilestoneOverLimit({ title, note }: Milestone): boolean {
+  return !fitsLimit(title, TEXT_LIMITS.milestoneTitle) || !fitsLimit(note ?? '', TEXT_LIMITS.milestoneNote);
 }
 
 export function tidyMilestone(typed: Milestone): Milestone {

@@ -3,6 +3,7 @@ export const milestone = {
   new: 'New milestone',
   delete: 'Delete this milestone?',
   name: 'Title',
+  nameMissing: 'Give the milestone a title.',
   example: 'Such as: Became team lead',
   category: 'Category',
   categories: {

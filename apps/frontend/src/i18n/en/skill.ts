@@ -3,6 +3,7 @@ export const skill = {
   new: 'New skill',
   delete: 'Delete this skill?',
   name: 'Name',
+  nameMissing: 'Give the skill a name.',
   example: 'Such as: Planning',
   repeated: '“{{name}}” is already among your skills. Open it there to change its level.',
   level: 'Level',

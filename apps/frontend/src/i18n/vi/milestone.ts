@@ -3,6 +3,7 @@ export const milestone = {
   new: 'Cột mốc mới',
   delete: 'Xóa cột mốc này?',
   name: 'Tiêu đề',
+  nameMissing: 'Bạn đặt tiêu đề cho cột mốc nhé.',
   example: 'Ví dụ: Lên trưởng nhóm',
   category: 'Loại',
   categories: {

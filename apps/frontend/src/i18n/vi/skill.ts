@@ -3,6 +3,7 @@ export const skill = {
   new: 'Kỹ năng mới',
   delete: 'Xóa kỹ năng này?',
   name: 'Tên kỹ năng',
+  nameMissing: 'Bạn nhập tên kỹ năng nhé.',
   example: 'Ví dụ: Lập kế hoạch',
   repeated: 'Bạn đã có kỹ năng “{{name}}”. Mở kỹ năng đó trong danh sách để đổi mức.',
   level: 'Mức độ',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryCard } from '../../components/EntryCard';
 import { Header } from '../../components/Header';
@@ -20,11 +21,13 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>): ReactNode 
     <Screen
       header={<Header title={dayName(day, 'long')} />}
       footer={
-        <Button
-          icon={PlusIcon}
-          label={t('streak.addCheckIn')}
-          onPress={() => navigation.navigate('CheckIn', { day })}
-        />
+        <DoubleTapGuard>
+          <Button
+            icon={PlusIcon}
+            label={t('streak.addCheckIn')}
+            onPress={() => navigation.navigate('CheckIn', { day })}
+          />
+        </DoubleTapGuard>
       }
     >
       {entries?.map((entry) => (

@@ -1,5 +1,5 @@
 import { MILESTONE_CATEGORIES } from '@desktide/shared/content/milestones';
-import { canSaveMilestone } from '@desktide/shared/rules/milestones';
+import { isMilestoneOverLimit } from '@desktide/shared/rules/milestones';
 import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +23,16 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
       collection={milestones}
       id={route.params?.id}
       blank={{ title: '', date: today, category: 'other', note: null }}
-      canSave={canSaveMilestone}
+      getName={(form) => form.title}
+      hasFieldError={isMilestoneOverLimit}
     >
-      {(form, change) => (
+      {(form, change, nameError) => (
         <>
           <Field
             label={t('milestone.name')}
             placeholder={t('milestone.example')}
             limit={TEXT_LIMITS.milestoneTitle}
+            error={nameError}
             value={form.title}
             onChangeText={(title) => change({ title })}
           />

@@ -1,8 +1,10 @@
 import { editsOf } from '@desktide/shared/rules/forms';
+import { isBlank } from '@desktide/shared/rules/text';
 import type { Body, Item } from '@desktide/shared/schemas/records';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { TrashIcon } from '../../components/icons';
@@ -21,8 +23,11 @@ interface Props<T extends CollectionType> {
   /** Left out for a new record. */
   id?: string;
   blank: Body<T>;
-  canSave(form: Item<T>): boolean;
-  children(form: Item<T>, change: (fields: Partial<Body<T>>) => void): ReactNode;
+  /** Returns the required text. While it is blank, Save sets `nameError` instead of saving. */
+  getName(form: Item<T>): string;
+  /** Disables Save. The field in question must show the error. */
+  hasFieldError(form: Item<T>): boolean;
+  children(form: Item<T>, change: (fields: Partial<Body<T>>) => void, nameError: string | null): ReactNode;
 }
 
 /** The screen on which a milestone or a skill is added, edited or deleted. */
@@ -47,13 +52,17 @@ function OpenForm<T extends CollectionType>({
   id,
   title,
   initial,
-  canSave,
+  getName,
+  hasFieldError,
   children,
 }: Props<T> & { title: string; initial: Item<T> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saved = useSaved();
   const [form, setForm] = useState(initial);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const isNameBlank = isBlank(getName(form));
   const release = useLeaveGuard(Object.keys(editsOf(form, initial)).length > 0);
   const type: CollectionType = collection.type;
 
@@ -71,8 +80,16 @@ function OpenForm<T extends CollectionType>({
     release();
   });
 
+  function handleSubmit(): void {
+    setIsSubmitted(true);
+    if (isNameBlank) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    else save.run();
+  }
+
+  const nameError = isSubmitted && isNameBlank ? t(`${type}.nameMissing`) : null;
   return (
     <Screen
+      ref={scrollRef}
       header={
         <Header
           closes
@@ -85,11 +102,16 @@ function OpenForm<T extends CollectionType>({
       footer={
         <>
           <FailureNotice failure={save.failure} />
-          <Button label={t('common.save')} disabled={!canSave(form)} busy={save.busy} onPress={save.run} />
+          <Button
+            label={t('common.save')}
+            disabled={hasFieldError(form)}
+            busy={save.busy}
+            onPress={handleSubmit}
+          />
         </>
       }
     >
-      {children(form, (fields) => setForm((current) => ({ ...current, ...fields })))}
+      {children(form, (fields) => setForm((current) => ({ ...current, ...fields })), nameError)}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { repeatedSkill, SKILL_LEVELS } from '@desktide/shared/rules/skills';
-import { isFilled } from '@desktide/shared/rules/text';
+import { fitsLimit } from '@desktide/shared/rules/text';
 import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
 import type { Item } from '@desktide/shared/schemas/records';
 import type { ReactNode } from 'react';
@@ -27,15 +27,18 @@ export function SkillScreen({ route }: ScreenProps<'Skill'>): ReactNode {
       collection={skills}
       id={route.params?.id}
       blank={{ name: '', level: 3 }}
-      canSave={(form) => isFilled(form.name, TEXT_LIMITS.skillName) && !repeatError(form)}
+      getName={(form) => form.name}
+      hasFieldError={(form) =>
+        !fitsLimit(form.name, TEXT_LIMITS.skillName) || repeatError(form) !== undefined
+      }
     >
-      {(form, change) => (
+      {(form, change, nameError) => (
         <>
           <Field
             label={t('skill.name')}
             placeholder={t('skill.example')}
             limit={TEXT_LIMITS.skillName}
-            error={repeatError(form)}
+            error={nameError ?? repeatError(form)}
             value={form.name}
             onChangeText={(name) => change({ name })}
           />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryCard } from '../../components/EntryCard';
 import { Header } from '../../components/Header';
@@ -58,22 +59,24 @@ function TopicDetail({ topic }: { topic: Topic }): ReactNode {
         />
       }
       footer={
-        <Wrap>
-          <Button
-            grow={1}
-            look="tinted"
-            icon={PencilIcon}
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('TopicForm', { editId: id })}
-          />
-          <Button
-            grow={1}
-            look={archived ? 'filled' : 'tinted'}
-            icon={archived ? SproutIcon : ArchiveIcon}
-            label={t(archived ? 'practice.topic.restore' : 'practice.topic.archive')}
-            onPress={shelve.run}
-          />
-        </Wrap>
+        <DoubleTapGuard>
+          <Wrap>
+            <Button
+              grow={1}
+              look="tinted"
+              icon={PencilIcon}
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('TopicForm', { editId: id })}
+            />
+            <Button
+              grow={1}
+              look={archived ? 'filled' : 'tinted'}
+              icon={archived ? SproutIcon : ArchiveIcon}
+              label={t(archived ? 'practice.topic.restore' : 'practice.topic.archive')}
+              onPress={shelve.run}
+            />
+          </Wrap>
+        </DoubleTapGuard>
       }
     >
       {archived && <Notice tint="neutral" icon={ArchiveIcon} text={t('practice.topic.archived')} />}
