@@ -29,7 +29,7 @@ export function EmptyState({ title, text, fill, children }: Props): ReactNode {
           </Text>
         ) : null}
       </Stack>
-      {children}
+      {children ? <Stack style={styles.action}>{children}</Stack> : null}
     </Stack>
   );
 }
@@ -43,5 +43,6 @@ export function Loading(): ReactNode {
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', paddingVertical: space.lg },
   fill: { flexGrow: 1, justifyContent: 'center' },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: space.xs },
   words: { alignSelf: 'stretch' },
 });

@@ -4,7 +4,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepsScreen } from '../../components/StepsScreen';
-import { Heading, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 import { useDraft } from '../../hooks/useDraft';
@@ -12,6 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaved } from '../../hooks/useSaved';
 import type { AnswerSheet } from '../../stores/assessments';
 import { Scale } from './Scale';
+import { StatementCard } from './StatementCard';
 
 interface Props {
   header: ReactNode;
@@ -63,10 +63,7 @@ export function Questions({ header, initial, original }: Props): ReactNode {
       save={save}
       onTurn={(turned) => change({ question: turned })}
     >
-      <Text size="small" quiet>
-        {t('assessment.prompt')}
-      </Text>
-      {statement && <Heading>{t(`assessment.dimensions.${statement.dimension}.${statement.key}`)}</Heading>}
+      {statement && <StatementCard statement={statement} />}
       <Scale
         value={answers[question]}
         onPick={(answer) =>

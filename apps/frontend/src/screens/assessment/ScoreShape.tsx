@@ -9,14 +9,16 @@ import { Icon } from '../../components/Icon';
 import { Row, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useDayName } from '../../hooks/useFormats';
-import { space, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { DIMENSION_LOOKS } from './looks';
 
 const WIDTH = 240;
-const HEIGHT = 216;
+const HEIGHT = 228;
 const CENTRE = WIDTH / 2;
 const RADIUS = 90;
 const ICON = 20;
+const LABEL_WIDTH = 96;
+const LABEL_HEIGHT = 48;
 
 function corner(dimension: Dimension, score: number): [x: number, y: number] {
   const angle = (2 * Math.PI * DIMENSIONS.indexOf(dimension)) / DIMENSIONS.length;
@@ -28,10 +30,10 @@ function outline(score: (dimension: Dimension) => number): string {
   return `M${DIMENSIONS.map((dimension) => corner(dimension, score(dimension))).join('L')}Z`;
 }
 
-/** The five scores as a shape. Its corners carry the icons of the list below, which has the words. */
+/** The five scores as a shape. With large text its axes are labelled by their icons only. */
 export function ScoreShape({ attempt, previous }: Result): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, cramped } = useTheme();
   const dayName = useDayName();
   const now = { stroke: colors.accent, strokeWidth: 2.5 };
   const before = { stroke: colors.secondary, strokeWidth: 1.5, strokeDasharray: '4 4' };
@@ -50,16 +52,21 @@ export function ScoreShape({ attempt, previous }: Result): ReactNode {
         </Svg>
         {DIMENSIONS.map((dimension) => {
           const { glyph, tint } = DIMENSION_LOOKS[dimension];
-          const [left, top] = corner(dimension, TOP_SCORE + 0.9);
+          const [left, top] = corner(dimension, TOP_SCORE + (cramped ? 0.9 : 1.4));
           return (
-            <View key={dimension} style={[styles.icon, { left, top }]}>
+            <View key={dimension} style={[styles.label, { left, top }]}>
               <Icon glyph={glyph} size={ICON} color={colors.tints[tint].ink} fixed />
+              {!cramped && (
+                <Text size="caption" quiet>
+                  {t(`assessment.dimensions.${dimension}.name`)}
+                </Text>
+              )}
             </View>
           );
         })}
       </View>
       {previous && (
-        <Wrap gap="xs" style={styles.legend}>
+        <Wrap gap="lg" style={styles.legend}>
           <Key line={now} name={t('assessment.result.now')} />
           <Key
             line={before}
@@ -88,7 +95,15 @@ function Key({ line, name }: { line: PathProps; name: string }): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
-  icon: { position: 'absolute', marginLeft: -ICON / 2, marginTop: -ICON / 2 },
-  legend: { justifyContent: 'center', columnGap: space.lg },
+  label: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: LABEL_WIDTH,
+    minHeight: LABEL_HEIGHT,
+    marginLeft: -LABEL_WIDTH / 2,
+    marginTop: -LABEL_HEIGHT / 2,
+  },
+  legend: { justifyContent: 'center' },
   key: { maxWidth: '100%' },
 });

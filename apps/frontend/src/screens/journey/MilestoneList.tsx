@@ -1,11 +1,13 @@
 import { groupByEach } from '@desktide/shared/rules/lists';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { RowCard, Section } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { useJournal } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
+import { space } from '../../theme';
 import { MilestoneRow } from './MilestoneRow';
 import { NoneYet } from './NothingFound';
 
@@ -20,7 +22,7 @@ export function MilestoneList(): ReactNode {
         {ofYear.map((milestone) => (
           <MilestoneRow key={milestone.id} milestone={milestone} lead={formats.day(milestone.date, 'short')}>
             {milestone.note !== null && (
-              <Text size="small" numberOfLines={3}>
+              <Text size="small" numberOfLines={3} style={styles.note}>
                 {milestone.note}
               </Text>
             )}
@@ -30,3 +32,5 @@ export function MilestoneList(): ReactNode {
     </Section>
   ));
 }
+
+const styles = StyleSheet.create({ note: { marginTop: space.xs } });

@@ -7,6 +7,7 @@ import type { Glyph } from '../../components/Icon';
 import { BriefcaseIcon, FlagIcon, GraduationCapIcon, RocketIcon, TrophyIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { dotted } from '../../i18n/entryWords';
+import type { TintName } from '../../theme/colors';
 
 export const MILESTONE_ICONS: Record<MilestoneCategory, Glyph> = {
   promotion: TrophyIcon,
@@ -14,6 +15,14 @@ export const MILESTONE_ICONS: Record<MilestoneCategory, Glyph> = {
   project: RocketIcon,
   certificate: GraduationCapIcon,
   other: FlagIcon,
+};
+
+const MILESTONE_TINTS: Record<MilestoneCategory, TintName> = {
+  promotion: 'workload',
+  'new-job': 'accent',
+  project: 'people',
+  certificate: 'lift',
+  other: 'accent',
 };
 
 interface Props {
@@ -29,6 +38,7 @@ export function MilestoneRow({ milestone: { id, title, category }, lead, childre
   return (
     <ListRow
       icon={MILESTONE_ICONS[category]}
+      tint={MILESTONE_TINTS[category]}
       title={title}
       detail={dotted(lead, category !== 'other' && t(`milestone.categories.${category}`))}
       onPress={() => navigation.navigate('Milestone', { id })}

@@ -1,11 +1,9 @@
-import type { LoggedDay } from '@desktide/shared/rules/calendar';
 import { addDays, monthStart, type Day } from '@desktide/shared/rules/days';
 import { MOODS } from '@desktide/shared/rules/moods';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DayButton } from '../../components/calendar/DayButton';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
 import { Stepper } from '../../components/calendar/Stepper';
 import { Loading } from '../../components/EmptyState';
@@ -18,8 +16,8 @@ import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useWatched';
 import { capitalised } from '../../i18n/formats';
 import { useTheme } from '../../theme';
-import { FACE_INK, MOOD_COLORS, type Tint } from '../../theme/colors';
-import { DayList, daySummary, type MonthProps } from './DayList';
+import { CalendarDay } from './CalendarDay';
+import { DayList, type MonthProps } from './DayList';
 
 export function StreakCalendar(): ReactNode {
   const { t } = useTranslation();
@@ -52,30 +50,13 @@ export function StreakCalendar(): ReactNode {
 
 function MoodMonth({ month, today, logged, onOpen }: MonthProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const formats = useFormats();
-  const tintOf = ({ mood }: LoggedDay): Tint =>
-    mood ? { ink: FACE_INK, ground: MOOD_COLORS[mood] } : colors.tints.accent;
   return (
     <>
       <MonthGrid
         month={month}
-        renderDay={(day) => {
-          const written = logged.get(day);
-          return (
-            <DayButton
-              day={day}
-              aria-label={t('common.labelled', {
-                label: formats.day(day, 'long'),
-                value: daySummary(t, written),
-              })}
-              disabled={day > today && !written}
-              ringed={day === today}
-              tint={written && tintOf(written)}
-              onPress={() => onOpen(day)}
-            />
-          );
-        }}
+        renderDay={(day) => (
+          <CalendarDay day={day} today={today} loggedDay={logged.get(day)} onPress={() => onOpen(day)} />
+        )}
       />
       <Wrap aria-hidden style={styles.key}>
         {MOODS.map((mood) => (
