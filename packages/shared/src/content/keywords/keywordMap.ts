@@ -1,21 +1,25 @@
 import type { Tag, TAG_FAMILIES, TagFamily } from '../tags';
 
 /**
- * Lower-case phrases, separated by commas or line ends. docs/tagging.md has examples.
+ * Lower-case phrases, separated by commas or line ends. A line that ends in `|` continues on the next.
  *
- *   (a|b c)  one of these              ~3   up to three words, with no punctuation
- *   [a|b c]  one of these, or nothing  ...  up to 14 words or punctuation marks
- *   @boss    any phrase of that class  ..   the same, with no `@role` in between
- *   #        any number                ^ $  punctuation, or the start or end of the text
- *   ##       a number from 20 up       =word  exact: neither inflected nor without its accents
+ *   (a|b c)  one of these              ~3        up to three words, with no punctuation
+ *   [a|b c]  one of these, or nothing  ...       up to 14 words or punctuation marks
+ *   @boss    any phrase of that class  ..        the same, with no `@role` in between
+ *   #        any number                ^ $       punctuation, or the start or end of the text
+ *   ##       a number from 20 up       *ed *ing  any English word with that ending
+ *   =word    exact: neither inflected nor without its accents
  */
 export type Phrases = string;
 
-/** The points of each list. A tag needs four from nearby cues in a text about work, and five in any other. */
-export const CUE_POINTS = { certain: 5, likely: 4, strong: 3, medium: 2, subjects: 2, weak: 1 };
-
-export interface TagKeywords extends Partial<Record<keyof typeof CUE_POINTS, Phrases>> {
-  /** Look-alikes. A cue that shares a word with one of these scores nothing for this tag. */
+export interface TagKeywords {
+  /** Phrases that earn the tag alone. */
+  certain: Phrases;
+  /** Phrases that earn the tag alone in a text about work. */
+  likely: Phrases;
+  /** Phrases that earn the tag only together, as `COMBINATIONS` specifies. */
+  concepts: Record<string, Phrases>;
+  /** Look-alikes. A match that shares a word with one of these is discarded for this tag. */
   exceptions: Phrases;
 }
 
@@ -28,7 +32,7 @@ export interface Grammar {
   negations: Phrases;
   /** Words that end the scope of a negation, and idioms that only look like a negation. */
   terminators: Phrases;
-  /** Fixed expressions whose words score for no tag. */
+  /** Fixed expressions whose words earn no tag. */
   stopPhrases: Phrases;
 }
 
@@ -42,5 +46,8 @@ export interface KeywordMap {
 }
 
 export function splitPhrases(phrases: Phrases): string[] {
-  return phrases.trim().split(/[,\n]\s*/);
+  return phrases
+    .trim()
+    .replace(/\|\n\s*/g, '|')
+    .split(/[,\n]\s*/);
 }

@@ -1,8 +1,7 @@
-import type { ListName } from './lexicon';
 import type { Match } from './matchPhrases';
 import type { Sentence } from './tokenize';
 
-export function filterByList(matches: Match[], listName: ListName): Match[] {
+export function filterByList(matches: Match[], listName: string): Match[] {
   return matches.filter(({ phrase }) => phrase.listName === listName);
 }
 
@@ -20,13 +19,18 @@ export function removeOverlapping(matches: Match[], exclusions: Match[]): Match[
   return matches.filter(({ tokenIndexes }) => !tokenIndexes.some((index) => excludedIndexes.has(index)));
 }
 
-/** In an English or accented sentence, a single unaccented word is taken literally: "met" is not "mệt". */
+/**
+ * Removes the matches that misread a word. In an accented sentence "hop" is not "họp", and in an English
+ * one "met" is not "mệt", nor "run" the Vietnamese for trembling. Two unaccented words confirm each other.
+ */
 export function removeAmbiguous(matches: Match[]): Match[] {
   const englishSentences = collectSentences(filterByList(matches, '@english'));
-  return matches.filter(
-    ({ unaccentedCount, sentence }) =>
-      unaccentedCount !== 1 || !(sentence.hasAccents || englishSentences.has(sentence)),
-  );
+  return matches.filter(({ phrase, unaccentedCount, sentence }) => {
+    if (unaccentedCount > 1) return true;
+    if (sentence.hasAccents) return unaccentedCount === 0;
+    if (englishSentences.has(sentence)) return unaccentedCount === 0 && phrase.language === 'en';
+    return true;
+  });
 }
 
 /** Maps each token index in the scope of a negation to the index of that negation's first token. */
@@ -46,14 +50,10 @@ function findNegationScopes(matches: Match[]): Map<number, number> {
   return scopes;
 }
 
-/** A match survives if it contains the negation itself ("not good enough"), or is only `weak` context. */
+/** A match survives if it contains the negation itself ("not good enough"), or is an exception. */
 export function removeNegated(matches: Match[]): Match[] {
   const scopes = findNegationScopes(matches);
   const isNegated = ({ tokenIndexes }: Match): boolean =>
     tokenIndexes.some((index) => scopes.has(index) && !tokenIndexes.includes(scopes.get(index)!));
-  return matches.filter((match) => !isNegatable(match) || !isNegated(match));
-}
-
-function isNegatable({ phrase }: Match): boolean {
-  return phrase.tag !== undefined && phrase.listName !== 'weak' && phrase.listName !== 'exceptions';
+  return matches.filter((match) => match.phrase.listName === 'exceptions' || !isNegated(match));
 }

@@ -1,4 +1,4 @@
-import { CUE_POINTS } from '../../content/keywords/keywordMap';
+import { COMBINATIONS, FALLBACK_COMBINATIONS } from '../../content/keywords/combinations';
 import { TAGS, type Tag } from '../../content/tags';
 import type { Span } from '../text';
 import {
@@ -10,8 +10,8 @@ import {
   removeOverlapping,
 } from './filterMatches';
 import { buildLexicon, type Lexicon } from './lexicon';
+import { matchCombinations, parseCombination, type Combination } from './matchCombinations';
 import { matchPhrases, type Match } from './matchPhrases';
-import { selectEvidence } from './selectEvidence';
 import { tokenizeText, type Token } from './tokenize';
 
 export interface TagMatch {
@@ -21,7 +21,7 @@ export interface TagMatch {
 }
 
 /** In a work journal, a text up to this length is assumed to be about work unless it names leisure. */
-const MAX_SHORT_TEXT_TOKENS = 24;
+const MAX_SHORT_TEXT_TOKENS = 30;
 /** A gap up to this length inside a phrase is highlighted with the phrase. */
 const MAX_HIGHLIGHTED_GAP_TOKENS = 3;
 
@@ -48,26 +48,40 @@ function buildSpans(evidence: Match[], tokens: Token[]): Span[] {
   return spans;
 }
 
+/** Returns the matches that earn `tag` through one of `combinations`. */
+function findEvidence(tag: Tag, combinations: Combination[], matches: Match[]): Match[] {
+  const requiredLists = new Set(combinations.flatMap((combination) => combination.requiredLists));
+  const forbiddenLists = new Set(combinations.flatMap((combination) => combination.forbiddenLists));
+  const tagMatches = matches.filter(({ phrase }) => phrase.tag === undefined || phrase.tag === tag);
+  const cues = tagMatches.filter(({ phrase }) => requiredLists.has(phrase.listName));
+  const forbiddenMatches = tagMatches.filter(({ phrase }) => forbiddenLists.has(phrase.listName));
+  const exceptions = filterByList(tagMatches, 'exceptions');
+  return matchCombinations(combinations, [...removeOverlapping(cues, exceptions), ...forbiddenMatches]);
+}
+
 /** Returns the tags that `text` earns, in Vietnamese, English or a mix, each with its evidence. */
 export function findTags(text: string): TagMatch[] {
   cachedLexicon ??= buildLexicon();
-  const { root, spellings, tagsWithSubjects } = cachedLexicon;
+  const { root, spellings } = cachedLexicon;
 
   const tokens = tokenizeText(text, spellings);
   const candidates = removeAmbiguous(matchPhrases(root, tokens));
-  const matches = removeNegated(removeOverlapping(candidates, filterByList(candidates, 'stopPhrases')));
+  const matches = removeOverlapping(candidates, filterByList(candidates, 'stopPhrases'));
 
   const hasWorkTerm = filterByList(matches, '@work').length > 0;
   const leisureSentences = collectSentences(hasWorkTerm ? [] : filterByList(matches, '@leisure'));
-  const isAboutWork = hasWorkTerm || (leisureSentences.size === 0 && tokens.length <= MAX_SHORT_TEXT_TOKENS);
-  const minPoints = isAboutWork ? CUE_POINTS.likely : CUE_POINTS.certain;
-  const tagMatches = matches.filter(({ phrase, sentence }) => phrase.tag && !leisureSentences.has(sentence));
+  const isShort = tokens.length <= MAX_SHORT_TEXT_TOKENS;
+  const isAboutWork = hasWorkTerm || (isShort && leisureSentences.size === 0);
+  const usableMatches = removeNegated(matches).filter(({ sentence }) => !leisureSentences.has(sentence));
 
-  return TAGS.flatMap((tag) => {
-    const ownMatches = tagMatches.filter(({ phrase }) => phrase.tag === tag);
-    // An exception overlaps itself, so only cues remain.
-    const cues = removeOverlapping(ownMatches, filterByList(ownMatches, 'exceptions'));
-    const evidence = selectEvidence(cues, { minPoints, isSubjectRequired: tagsWithSubjects.has(tag) });
-    return evidence.length > 0 ? [{ tag, spans: buildSpans(evidence, tokens) }] : [];
-  });
+  function collectTags(getCombinations: (tag: Tag) => string[]): TagMatch[] {
+    return TAGS.flatMap((tag) => {
+      const evidence = findEvidence(tag, getCombinations(tag).map(parseCombination), usableMatches);
+      return evidence.length > 0 ? [{ tag, spans: buildSpans(evidence, tokens) }] : [];
+    });
+  }
+
+  if (!isAboutWork) return collectTags(() => ['certain']);
+  const tags = collectTags((tag) => ['certain', 'likely', ...COMBINATIONS[tag]]);
+  return tags.length === 0 && isShort ? collectTags((tag) => FALLBACK_COMBINATIONS[tag] ?? []) : tags;
 }

@@ -15,10 +15,15 @@ export interface Sentence {
 
 // The length of a word is capped because normalising a long run of combining marks takes quadratic time.
 const WORD = /[a-zÀ-ÖØ-öø-ưẠ-ỹ][a-z\dÀ-ÖØ-öø-ưẠ-ỹ\u0300-\u036f]{0,40}(?:['’‘`][a-z]{1,2})?|[%&]/;
+/** The unit of a time such as 8h30, which would otherwise start the word "h30". */
+const HOUR_UNIT = /[hg](?=\d)/;
 const NUMBER = /\d+(?:[.,:]\d+)?/;
 const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[☀-➿]/;
 const PUNCTUATION = /[.,;:!?…()\r\n—–]|-\s/;
-const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|(${EMOJI.source})|${PUNCTUATION.source}`, 'gi');
+const TOKEN = new RegExp(
+  `(${HOUR_UNIT.source}|${WORD.source})|(${NUMBER.source})|(${EMOJI.source})|${PUNCTUATION.source}`,
+  'gi',
+);
 
 const SENTENCE_TERMINATORS = '.!?…\r\n';
 const BOUNDARY_TERMS = ['^', '$'];
@@ -44,7 +49,10 @@ function normalizeWord(word: string): string {
 function getWordTerms(word: string, spellings: Map<string, string>): string[] {
   const terms = [word, `=${word}`, ...getStems(word)];
   const spelling = spellings.get(word);
-  return spelling && !terms.includes(spelling) ? [...terms, spelling] : terms;
+  if (spelling && !terms.includes(spelling)) terms.push(spelling);
+  const [, ending] = /^.{3,}(ed|ing)$/.exec(word) ?? [];
+  if (ending) terms.push(`*${ending}`);
+  return terms;
 }
 
 function getNumberTerms(number: string): string[] {
