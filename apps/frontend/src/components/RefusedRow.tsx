@@ -10,11 +10,13 @@ export function RefusedRow({ first, count }: { first: Refused; count: number }):
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function open(): void {
+  function openRecord(): void {
     const { type, id, topicId } = first;
     if (type === 'entry') navigation.navigate('Entry', { id });
     else if (type === 'topic') navigation.navigate('Topic', { id });
     else if (type === 'topicStep' && topicId) navigation.navigate('Topic', { id: topicId });
+    else if (type === 'milestone') navigation.navigate('Milestone', { id });
+    else if (type === 'skill') navigation.navigate('Skill', { id });
     else if (type === 'assessment') navigation.navigate('AssessmentResult', { id });
     else navigation.navigate('Settings');
   }
@@ -25,7 +27,7 @@ export function RefusedRow({ first, count }: { first: Refused; count: number }):
       tint="workload"
       title={t('sync.refused.title', { count })}
       detail={t('sync.refused.text')}
-      onPress={open}
+      onPress={openRecord}
     />
   );
 }

@@ -96,6 +96,8 @@ export function createSession(services: Services, appearance: Appearance): Sessi
       const sync = openJournal()?.sync;
       if (!sync) return;
       await sync.flush();
+      // A 401 during the flush has already ended the session and closed the database.
+      if (!openJournal()) return;
       if (!(await confirm(await sync.unsent()))) return;
       await end({ wipe: (await sync.unsent()) === null, reason: null });
       // Offline, the token is only forgotten, and lapses on the server from disuse.
