@@ -42,6 +42,7 @@ export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as ListFilterIcon } from 'lucide-react-native/icons/list-filter';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
+export { default as MailIcon } from 'lucide-react-native/icons/mail';
 export { default as MessageCircleIcon } from 'lucide-react-native/icons/message-circle';
 export { default as MessageCircleWarningIcon } from 'lucide-react-native/icons/message-circle-warning';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';

@@ -61,3 +61,8 @@ export function formatsFor(language: Language): Formats {
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Inserts a zero-width space, so that an `email` wider than the line wraps before its @. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}

@@ -16,7 +16,7 @@ export const account = {
     label: 'Delete account',
     title: 'This can’t be undone',
     text: 'Your entries, everything else you saved and your sign-in are erased from our server and this device now, and from your other devices when they next connect.',
-    export: 'To keep a copy, first export your timeline in Settings.',
+    export: 'Export a copy first',
     subscription:
       'This does not cancel Premium. If you subscribe, cancel it in the App Store or Google Play.',
     word: 'DELETE',

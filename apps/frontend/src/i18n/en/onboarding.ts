@@ -1,7 +1,9 @@
 export const onboarding = {
   card: 'Card {{card}} of {{total}}',
   purpose: 'Small notes add up',
+  purposeText: 'A few weeks of them show what a single day can’t.',
   privacy: 'Your journal is yours',
+  privacyText: 'Write what you wouldn’t say in a meeting.',
   points: {
     log: { title: 'Log the day', text: 'A mood and one line, or a deeper look.' },
     see: { title: 'See what repeats', text: 'Patterns show after seven logged days.' },

@@ -1,5 +1,5 @@
 export const signIn = {
-  title: 'See the tides in your work',
+  title: 'See the tides\nin your work',
   promise: 'A private journal for your working life, in two minutes a day.',
   email: 'Your e-mail',
   emailExample: 'you@example.com',

@@ -15,7 +15,7 @@ export const account = {
     label: 'Xóa tài khoản',
     title: 'Đã xóa là không lấy lại được',
     text: 'Ghi chép, mọi nội dung đã lưu và thông tin đăng nhập của bạn sẽ bị xóa ngay khỏi máy chủ và máy này. Các máy khác sẽ xóa ở lần kết nối tới.',
-    export: 'Nếu muốn giữ một bản, bạn hãy xuất dòng thời gian trong Cài đặt trước.',
+    export: 'Xuất một bản để giữ lại',
     subscription:
       'Việc này không hủy gói Premium. Nếu đang đăng ký, bạn cần hủy trong App Store hoặc Google Play.',
     word: 'XÓA',

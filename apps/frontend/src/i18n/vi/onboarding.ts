@@ -1,7 +1,9 @@
 export const onboarding = {
   card: 'Thẻ {{card}} trên {{total}}',
   purpose: 'Mỗi ngày một chút',
+  purposeText: 'Vài tuần ghi lại cho thấy điều mà từng ngày khó nhận ra.',
   privacy: 'Nhật ký là của bạn',
+  privacyText: 'Cứ viết cả những điều bạn không nói trong cuộc họp.',
   points: {
     log: { title: 'Ghi lại một ngày', text: 'Ghi nhanh một dòng, hoặc suy ngẫm kỹ.' },
     see: { title: 'Thấy điều lặp lại', text: 'Bắt đầu hiện ra sau bảy ngày ghi chép.' },

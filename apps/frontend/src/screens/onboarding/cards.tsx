@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
+import { HorizonHeading } from '../../components/HorizonHeading';
 import {
   ChartSplineIcon,
   ClockIcon,
@@ -10,9 +11,7 @@ import {
   ServerIcon,
   TrashIcon,
 } from '../../components/icons';
-import { Stack } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { Heading, Text } from '../../components/Text';
 import { TimeSheet } from '../../components/TimeSheet';
 import { ClockDrawing, NotebookDrawing, WeekDrawing } from './drawings';
 
@@ -45,8 +44,9 @@ export function PurposeCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <WeekDrawing />
-      <Heading size="title">{t('onboarding.purpose')}</Heading>
+      <WeekDrawing>
+        <HorizonHeading title={t('onboarding.purpose')} subtitle={t('onboarding.purposeText')} />
+      </WeekDrawing>
       <Points points={['log', 'see', 'tell']} />
     </>
   );
@@ -56,8 +56,9 @@ export function PrivacyCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <NotebookDrawing />
-      <Heading size="title">{t('onboarding.privacy')}</Heading>
+      <NotebookDrawing>
+        <HorizonHeading title={t('onboarding.privacy')} subtitle={t('onboarding.privacyText')} />
+      </NotebookDrawing>
       <Points points={['yours', 'stored', 'erase']} />
     </>
   );
@@ -68,11 +69,9 @@ export function ReminderCard({ time, onChange }: { time: string; onChange(time: 
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <ClockDrawing time={time} />
-      <Stack gap="xs">
-        <Heading size="title">{t('onboarding.reminder.title')}</Heading>
-        <Text quiet>{t('onboarding.reminder.text')}</Text>
-      </Stack>
+      <ClockDrawing time={time}>
+        <HorizonHeading title={t('onboarding.reminder.title')} subtitle={t('onboarding.reminder.text')} />
+      </ClockDrawing>
       <RowCard>
         <ListRow
           icon={ClockIcon}

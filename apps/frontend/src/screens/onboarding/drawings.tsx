@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Horizon, Sun } from '../../components/Horizon';
 import { MoodFeatures } from '../../components/MoodFace';
@@ -12,7 +12,7 @@ const WEEK = [
 ] as const;
 
 /** A week's moods, which dip into the sea and rise to the sun. */
-export function WeekDrawing(): ReactNode {
+export function WeekDrawing({ children }: PropsWithChildren): ReactNode {
   return (
     <Horizon
       sky={null}
@@ -39,12 +39,14 @@ export function WeekDrawing(): ReactNode {
           ))}
         </>
       }
-    />
+    >
+      {children}
+    </Horizon>
   );
 }
 
 /** A locked notebook. */
-export function NotebookDrawing(): ReactNode {
+export function NotebookDrawing({ children }: PropsWithChildren): ReactNode {
   return (
     <Horizon
       sky={<Sun x={238} y={92} r={42} />}
@@ -58,12 +60,14 @@ export function NotebookDrawing(): ReactNode {
           <Path d="M-10 40H34" stroke={SEA.far} strokeWidth={5} strokeLinecap="round" />
         </G>
       }
-    />
+    >
+      {children}
+    </Horizon>
   );
 }
 
 /** The setting sun as a clock that shows `time`. */
-export function ClockDrawing({ time }: { time: string }): ReactNode {
+export function ClockDrawing({ time, children }: PropsWithChildren<{ time: string }>): ReactNode {
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   return (
     <Horizon
@@ -76,6 +80,8 @@ export function ClockDrawing({ time }: { time: string }): ReactNode {
           </G>
         </Sun>
       }
-    />
+    >
+      {children}
+    </Horizon>
   );
 }

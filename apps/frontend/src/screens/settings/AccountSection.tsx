@@ -20,6 +20,7 @@ import { useDayName, useFormats } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
 import { useOnline } from '../../hooks/useWatched';
 import { dotted } from '../../i18n/entryWords';
+import { formatEmail } from '../../i18n/formats';
 import type { SyncStatus } from '../../stores/sync';
 
 /** Who is signed in, and how their sync stands. */
@@ -33,7 +34,7 @@ export function AccountSection(): ReactNode {
         <ListRow
           icon={UserRoundIcon}
           title={t('account.title')}
-          detail={account.email ?? t('account.withApple')}
+          detail={account.email ? formatEmail(account.email) : t('account.withApple')}
         />
         {status && <SyncRow {...status} />}
         {status?.refused[0] && <RefusedRow first={status.refused[0]} count={status.refused.length} />}

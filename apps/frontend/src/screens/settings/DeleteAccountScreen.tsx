@@ -6,14 +6,15 @@ import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { IconTile } from '../../components/Icon';
-import { TrashIcon } from '../../components/icons';
+import { ShareIcon, TrashIcon } from '../../components/icons';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Heading, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function DeleteAccountScreen(): ReactNode {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const remove = useAction(useApp().session.deleteAccount, { once: true });
@@ -38,9 +39,12 @@ export function DeleteAccountScreen(): ReactNode {
         <IconTile glyph={TrashIcon} tint="danger" size={44} />
         <Heading>{t('account.delete.title')}</Heading>
         <Text>{t('account.delete.text')}</Text>
-        <Text size="small" quiet>
-          {t('account.delete.export')}
-        </Text>
+        <Button
+          look="link"
+          icon={ShareIcon}
+          label={t('account.delete.export')}
+          onPress={() => navigation.navigate('Export')}
+        />
       </Card>
       <Notice tint="workload" text={t('account.delete.subscription')} />
       <Field

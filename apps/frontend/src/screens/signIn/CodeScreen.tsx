@@ -1,18 +1,22 @@
+import { parseCodeInput } from '@desktide/shared/rules/signInCode';
 import { CODE_LENGTH, CODE_MINUTES } from '@desktide/shared/schemas/auth';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
+import { IconTile } from '../../components/Icon';
+import { MailIcon } from '../../components/icons';
 import { Stack } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Heading, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
+import { formatEmail } from '../../i18n/formats';
 import type { SentCode } from '../../stores/signIn';
 import type { ScreenProps } from '../../navigation/routes';
-import { space, themedStyles } from '../../theme';
+import { space, themedStyles, useTheme } from '../../theme';
 import { typeStyle } from '../../theme/typography';
 
 export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): ReactNode {
@@ -23,6 +27,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): Re
 function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: SentCode): void }): ReactNode {
   const { t } = useTranslation();
   const { signIn, toasts } = useApp();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const [code, setCode] = useState('');
   const seconds = useSecondsUntil(resendAt);
@@ -34,8 +39,8 @@ function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: Sen
     toasts.show(t('signIn.code.resent'));
   });
 
-  function type(typed: string): void {
-    const digits = typed.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
+  function handleChangeText(inputText: string): void {
+    const digits = parseCodeInput(inputText, code);
     setCode(digits);
     if (digits !== code) verify.run(digits);
   }
@@ -52,10 +57,21 @@ function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: Sen
         />
       }
     >
-      <Stack gap="xs" style={styles.words}>
-        <Heading size="title">{t('signIn.code.title')}</Heading>
-        <Text quiet>{t('signIn.code.sent', { length: CODE_LENGTH })}</Text>
-        <Text strong>{email}</Text>
+      {!cramped && (
+        <Stack style={styles.icon}>
+          <IconTile glyph={MailIcon} size={56} />
+        </Stack>
+      )}
+      <Stack gap="xs">
+        <Heading size="title" centred>
+          {t('signIn.code.title')}
+        </Heading>
+        <Text quiet centred>
+          {t('signIn.code.sent', { length: CODE_LENGTH })}
+        </Text>
+        <Text strong centred>
+          {formatEmail(email)}
+        </Text>
       </Stack>
       <Field
         label={t('signIn.code.label')}
@@ -66,7 +82,7 @@ function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: Sen
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.code}
-        onChangeText={type}
+        onChangeText={handleChangeText}
         onSubmitEditing={() => verify.run(code)}
       />
       <Text size="small" quiet style={styles.hint}>
@@ -98,7 +114,7 @@ function useSecondsUntil(time: number): number {
 }
 
 const useStyles = themedStyles(({ scale, cramped, gutter }) => ({
-  words: { marginVertical: space.md },
+  icon: { alignItems: 'center', marginTop: space.sm },
   code: {
     ...typeStyle('title', scale, true),
     paddingHorizontal: gutter,

@@ -1,24 +1,25 @@
 import { LANGUAGES } from '@desktide/shared/content/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { Horizon, Sun } from '../../components/Horizon';
-import { Row, Stack, Wrap } from '../../components/layout';
+import { HorizonHeading } from '../../components/HorizonHeading';
+import { Row, Wrap } from '../../components/layout';
 import { Seascape } from '../../components/Seascape';
 import { Segments } from '../../components/Segments';
-import { Heading, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useLanguage } from '../../hooks/useFormats';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
-import { space, themedStyles, useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { SEA } from '../../theme/colors';
 
 /** The app's name, the language toggle and its promise. The picture gives its room to the keyboard. */
 export function Cover(): ReactNode {
   const { t } = useTranslation();
   const { wordsOnly } = useTheme();
-  const styles = useStyles();
   const typing = useKeyboardOpen();
   const choose = useAction(useApp().appearance.choose, { concurrent: true });
   return (
@@ -37,10 +38,7 @@ export function Cover(): ReactNode {
       </Wrap>
       {!typing && (
         <Horizon sky={<Sun x={246} y={112} r={54} />} afloat={<PaperBoat />}>
-          <Stack gap="sm" style={styles.words}>
-            <Heading size="title">{t('signIn.title')}</Heading>
-            <Text quiet>{t('signIn.promise')}</Text>
-          </Stack>
+          <HorizonHeading title={t('signIn.title')} subtitle={t('signIn.promise')} />
         </Horizon>
       )}
     </>
@@ -58,7 +56,4 @@ function PaperBoat(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ cramped, gutter }) => ({
-  top: { marginTop: space.sm },
-  words: { paddingTop: space.xl, paddingHorizontal: cramped ? gutter : space.xl },
-}));
+const styles = StyleSheet.create({ top: { marginTop: space.sm } });

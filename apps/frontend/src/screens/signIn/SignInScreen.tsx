@@ -15,6 +15,7 @@ import { Cover } from './Cover';
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useApp();
+  const { cramped } = useTheme();
   const { reason } = route.params;
   const [email, setEmail] = useState('');
   const send = useAction(async () => navigation.navigate('SignInCode', await signIn.sendCode(email)));
@@ -24,7 +25,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
       {reason && <Notice text={t(`failure.${reason}`)} />}
       <Field
         label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
+        placeholder={cramped ? undefined : t('signIn.emailExample')}
         value={email}
         error={send.failure && t(`failure.${send.failure}`)}
         multiline={false}
