@@ -16,7 +16,7 @@ export const onboarding = {
     erase: { title: 'Xóa lúc nào tùy bạn', text: 'Xóa tài khoản là xóa hết mọi nội dung.' },
   },
   reminder: {
-    title: 'Nhắc bạn sau giờ làm?',
+    title: 'Nhắc sau giờ làm?',
     text: 'Mỗi ngày một lời nhắc nhẹ. Bạn có thể đổi giờ hoặc tắt trong Cài đặt.',
     time: 'Giờ nhắc',
     change: 'Đổi giờ nhắc',

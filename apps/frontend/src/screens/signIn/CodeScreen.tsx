@@ -2,6 +2,7 @@ import { parseCodeInput } from '@desktide/shared/rules/signInCode';
 import { CODE_LENGTH, CODE_MINUTES } from '@desktide/shared/schemas/auth';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
@@ -19,6 +20,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { space, themedStyles, useTheme } from '../../theme';
 import { typeStyle } from '../../theme/typography';
 
+/** In a shorter window the icon would push the field behind the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 840;
+
 export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): ReactNode {
   // A new code starts the form afresh.
   return <CodeForm key={route.params.resendAt} {...route.params} onResent={navigation.setParams} />;
@@ -28,6 +32,7 @@ function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: Sen
   const { t } = useTranslation();
   const { signIn, toasts } = useApp();
   const { cramped } = useTheme();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
   const [code, setCode] = useState('');
   const seconds = useSecondsUntil(resendAt);
@@ -57,7 +62,7 @@ function CodeForm({ email, resendAt, onResent }: SentCode & { onResent(sent: Sen
         />
       }
     >
-      {!cramped && (
+      {!cramped && height >= MIN_HEIGHT_FOR_ICON && (
         <Stack style={styles.icon}>
           <IconTile glyph={MailIcon} size={56} />
         </Stack>
