@@ -22,6 +22,7 @@ const STARTER_PDF = 'documents/weekly-review.en.pdf';
 
 await copyStarterFile('audio/low-tide.m4a', 'Sóng 100%.M4A');
 await copyStarterFile('audio/rain-on-the-roof.m4a', 'rain.m4a');
+await copyStarterFile('audio/rain-on-the-roof.m4a', '.tracks/rain.m4a');
 await copyStarterFile('audio/embers.m4a', 'truncated.m4a');
 await truncate(getContentPath('truncated.m4a'), 100_000);
 await copyStarterFile(STARTER_PDF, 'worksheet.pdf');
@@ -81,9 +82,9 @@ test('an item with a file per language lists the longer duration', async () => {
   expect(await listItems()).toMatchObject([{ durationSec: 300, perLanguage: true }]);
 });
 
-test('a file name with accents, a space, a percent sign and an upper-case extension is served', async () => {
-  await publishItems({ ...track, file: 'Sóng 100%.M4A' });
-  expect((await user.get('/library/rain/file')).status).toBe(200);
+test.each(['Sóng 100%.M4A', '.tracks/rain.m4a'])('a file at the unusual path %s is served', async (file) => {
+  await publishItems({ ...track, file });
+  expect((await fetch(`${server.url}/library/rain/file`, { method: 'HEAD' })).status).toBe(200);
 });
 
 test('a cover that the app does not know is still listed', async () => {

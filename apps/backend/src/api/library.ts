@@ -37,6 +37,7 @@ export function createLibraryRouter(context: Context): Router {
       const { path, mimeType } = await authorizeFile(context, parseFileRequest(request));
       response.sendFile(path, {
         root: context.contentDirectory,
+        // `path` was validated by the publish command, and may have a segment that starts with a dot.
         dotfiles: 'allow',
         headers: { 'Content-Type': mimeType, 'Cache-Control': 'private, no-cache' },
       });
