@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { AssessmentFormScreen } from '../screens/assessment/AssessmentFormScreen';
 import { AssessmentResultScreen } from '../screens/assessment/AssessmentResultScreen';
 import { AssessmentScreen } from '../screens/assessment/AssessmentScreen';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { SourceEntriesScreen } from '../screens/assistant/SourceEntriesScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
 import { ExportPreviewScreen } from '../screens/export/ExportPreviewScreen';
@@ -15,6 +17,7 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StuckScreen } from '../screens/stuck/StuckScreen';
 import { TopicScreen } from '../screens/topic/TopicScreen';
 import { TopicFormScreen } from '../screens/topicForm/TopicFormScreen';
 import type { Routes } from './routes';
@@ -32,6 +35,9 @@ export function JournalStack(): ReactNode {
       <Screen name="Export" getComponent={() => ExportScreen} />
       <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
       <Screen name="Pattern" getComponent={() => PatternScreen} />
+      <Screen name="Assistant" getComponent={() => AssistantScreen} />
+      <Screen name="Stuck" getComponent={() => StuckScreen} />
+      <Screen name="SourceEntries" getComponent={() => SourceEntriesScreen} />
       <Screen name="Topic" getComponent={() => TopicScreen} />
       <Screen name="Assessment" getComponent={() => AssessmentScreen} />
       <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />

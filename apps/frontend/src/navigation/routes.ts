@@ -38,6 +38,9 @@ export type Routes = {
   AssessmentResult: { id: string };
   /** Open it with `useRequirePremium` or `useOpenPaywall` to continue after a purchase. */
   Paywall: undefined;
+  Assistant: undefined;
+  Stuck: undefined;
+  SourceEntries: { entryIds: string[] };
   Settings: undefined;
   DeleteAccount: undefined;
 };

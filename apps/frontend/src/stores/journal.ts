@@ -2,6 +2,7 @@ import { createChanges } from '../db/changes';
 import { createRecords } from '../db/records';
 import { createAiAccess, type AiAccess } from './aiAccess';
 import { createAssessments, type Assessments } from './assessments';
+import { createAssistant, type Assistant } from './assistant';
 import type { Account, Base } from './base';
 import { createMilestones, createSkills, type Collection } from './collection';
 import { createEntries, type Entries } from './entries';
@@ -11,6 +12,7 @@ import { createPreferences, type PreferenceStore } from './preferences';
 import { createPremium, type Premium } from './premium';
 import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
 import { createReminders, type Reminders } from './reminders';
+import { createStuckAnalysis, type StuckAnalysis } from './stuckAnalysis';
 import { createSync, type Sync } from './sync';
 import { createTimeline, type Timeline } from './timeline';
 import { createTopics, type Topics } from './topics';
@@ -34,6 +36,8 @@ export interface Journal {
   sync: Sync;
   premium: Premium;
   aiAccess: AiAccess;
+  assistant: Assistant;
+  stuckAnalysis: StuckAnalysis;
   close(): Promise<void>;
 }
 
@@ -63,6 +67,8 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     sync,
     premium: createPremium(base),
     aiAccess: createAiAccess(base, preferences, sync),
+    assistant: createAssistant(base),
+    stuckAnalysis: createStuckAnalysis(base),
     close() {
       life.abort();
       return database.close();

@@ -21,6 +21,8 @@ export interface Topics {
   /** The ids are made here, so saving the same form twice gives one topic. */
   newForm(): TopicForm;
   fill(form: TopicForm, choice: ReadyMade): TopicForm;
+  /** Appends the model's `steps`, and changes a `manual` source to `ai`. */
+  addSuggestedSteps(form: TopicForm, steps: string[]): TopicForm;
   /** `original` is the topic as it was when its form opened. */
   save(form: TopicForm, original?: Topic | null): Promise<void>;
   /** Stores a topic and its steps in one go, and resolves with its id. */
@@ -74,6 +76,8 @@ export function createTopics({ services, appearance, database, records, changes 
     newForm: () => ({ id: newId(), name: '', source: 'manual', steps: [{ id: newId(), text: '' }] }),
     fill: (form, choice) =>
       withReadyMade(form, choice, CATALOGUE[appearance.state.getState().language], newId),
+    addSuggestedSteps: (form, steps) =>
+      withMoreSteps({ ...form, source: form.source === 'manual' ? 'ai' : form.source }, steps, newId),
     async save(form, original) {
       const stored = await find(form.id);
       const writes =

@@ -16,5 +16,14 @@ export const ai = {
     setting: 'Allow AI features',
     settingDetail: 'Entries are sent only when you ask',
   },
+  reading: 'Reading your entries',
+  sources: {
+    title: 'Entries it used',
+    link_one: 'Based on {{count}} entry',
+    link_other: 'Based on {{count}} entries',
+    deleted_one: '{{count}} entry has since been deleted',
+    deleted_other: '{{count}} entries have since been deleted',
+  },
+  steps: { suggest: 'Suggest steps with AI', added: 'Steps added. Edit them to fit.' },
   disclaimer: 'AI can be wrong. Check it against your own entries.',
 };

@@ -1,4 +1,5 @@
 export const premium = {
+  name: 'Premium',
   title: 'Desktide Premium',
   headline: 'Get more from what you write',
   benefits: {
@@ -19,7 +20,6 @@ export const premium = {
   comparison: {
     title: 'What each plan includes',
     free: 'Free',
-    premium: 'Premium',
     both: 'Free and Premium',
     premiumOnly: 'Premium only',
     features: {

@@ -17,5 +17,12 @@ export const ai = {
     setting: 'Cho phép dùng AI',
     settingDetail: 'Chỉ gửi ghi chép khi bạn yêu cầu',
   },
+  reading: 'Đang đọc ghi chép của bạn',
+  sources: {
+    title: 'Ghi chép đã dùng',
+    link_other: 'Dựa trên {{count}} ghi chép',
+    deleted_other: '{{count}} ghi chép đã bị xóa sau đó',
+  },
+  steps: { suggest: 'Nhờ AI gợi ý các bước', added: 'Đã thêm các bước. Bạn sửa cho hợp nhé.' },
   disclaimer: 'AI có thể sai. Bạn nên đối chiếu với ghi chép của mình.',
 };

@@ -1,6 +1,7 @@
 export { account } from './account';
 export { ai } from './ai';
 export { assessment } from './assessment';
+export { assistant } from './assistant';
 export { checkIn } from './checkIn';
 export { common } from './common';
 export { entry } from './entry';
@@ -21,6 +22,7 @@ export { settings } from './settings';
 export { signIn } from './signIn';
 export { skill } from './skill';
 export { streak } from './streak';
+export { stuck } from './stuck';
 export { sync } from './sync';
 export { tags } from './tags';
 export { takeaway } from './takeaway';

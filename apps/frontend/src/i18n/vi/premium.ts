@@ -1,4 +1,5 @@
 export const premium = {
+  name: 'Premium',
   title: 'Desktide Premium',
   headline: 'Hiểu mình hơn từ những gì đã viết',
   benefits: {
@@ -19,7 +20,6 @@ export const premium = {
   comparison: {
     title: 'Mỗi gói có gì',
     free: 'Miễn phí',
-    premium: 'Premium',
     both: 'Có ở cả hai gói',
     premiumOnly: 'Chỉ có ở Premium',
     features: {

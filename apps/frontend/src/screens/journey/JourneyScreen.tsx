@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { PageTitle } from '../../components/Header';
 import { PlusIcon } from '../../components/icons';
+import { AssistantButton } from '../../components/premium/AssistantButton';
 import { ScreenFrame } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import type { JourneyPart, TabRoutes } from '../../navigation/routes';
@@ -29,11 +30,14 @@ export function JourneyScreen({
         <PageTitle
           title={t('common.tabs.Journey')}
           actions={
-            <IconButton
-              icon={PlusIcon}
-              label={t(part === 'skills' ? 'skill.new' : 'milestone.new')}
-              onPress={() => navigation.navigate(part === 'skills' ? 'Skill' : 'Milestone')}
-            />
+            <>
+              <AssistantButton />
+              <IconButton
+                icon={PlusIcon}
+                label={t(part === 'skills' ? 'skill.new' : 'milestone.new')}
+                onPress={() => navigation.navigate(part === 'skills' ? 'Skill' : 'Milestone')}
+              />
+            </>
           }
         />
         <Segments

@@ -63,5 +63,5 @@ const useStyles = themedStyles(({ colors, cramped, gutter }) => ({
   hero: { overflow: 'hidden', borderRadius: radius.sheet, backgroundColor: colors.deep },
   content: { paddingTop: space.xl, paddingHorizontal: cramped ? gutter : space.xl },
   detail: { opacity: 0.85 },
-  illustration: { width: '100%', aspectRatio: 360 / 116 },
+  illustration: { marginTop: space.xs, width: '100%', aspectRatio: 360 / 116 },
 }));

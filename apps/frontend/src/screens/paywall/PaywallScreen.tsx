@@ -17,6 +17,7 @@ import { useIsPremium } from '../../hooks/usePremium';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Product } from '../../platform/billing';
 import type { PurchaseOutcome } from '../../stores/premium';
+import { useTheme } from '../../theme';
 import { PaywallHero } from './PaywallHero';
 import { PlanComparison } from './PlanComparison';
 import { ProductPicker } from './ProductPicker';
@@ -24,6 +25,7 @@ import { useProducts } from './useProducts';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const { toasts } = useApp();
   const { premium } = useJournal();
   const isPremium = useIsPremium();
@@ -45,7 +47,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function renderFooter(): ReactNode {
+  function renderCheckout(): ReactNode {
     if (isPremium) {
       return (
         <>
@@ -83,22 +85,22 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     );
   }
 
+  // With large text the checkout is too tall to pin, so it follows the products.
   return (
-    <Screen header={<Header closes title={t('premium.title')} />} footer={renderFooter()}>
+    <Screen header={<Header closes title={t('premium.name')} />} footer={!cramped && renderCheckout()}>
       <ExpiryNotice />
       <PaywallHero />
+      {selected && <ProductPicker products={products} selected={selected} onSelect={setPeriod} />}
+      {cramped && renderCheckout()}
       {selected && (
-        <>
-          <ProductPicker products={products} selected={selected} onSelect={setPeriod} />
-          <Row style={styles.centred}>
-            <Button
-              look="link"
-              label={t('premium.restore')}
-              disabled={transaction.busy}
-              onPress={() => transaction.run(premium.restorePurchase)}
-            />
-          </Row>
-        </>
+        <Row style={styles.centred}>
+          <Button
+            look="link"
+            label={t('premium.restore')}
+            disabled={transaction.busy}
+            onPress={() => transaction.run(premium.restorePurchase)}
+          />
+        </Row>
       )}
       <PlanComparison />
       <Text size="caption" quiet centred>

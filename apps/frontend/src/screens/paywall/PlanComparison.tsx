@@ -9,14 +9,14 @@ import { Text } from '../../components/Text';
 import { space, themedStyles, useTheme } from '../../theme';
 
 const FEATURES = [
-  { id: 'journal', isFree: true },
-  { id: 'patterns', isFree: true },
-  { id: 'timeline', isFree: true },
-  { id: 'starterLibrary', isFree: true },
   { id: 'assistant', isFree: false },
   { id: 'analysis', isFree: false },
   { id: 'reader', isFree: false },
   { id: 'fullLibrary', isFree: false },
+  { id: 'journal', isFree: true },
+  { id: 'patterns', isFree: true },
+  { id: 'timeline', isFree: true },
+  { id: 'starterLibrary', isFree: true },
 ] as const;
 
 /** A table of features by plan. With large text, each row names its plans in words instead. */
@@ -33,7 +33,7 @@ export function PlanComparison(): ReactNode {
               {t('premium.comparison.free')}
             </Text>
             <Text size="caption" strong centred color={colors.accent} style={styles.cell}>
-              {t('premium.comparison.premium')}
+              {t('premium.name')}
             </Text>
           </Row>
         )}
@@ -75,5 +75,5 @@ function Availability({ isFree }: { isFree: boolean }): ReactNode {
 const useStyles = themedStyles(({ scale }) => ({
   row: { justifyContent: 'space-between', paddingVertical: space.md },
   header: { justifyContent: 'flex-end' },
-  cell: { width: 60 * scale, alignItems: 'center' },
+  cell: { width: 64 * scale, alignItems: 'center' },
 }));

@@ -7,6 +7,7 @@ import { AccountSection } from './AccountSection';
 import { ExportSection } from './ExportSection';
 import { LanguageSection } from './LanguageSection';
 import { LeavingSection } from './LeavingSection';
+import { PlanSection } from './PlanSection';
 import { ReminderSection } from './ReminderSection';
 import { ThemeSection } from './ThemeSection';
 
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<Header title={t('settings.title')} />}>
       <AccountSection />
+      <PlanSection />
       <LanguageSection />
       <ThemeSection />
       <ReminderSection />

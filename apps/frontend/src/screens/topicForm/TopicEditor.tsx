@@ -1,6 +1,6 @@
 import type { ReadyMade } from '@desktide/shared/content/catalogue/topics';
 import { isBlank } from '@desktide/shared/rules/text';
-import { fitsLimits, isChanged, type TopicForm } from '@desktide/shared/rules/topicForm';
+import { fitsLimits, isChanged, MOST_STEPS, type TopicForm } from '@desktide/shared/rules/topicForm';
 import type { Topic } from '@desktide/shared/rules/topics';
 import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -18,6 +18,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaved } from '../../hooks/useSaved';
 import { CataloguePicker } from './CataloguePicker';
 import { StepsEditor } from './StepsEditor';
+import { SuggestStepsButton } from './SuggestStepsButton';
 
 interface Props {
   header: ReactNode;
@@ -81,6 +82,14 @@ export function TopicEditor({ header, initial, original }: Props): ReactNode {
       />
       {!original && !form.catalogueId && <SuggestedTopics onPick={fill} />}
       {!original && <CataloguePicker onPick={fill} />}
+      {form.steps.length < MOST_STEPS && (
+        <SuggestStepsButton
+          topicName={form.name}
+          onNameMissing={askForName}
+          // The updater form preserves edits made while the request was in flight.
+          onSuggest={(steps) => setForm((current) => topics.addSuggestedSteps(current, steps))}
+        />
+      )}
       <StepsEditor steps={form.steps} onChange={(steps) => setForm({ ...form, steps })} />
     </Screen>
   );
