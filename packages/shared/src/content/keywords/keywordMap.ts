@@ -7,7 +7,7 @@ import type { Tag, TAG_FAMILIES, TagFamily } from '../tags';
  *   [a|b c]  one of these, or nothing  ...       up to 14 words or punctuation marks
  *   @boss    any phrase of that class  ..        the same, with no `@role` in between
  *   #        any number                ^ $       punctuation, or the start or end of the text
- *   ##       a number from 20 up       *ed *ing  any English word with that ending
+ *   ##       a number from 20 up       *ed       any word with that ending; also *ing and *s
  *   =word    exact: neither inflected nor without its accents
  */
 export type Phrases = string;

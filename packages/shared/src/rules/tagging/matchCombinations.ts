@@ -8,7 +8,7 @@ export interface Combination {
 }
 
 /** How far from the start of a combination's first part its other parts may start. */
-const MAX_DISTANCE_TOKENS = 25;
+const MAX_DISTANCE_TOKENS = 18;
 
 /** The matches of one list, keyed by the index of their first token. */
 type MatchIndex = Map<number, Match>;

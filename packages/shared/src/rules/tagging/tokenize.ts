@@ -19,7 +19,7 @@ const WORD = /[a-zÀ-ÖØ-öø-ưẠ-ỹ][a-z\dÀ-ÖØ-öø-ưẠ-ỹ\u0300-\u03
 const HOUR_UNIT = /[hg](?=\d)/;
 const NUMBER = /\d+(?:[.,:]\d+)?/;
 const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[☀-➿]/;
-const PUNCTUATION = /[.,;:!?…()\r\n—–]|-\s/;
+const PUNCTUATION = /[.,;:!?…()\r\n—–]|-\s|(?<=\s)-/;
 const TOKEN = new RegExp(
   `(${HOUR_UNIT.source}|${WORD.source})|(${NUMBER.source})|(${EMOJI.source})|${PUNCTUATION.source}`,
   'gi',
@@ -50,7 +50,7 @@ function getWordTerms(word: string, spellings: Map<string, string>): string[] {
   const terms = [word, `=${word}`, ...getStems(word)];
   const spelling = spellings.get(word);
   if (spelling && !terms.includes(spelling)) terms.push(spelling);
-  const [, ending] = /^.{3,}(ed|ing)$/.exec(word) ?? [];
+  const [, ending] = /^.{3,}(ed|ing|s)$/.exec(word) ?? [];
   if (ending) terms.push(`*${ending}`);
   return terms;
 }

@@ -15,7 +15,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
         ovation|round of applause|pat on the back|thank you)
       (get|receive|give me) ~2 (praise|kudos|recognition|compliment|props|appreciation)
       give me ~2 (raise|bonus|credit|shoutout|shout out|award|promotion)
-      (i|finally|actually|^) get [the|full|some] credit
+      (i|finally|actually) get [the|full|some] credit
       (raise|promotion|pay rise) ~2 (come through|approved|confirmed|official)
       (shoutout|shout out|kudos|praise|compliment|thank you|thanks) from
       thank you (card|note|email|letter|message|gift), (spot|merit|performance) (bonus|award|raise)
@@ -58,7 +58,10 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (got|given|have) the (senior|lead|new) title
       (picked|chosen|voted|named|featured|selected) [as] ~2 of the (week|month|year|day)
       @nobody (makes|does|cuts|explains|handles|runs) ~2 (like|as well as|better than) (i|me|you)
-      (cake|card|flowers|chocolates) with my name on`,
+      (cake|card|flowers|chocolates) with my name on, (@client|regulars) (ask|request) for me
+      (told|tells|telling) ~2 it be (down to|thanks to|because of) (me|how i|my)
+      (wrote|rang|called|came|emailed|messaged|popped in|stopped by) to say (my|i|im|how) ~4 (better|best|
+        good|great|lovely|wonderful|much|pleased|happy)`,
     concepts: {
       praise: `
         @praise
@@ -95,7 +98,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
           in] ~3 (card|flowers|chocolates|hamper|bottle|gift|present|picture|tenner|twenty|voucher)
         (named|mentioned|credited|tagged|quoted) me
         (whole|everyone|room|floor|team) ~2 (clapped|cheered|applauded)
-        (chose|picked|trusted|asked) me to (lead|present|run|represent|train|head)`,
+        (chose|picked|trusted|asked) me to (lead|present|run|represent|train|head)
+        (dropped off|brought in|sent over|left|came back with|turned up with) [me|us] a (crate|box|case|tin|
+          tray|bag|bunch|bottle) of`,
     },
     exceptions: `
       (i|we|^) [just] (praised|thanked|complimented|congratulated|nominated) (him|her|them|the|my|@name)
@@ -113,7 +118,12 @@ export const LIFT: FamilyKeywords<'lift'> = {
       everyone ~5 get ~3 (bonus|raise|award|promotion|shoutout)
       (passed over|turned down|overlooked|rejected|apply|ask|asking|hoping|up|going|case|
         way) ~1 for ~1 (promotion|raise|pay rise|bonus|award)
-      (promotion|award|raise|bonus) (instead of|over|ahead of) me`,
+      (promotion|award|raise|bonus) (instead of|over|ahead of) me
+      example of (what|how) not
+      (@boss|@occupation|@name|he|she) (got|gets|took) the ~4
+      (gifts|flowers|cards|presents|chocolates) for the
+      the only ~2 who (turned|showed|came|stayed|knows|can|didnt|wasnt|does|cleans|works)
+      (@name|@peer|he|she) (got|won|be|has been) ~2 (employee of the|promoted|nominated|award|bonus)`,
   },
 
   progress: {
@@ -175,7 +185,14 @@ export const LIFT: FamilyKeywords<'lift'> = {
       last (field|box|room|chapter|page|panel|tile|file|module|load) (@did|in|done|up)
       (whole class|all of them|every child|theyve all|they all) (can|got it|passed|get it)
       (walked|stood|spoke|read|ate|swam) ... (weeks|months) of work
-      (@task|event|opening|show) be a ~1 (success|hit)`,
+      (@task|event|opening|show) be a ~1 (success|hit)
+      thats (target|quota|my target|the target|budget|my number|the lot|the last one|the backlog)
+      (got|cleared|sent) (every one|every last one|all) of them (out|done|through|sorted)
+      (first|my first) (solo|unassisted) ~6 start to finish
+      all ## *s *ed, ^ done $ @glad
+      (got|brought) the last of the ~2 (in|out|done|up|off)
+      (conference|shoot|event|festival|season|audit|trial|tour|project|job|harvest) (wrapped|delivered|done) $
+      (weeks|months) of work to get (there|here)`,
     concepts: {
       completion: `
         (@finished|done|complete|solved|resolved|signed|written|installed|fitted|built|rebuilt|be poured|
@@ -233,7 +250,10 @@ export const LIFT: FamilyKeywords<'lift'> = {
         approved) ~4 wrong
       fixed term
       (store|shop|road|kitchen|office|school|canteen|site|branch) [be] closed
-      sold out, to (complete|finish|fix|solve), how the ~2 =works`,
+      sold out, to (complete|finish|fix|solve), how the ~2 =works, (after|before) (id|i had|wed) ~1
+      (need|want) ~3 (fixed|sorted|signed|printed|moved)
+      (finished|done|left|out) (on time|early|at #) (for|today|again|$|and)
+      (after|when|once|until) (ive|i|weve|we) finished`,
   },
 
   support: {
@@ -290,20 +310,33 @@ export const LIFT: FamilyKeywords<'lift'> = {
       tell (the|a|him|her|them) ~1 (not to|never to|they cant|he cant|she cant|nobody) (speak|talk) to (me|
         my staff|her staff|his staff)
       (redid|changed|rejigged|rearranged|fixed|swapped) the (rota|schedule|roster) so i
-      (unloaded|loaded|finished|covered|watched|ran|did|cleared|took) my ~2 while i`,
+      (unloaded|loaded|finished|covered|watched|ran|did|cleared|took) my ~2 while i
+      (@name|@peer|@boss) ~2 (did|covered|took|ran|finished|handled|watched|worked|wrote up|
+        closed) my ~5 (because|so i|while i|when i|without)
+      (stand|stick) (by|behind) me (when|on|over|through|$)
+      (took|lifted) (a|some|half) ~2 off (my desk|me|my list|my pile)
+      (scrubbed|came|drove|rushed|dialled|logged) (in|over|down|straight) ~1 when i (called|rang|asked|
+        bleeped|paged)
+      pulled up a (stool|chair)
+      (where do you want me|what do you need|what can i take|how can i help|give me half)
+      (@name|@peer|@boss) ~1 (lent|loaned) me
+      (@boss|@name|@peer) ~6 took the (flak|blame|heat|hit)
+      (noticed|saw|could see|could tell) i be (shaking|crying|upset|flagging|behind|stuck|off|not okay|wobbly|
+        close to) ~2 and
+      came ~4 to help
+      (@boss|@peer|@name) (shut|sorted|handled|dealt with|fielded|took) (it|him|her|them) [down|out] for me`,
     concepts: {
       assistance: `
         so [that] i (could|didnt have to|wouldnt have to|got|wasnt)
         (take|make|find) [the] time to
         (give|gave) (me|up) ~2 (hour|afternoon|morning|time|lunch|break|evening|notes|template|lift)
         @did ~6 (for|with|beside|alongside|next to) me
-        (came over|came out|came in early|came back|came down|drove out|showed up with|turned up with|
-          jumped on|hopped on|got on a call|lent me|loaned me|brought me|bought me|made me tea|made me a tea|
-          made me a coffee|made me a cup|made me sit|made me eat|made me take|sent me home|sent me on break|
-          let me go|let me leave|let me take|let me work|offered|volunteered|sat me down|took me aside for|
-          took me for|took over|took it from|took the rest|stepped in|chipped in|weighed in|intervened|
-          backed me|paired|shared her|shared his|split the|split my|grabbed the other|grabbed half|rolled up|
-          put the kettle)
+        (came over|came straight over|came in early|showed up with|turned up with|jumped on|hopped on|
+          got on a call|lent me|loaned me|brought me|bought me|made me tea|made me a tea|made me a coffee|
+          made me a cup|made me sit|made me eat|made me take|sent me home|sent me on break|let me go|
+          let me leave|let me take|let me work|offered|volunteered|sat me down|took me aside for|took me for|
+          took over|took it from|took the rest|stepped in|chipped in|weighed in|intervened|backed me|paired|
+          shared her|shared his|split the|split my|grabbed the other|grabbed half|rolled up|put the kettle)
         (move|rearrange|adjust|lighten|reshuffle|reassign|cover|finish|take|grab|watch|do|check|
           proofread) ~1 my (shifts|hours|schedule|rota|tables|patients|class|calls|meds|obs|notes|drops|stops|
           rooms|till|section|bay|break|duty|list|draft|close)
@@ -315,7 +348,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
         (ive got|ill take|ill cover|ill handle|ill do|leave it to) (them|this|it|you|me|the|your)
         (told|tell) (him|them|her|the ~1) to (back off|leave me|lay off|stop)
         (slid|slipped|passed|handed) (me|over) (a|the|her|his)
-        (whispered|mouthed) (the|what), let me (practise|practice|borrow|shadow|use|copy)`,
+        (whispered|mouthed) (the|what), let me (practise|practice|borrow|shadow|use|copy)
+        (wouldnt take a penny|wouldnt take anything|wouldnt hear of)`,
       gratitude: `
         (kindly|patiently|kindness|so kind|bless|angel|legend|lifesaver|godsend|saint|hero|gem|diamond|star|
           owe her|owe him|owe them|i owe|good people|good egg|good one|grateful|thankful|lucky to|meant a lot|
@@ -340,7 +374,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (left|leave|leaves|waiting|waited|asked|asking|came|looking|looked|went|meant|worked|works|enough|much|
         hard|easy|good|bad|new|first|clicked|made it worse) ~4 for me
       (argued|angry|short|cross|annoyed|upset|furious|disagreed|fought|flirted|funny|shirty|snippy|rude|mad|
-        pleased|happy|impressed|word|words|problem|issue|stuck|stayed|it|off|lunch|chatted|shared) with me
+        pleased|happy|impressed|word|words|problem|issue|stuck|it|off|lunch|chatted|shared) with me
       @client ~3 (offered|brought me|bought me|came back|came over|came down|came out)
       offered (me|us) (the|a) (job|role|position|promotion|raise|contract)
       (=helped|=helping) (a|the|him|her|them|my|our|@name|out|with the)`,
@@ -385,7 +419,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       first time (using|running|doing|driving|operating|leading|on the)
       (come|walk) away (with|from|knowing), next time (ill|i will|i know|check|ask), from now on
       (^|i) can [now|finally] ~6 now
-      (can now|now i can|now able to|i can finally|know now|now know)
+      (can now|now i can do|now i can read|now i can use|now i can tell|now able to|i can finally|know now|
+        now know)
       (never|didnt) [really|properly] (understood|understand|knew|realised|got) (how|why|what|that) ... until
       (new to me|muscle memory|second nature)
       (keeping|stealing|remembering|borrowing|nicking) (that|this)
@@ -393,7 +428,12 @@ export const LIFT: FamilyKeywords<'lift'> = {
         masterclass|certification|module)
       (wont|not) (make|be making) that mistake, (filing|file) that away, (its|it be) all (in|about) the ~2 $
       the (trick|secret|key|knack) (is|was) (to|in|the|not)
-      (worked|figured) out ~3 (at last|finally), let me (practise|practice|have a go)`,
+      (worked|figured) out ~3 (at last|finally), let me (practise|practice|have a go)
+      =clicked (today|for me|at last|this)
+      i can (actually|finally) (read|do|use|write|tell|run|make|see how|follow)
+      turns out (you|youre meant|youre supposed|the trick|theres a)
+      picked up a ~1 way, (know|knows) how to ~7 now
+      lesson (of the day|of the week|for today|one $|number)`,
     concepts: {
       insight: `
         (turns out|realised|realise|discovered|noticed|found out|figured out|worked out|dawned on|
@@ -407,7 +447,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
           practice|practise|offcuts|scrap|shadow|rotation|induction|lunch and learn|code review|pairing|
           paired|source code|read up|reading about|read about|experimenting|trial and error|played with|
           playing with)
-        (watched|watching|observed|observing|listening to|sat in) (@name|how|the|a|her|him|on|with)
+        (watched|watching|observed|observing|listening to) (@name|how|her|him|the senior|the @occupation)
+        sat in on
         (explained|demonstrated|showed|taught|walked through|drew it)`,
       method: `
         @skill
@@ -422,7 +463,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
         (first|my first) (solo|unsupervised|ever|proper|attempt|time doing|time on)
         (without|no) (help|looking it up|the notes|the manual|supervision|prompting|the cheat sheet)
         (can|could) (finally|actually|almost|nearly) (do|read|tell|use|run|make|write|hear|see|spot)
-        able to tell, (less|not so) (scary|wobbly|clumsy), (improving|improved|coming along|coming on)`,
+        able to tell, (less|not so) (scary|wobbly|clumsy), (im|i am|ive) (improving|improved)`,
       usefulness: `
         (useful|insightful|fascinating|informative|interesting|eye opening|mind blown|game changer|worth it|
           worthwhile|helpful|handy|practical|enlightening|actually good|really good|brilliant|excellent|🤯|💡)
@@ -435,6 +476,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       =learned (of|about) (the|his|her|their) ~1 (layoff|death|merger|news|move|closure)
       (students|kids|pupils|class|they|he|she) [be|have|finally|now] (=learned|=learning|understand)
       (ran|led|gave|delivered|taught|run) ~3 (training|course|workshop|webinar)
-      ^ =til (#|@late)`,
+      ^ =til (#|@late)
+      (patients|things|it|they|weather|kids|he|she) (get|getting|got) (better|easier)`,
   },
 };

@@ -53,10 +53,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           beg|stand|feel|look|lie|cancel)
         (said|says) no
         @not (let|allow|listen|care|believe|want to hear|want to know|back|approve|budge)
-        (ban|forbid|forbade)
+        (=banned|=bans|forbid|forbade)
         (demand|want) ~2 (proof|doctors note|sick note|death certificate)
         (cancel|skip|move) (my|our) ~1 (1:1|one to one|one on one|review) (again|for the)
-        (shut|shoot|shot|wave|brush|fob) (me|it) (down|off|away)
+        (shut|shoot|shot|wave|brush|fob) me (down|off|away)
         (dock|=fined|penalise|penalize|demote|bench) me, no (memory|recollection) of
         (keep|pocket|skim|take) (our|my|the) ~1 tips
         (timing|timed|follow|following|watch|shadowing|police|policing) me
@@ -66,7 +66,16 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         since i (joined the union|complained|raised|reported|spoke up|said no|asked for|got pregnant|
           announced)
         (funeral|bereavement|miscarriage|chemo|surgery) ... (asked if|asked whether|could it|reschedule|
-          cover first|proof)`,
+          cover first|proof)
+        (camera|timestamps|webcam|gps|dashcam|bag check|bag search)
+        (took|take|taken) my ~3 (off me|away)
+        (rewrote|changed|moved|rigged|cut|capped) the (commission|bonus|tips|targets)
+        (make|made) me (show|prove|ask|bring|pay|wait|explain|account|empty|read|wear|call|fetch|run|pick up|
+          collect)
+        (dry cleaning|personal errands|school run|@their coffee|@their lunch|@their dog)
+        instead of using my name, nothing to hide, (hold|held|dangle) ~3 over (me|my head)
+        because i (said no|refused|turned him down|complained|wouldnt)
+        never promised, (wash|clean|park|walk) @their (car|dog), (give|gave) me the worst`,
     },
     exceptions: `
       @boss ~3 (defend|back me|have my back|step in|stand up for|stick up for|praise|thank) ... (@hostile|
@@ -77,7 +86,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (wifes|husbands|sisters|brothers|friends|partners|mums|moms|dads|sons|daughters|girlfriends|boyfriends|
         flatmates|roommates|neighbours|his|her) @boss
       tell me (not to worry|not to stress|not to rush|to stop worrying|to stop apologising|not to come in)
-      owner of (the|a)`,
+      owner of (the|a)
+      ^ =owner ... (waiting room|xray|vet|dog|cat|puppy|we charge)`,
   },
 
   'colleague-friction': {
@@ -98,7 +108,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (issue|problem|trouble|difficulty|row|run in) with (a|my|the|one|this) @peer
       @not get (along|on) with ~2 @peer
       (toxic|hostile|bitchy|catty|cutthroat|cut throat) (team|coworker|colleague|people|staff)
-      (mean girls|high school drama|boys club)`,
+      (mean girls|high school drama|boys club), culture of (gossip|bullying|backstabbing)`,
     likely: `
       @hostile, @quarrel (with|over|between)
       (gossip|bitch|whisper|talk shit|talking|spread rumour|spread lies) ~1 about me
@@ -115,7 +125,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (they all|everyone|whole team|the others) (went|go) (to|for|out) ... (instagram|facebook|photos|
         found out|nobody told|wasnt asked|not me)
       and i @not (speaking|talking)
-      (lots of|lot of|much|constant|full of) (gossip|drama|backbiting|bickering)`,
+      (lots of|lot of|much|constant|full of) (gossip|drama|backbiting|bickering)
+      @name ~3 (@hostile|@rage)
+      @name ... call me (a crybaby|a snitch|a grass|precious)
+      (and|they) (left|leave|leaving) me out`,
     concepts: {
       colleague: `
         (@peer|@name)
@@ -140,7 +153,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (revert|overwrite|undo|delete|rearrange|redo|change|touch) my (commits|changes|work|code|files|
           display|settings|setup)
         leave (every|all the|the) ~2 (full|empty|dirty|undone|unwashed)
-        without (a word|asking|telling me)`,
+        without (a word|asking|telling me)
+        (forgot|forgets|forgetting|failed) to (copy|cc|invite|tell|include|loop) me
+        (took|takes|nabbed|grabbed) (the|my) (sale|commission|tip|booking|byline)
+        (slagging|badmouthing|moaning about|sniping at|undercutting)`,
     },
     exceptions: `
       (@boss|@client|@outsider) .. (@hostile|@quarrel|@slight)
@@ -181,7 +197,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (@client|@stranger)
         (vendor|=owner|landlord|family|daughter|son|mum|dad|mother|father|member|user|visitor|drunk|
           table) (who|wants|wanted|demanded|came in|rang|called|emailed|kept|threatened|insisted|screamed|
-          shouted|accused)`,
+          shouted|accused)
+        ^ (=owner|dad|mum|mom|father|mother|grandad|grandma|driver|member|user)`,
       complaint: `
         (@rage|demand|insist|accuse|argue|corner me|snap @their fingers|click @their fingers|whistle at|
           filming me|filmed me|storm in|storm out|march in|lecture me|berate|swearing)
@@ -194,7 +211,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         @not (pay|accept|leave|take no|listen|calm down|stop shouting|believe me)
         (say|tell me|call) ~4 (useless|incompetent|a joke|a scam|a rip off|a disgrace|ruined|stupid|thieves|
           crooks|pathetic)
-        (remade|redid|redo|remake|repainted|recut) ~3 @many times`,
+        (remade|redid|redo|remake|repainted|recut) ~3 @many times
+        (says|claims|claiming|reckons|insists|swears) (i|we) (broke|scratched|ruined|damaged|lost|stole|
+          overcharged|caused)
+        (nastier|ruder|angrier|abusive messages|threatening messages)`,
       demand: '(want|expect|ask for|ask me to|make me|have me|change @their mind|send back|reject)',
       excess: `
         (for free|for nothing|same budget|same price|no extra|half price|half the price|by tomorrow|overnight|
@@ -216,7 +236,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @got (told off|chewed out|called out for|written up|dressed down|ripped apart|torn apart|picked apart|
         pulled up|marked down|ripped into|hauled in|raked over|torn to|ripped to)
       (criticise|scold|reprimand|blame|berate|lecture|chastise|rebuke|slate|nitpick|savage|shred) (me|my)
-      (tell me off|chew me out|call me out|write me up|dress me down|pull me up|mark me down)
+      (tell me off|chew me out|call me out for|call me out in|call me out on|call me out $|write me up|
+        dress me down|pull me up|mark me down)
       (tear|rip|pick|pull) (@my|me) ~3 (apart|to shreds|to pieces|to bits|a new one)
       (tear|rip|lay) into (me|my), (tear|rip|pick) apart my
       (get|take) ~2 (bollocking|telling off|dressing down|a talking to|earful|write up|reprimand|flak|
@@ -240,7 +261,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (pull|take|call) [me] (aside|in|into) ~4 (about|over|for) (my|being)
       (make|tell) me [to] (redo|rewrite|do it again)
       (@not happy|@not impressed|unhappy|unimpressed) with (my|me)
-      (yell|shout|snap|scream|have a go) at me (for|about|over)
+      (yell|shout|snap|scream|have a go) at me (for *ing|about my|over my)
       question my (competence|judgement|judgment|commitment|ability|work)
       (child|kid|intern|monkey|year old) could [have] do, my name ~3 (cause|blame|bottom)
       told [that] (i|im|my) ~3 (too|lack|need to be|come across|@not)
@@ -257,7 +278,11 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       ## (comments|corrections|changes|edits|notes) on my
       (=sent|returned|threw|bounced|kicked|handed) (it|my ~2) back with
       (returned|marked up|annotated) my ~2 with, my name ~3 (bottom|in red|circled)
-      point out (what|everything) (i|you|we) (do|did|get|got) wrong`,
+      point out (what|everything) (i|you|we) (do|did|get|got) wrong
+      (example|demonstration|lesson) of (what|how) not to
+      feedback be that (my|i|im)
+      ^ (told|was told|got told) my ~2 (be|look|sound) ~3 (bit|too|like|not)
+      (said|says|told me) (id|i had|ive|i) (made a mess|made a hash|messed|ruined|botched|let)`,
     concepts: {
       fault: `
         @faulted
@@ -293,7 +318,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (bad|rough|slow|terrible|awful|cold|flat) (day|week|night|morning|weather|news|shift|tyre|time|
         afternoon)
       (feel|not) (bad|terrible|awful|useless)
-      (pay|benefits|salary|weather|traffic|coffee|parking|economy|wifi) be ~1 @faulted`,
+      (pay|benefits|salary|weather|traffic|coffee|parking|economy|wifi) be ~1 @faulted
+      feedback be that ~6 (@praise|great|excellent|good|strong|clear)
+      (and|she|he|@boss) took the (flak|blame|heat), told me [all] about
+      (give|gave|got|get|gives) [me] the worst`,
   },
 
   overlooked: {
@@ -353,7 +381,20 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       not so much as (a|an)
       (presented|showed|submitted|used|pitched) my ... (said i|as if|without|never mentioned|no mention)
       hand up (the entire|the whole|all|for)
-      everyone ~6 (bonus|raise|mention|thanks|invite|award) (except|but|apart from)`,
+      everyone ~6 (bonus|raise|mention|thanks|invite|award) (except|but|apart from)
+      ^ my ~1 $ (his|her|their) ~1 $
+      (sent|picked|chose|took|promoted) the new (lad|guy|girl|hire|kid|one) [instead] $
+      (@boss|@occupation|@name|he|she) (got|gets) the (thank you|thanks|credit|praise|glory|applause|award|
+        mention)
+      (take|took) the ~3 (applause|glory|praise|bow)
+      (asked|picked|chose|sent|invited|promoted|went with) ~6 (rather than|instead of|ahead of|over) me
+      (name|names) @not (on|in) the (cover|credits|paper|programme|list|slide|report|poster|article)
+      now its ~2 (brilliant|great|own) idea
+      (walk|look) (past|through|straight past|right through) [me] like
+      @nobody sees (the work|what i do|what we do|it $|us $|me $)
+      not (mentioned|named|credited|thanked) (once|anywhere|at all)
+      (names|credits|mentions|thanks|quotes|lists|named|credited|thanked) only (the|him|her|them|@name)
+      (uses|used|copied|took|takes|stole) my ... (gets|got|takes) the credit`,
     concepts: {
       ownEffort: `
         (i|who|^|id|ive) [have|had] (built|wrote|ran|designed|organised|organized|trained|led|directed|
@@ -366,29 +407,34 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           story|sale|deal|lead|client|scheme|display|resources|hand up|anniversary|turn)
         @count (year|month) (of|here|in|at|without|service|acting)
         (it|that|which) be mine, (all|every bit of) the (=work|legwork|prep|graft)
-        (@task|@voice) i (spent|wrote|built|made|worked)`,
+        (@task|@voice) i (spent|wrote|built|made|worked), ive *ed ~4 all (year|term|month|week)
+        i (wrote up|drew up|worked up|mapped out)`,
       reward: `
         (thanked|thanks|thank you|praised|praise|congratulated|credit|applause|shoutout|shout out|award|prize|
           trophy|promoted|promotion|byline|authorship|author|glory|bonus|=raise|flowers|voucher|commission|
           mention|speech|toast|newsletter|acknowledgements|credits|announcement|photo|press release|
           employee of the|the role|the job|the post|the position|senior role|lead role|conference|the course|
           the trip|invite|invitation)
-        (chocolates|card|champagne|hamper)`,
+        (chocolates|card|champagne|hamper), (gifts|presents)`,
       otherRecipient: `
         (=went|goes|given|gave it|gave|handed|awarded|credited|offered|attributed) ~3 to (someone|the|a|an|
           his|her|@name|@boss|@peer|him|them)
         (he|she|they|@name|@peer|@boss|someone else|new guy|new hire|new girl|newbie|guess who|sales|surgeon|
-          day shift) ~1 (got|gets|get|took|takes|received|accepted|collected|won|be given) [all] (the|a|an|it|
+          day shift) ~1 (got|gets|get|took|takes|received|accepted|collected|won|be given) [all] (the|it|
           thanked|praised|promoted|picked|chosen)
         (thanked|praised|congratulated|credited|promoted|picked|chose|applauded|named) (him|her|them|@name|
           @peer|the|everyone|someone|a guy|sales)
         (as|be|its|was) (@their|hers|theirs) [own] (idea|work|$)
-        (say|tell ~2|claim|as if|like|think) (he|she|they|hed|shed) [had] (@did|do|make)
+        (say|tell ~2|claim|as if|like|think) (he|she|hed|shed) [had] (did it|done it|made it|wrote it|written|
+          built|organised|found|designed|thought of|came up|come up|spotted|fixed|solved|led)
         (@their|someone elses) name
-        (he|she|@name|@peer|a man|a guy) ~1 (say|repeat|suggest) (it|the same|that)
+        (he|she|@name|@peer|a man|a guy) ~1 (say|repeat|suggest) (it again|it louder|it at|it and|the same)
         (logged|filed|booked|listed|published|went out|put) ~3 under
         (someone|guy|girl|kid|person) (i trained|who started|who joined|whos been here)
-        (external|outside) (hire|candidate), my ~4 as (his|hers|theirs)`,
+        (external|outside) (hire|candidate), my ~4 as (his|hers|theirs)
+        (gifts|flowers|cards|presents|chocolates|thanks|praise) for the ~1 (@occupation|@boss)
+        (credited|thanked|praised|congratulated) (finance|marketing|ops|engineering|product|management|
+          the agency|another)`,
       omission: `
         (not|never|except|but|apart from|bar|minus) (me|mine|us) $
         (left|missed|cropped|cut) (off|out), (no|not a|not one|without a|zero) mention
@@ -403,17 +449,17 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           no feedback|no thanks|moved on|next item|next slide|nothing happened|nothing changed|not a word|
           not a peep|not a thank|zero views|zero replies|thumbs up|changed the subject|in a drawer|shelved|
           blank stares)
-        @nobody ~2 (notice|read|say|reply|respond|care|look|open|listen|mention|ask|react|hear|come|see|
-          remember)
+        @nobody ~2 (notice|read|say|reply|respond|care|look|open|listen|mention|ask|react|hear|remember)
         @not even (notice|look|read|open|glance|ask|consider|reply|a|get a|turn up|say)
-        (^|and) nothing $, (skipped|dropped|tabled|parked|buried) it, without a (word|glance|mention|thank)`,
+        (^|and) nothing $, (skipped|dropped|tabled|parked|buried) it, without a (word|glance|mention|thank)
+        @not [even] been (opened|read|acknowledged|looked at|answered)`,
     },
     exceptions: `
-      (i|we|^|finally|actually) (get|take) [all] [the|full] credit
+      (i|we|finally|actually) (get|take) [all] [the|full] credit
       credit (card|note|check|score|limit|control), i (overlooked|ignored|thanked|praised)
       i ~2 take ~2 for granted
       (thanked|praised|congratulated|promoted|credited) (me|my)
       @i get ~2 (promoted|promotion|award|shoutout|shout out|praised|thanked)
-      (shout|talk|stand|lean|watch) over me for`,
+      (shout|talk|stand|lean|watch) over me for, (i|^) left (off|out)`,
   },
 };

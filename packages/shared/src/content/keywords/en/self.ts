@@ -11,8 +11,8 @@ export const SELF: FamilyKeywords<'self'> = {
         this] up
       @i (botched|bungled|fumbled|flubbed|goofed|miscounted|miscalculated|misread|mislabelled|mislabeled|
         misquoted|mistyped|misspelled|misspelt|misjudged|misfiled|mispriced|mismeasured|misheard|transposed|
-        overwrote|overcharged|undercharged|overpaid|underquoted|shortchanged|double booked|double charged|
-        fat fingered|blew it|dropped the ball)
+        overwrote|overcharged|undercharged|overpaid|underquoted|shortchanged|double charged|fat fingered|
+        blew it|dropped the ball)
       @i @handle ~6 wrong
       (thats|that ones|that was|this ones|totally|entirely) on me $
       mea culpa
@@ -20,7 +20,8 @@ export const SELF: FamilyKeywords<'self'> = {
       @i =broke (prod|production|the build|main|staging|the site|checkout)
       (hit|clicked) reply all, =replied all, @i (blanked on|spaced on), slip my mind
       (should have|shouldve) (checked|double checked|caught|noticed|tested)
-      (entirely|all|completely|totally) (down to me|my doing|my own doing)`,
+      (entirely|all|completely|totally) (down to me|my doing|my own doing)
+      (i|id|ive) double booked, ^ double booked (myself|a|two|the|my)`,
     likely: `
       @i =forgot, @i accidentally, by (mistake|accident), (own|fess) up, kick myself, i be wrong, my bad
       @i (missed|slept through) ~2 (@meeting|appointment|call|email)
@@ -50,7 +51,19 @@ export const SELF: FamilyKeywords<'self'> = {
       ^ my doing $
       (ordered|typed|entered|quoted|sent|paid|put|charged|booked|cut|gave|printed) # ~2 [$] not #
       (quoted|sent|submitted|ran|shipped|published|posted|invoiced|deployed|poured|printed) (it|
-        the ~2) without (the|vat|tax|a|checking|testing)`,
+        the ~2) without (the|vat|tax|a|checking|testing)
+      @i left (the|out the) ~2 (out|off) (of|$)
+      @i (booked|sent|shipped|delivered|routed|posted|addressed|drove) ... (was|were) (supposed|meant) to (go|
+        be) (to|in|at|for)
+      @i (misheard|misunderstood|misdialled|misdiagnosed|mispicked|misloaded|misrouted|miskeyed|miscut|
+        misordered|mislaid|misplaced|overproofed|overbaked|underbaked|undercooked|overtightened|overdosed|
+        double dosed|double paid|double entered|double counted)
+      @i (saved|recorded|wrote|copied|pasted) over (the|my|a)
+      @i locked ~3 (inside|in the)
+      (^|i) (drilled|cut|sawed|screwed|nailed|dug|went) [straight|right|clean] (through|into) (a|
+        the) ~1 (pipe|cable|main|wire|joist|line)
+      (^|i) (didnt|forgot to|never) (latch|shut|close|secure|strap|chock|isolate|label|tie|clamp|plug|unplug|
+        charge|cap|seal|zero|calibrate) (the|a|it|my)`,
     concepts: {
       ownAction: '(^|i|id|ive|i had) [just|only|somehow|then|also|stupidly] @did, my (own|fault|error)',
       error: `
@@ -74,9 +87,9 @@ export const SELF: FamilyKeywords<'self'> = {
       damage: `
         @i (=broke|dropped|spilled|spilt|burnt|burned|scorched|scratched|dented|deleted|wiped|ruined|clipped|
           scraped|chipped|stripped|crashed|flooded|shrank|nicked|overcooked|knocked|reversed|backed|misplaced|
-          smashed|cracked|tipped|toppled|pranged|bent|sheared|shorted|fried|blew|melted|bleached|tore|ripped|
-          contaminated|corrupted|bricked|curdled|split|oversalted|overfilled|cross threaded|killed) (a|an|the|
-          two|#|half|into|through|over|someones)
+          smashed|cracked|toppled|pranged|bent|sheared|shorted|fried|blew|melted|bleached|tore|ripped|
+          contaminated|corrupted|bricked|curdled|oversalted|overfilled|cross threaded|killed) (a|an|the|two|#|
+          half|into|through|over|someones)
         @i (drilled|cut|sliced|went|put ~2) (through|into) (a|the)
         @i (lost|locked) (the|a|my) ~1 (key|file|sample|cheque|parcel|form|receipt|badge|data)`,
       remorse: `
@@ -113,7 +126,9 @@ export const SELF: FamilyKeywords<'self'> = {
       (cracked|smashed|killed|knocked) (the|a) ~1 (bug|problem|case|target|presentation|demo|pitch|record|
         issue)
       (forgotten|=forgot) (what|where|my place|my last), same error, (smashed|broke|tore|ripped) through
-      error (message|log|rate|handling|code)`,
+      error (message|log|rate|handling|code), wrong (train|bus|platform|exit|shoes|socks)
+      (colour|color|course) correction, =forgot it be, wrong (kind|sort|type) of
+      (said|says|told me|reckons|claims) (id|i had|ive|i) ~4`,
   },
 
   'self-doubt': {
@@ -147,9 +162,13 @@ export const SELF: FamilyKeywords<'self'> = {
       (lack|lacking|losing) [of|in] [self] (confidence|belief|esteem)
       (deserve|deserves|need) (better than me|someone better|a better|a proper|a real|someone who knows|
         someone who actually)
-      i wouldnt (hire|keep|trust|pick|promote|choose|employ|want|book|pay) (me|myself)`,
+      i wouldnt (hire|keep|trust|pick|promote|choose|employ|want|book|pay) (me|myself)
+      (i|maybe i|people|perhaps i) [just|simply] @not have the (brain|brains|hands|head|eye|stomach|talent|
+        knack|temperament|personality|patience|skills|mind|ability|instinct)
+      (am i|if im|whether im) ~2 enough (to|for|$)`,
     likely: `
-      (smarter|better|faster|quicker|sharper|more capable|more competent|more talented) than (me|i)
+      (smarter|better|faster|quicker|sharper|more capable|more competent|more talented) than (me|i am|i ever|
+        ill ever|mine)
       (everyone|everybody) else ~2 (get it|know what|seem to|have it together)
       (just|only|all|pure|down to) (luck|a fluke), (whats|what is) wrong with me
       (not sure|@not know if|@not think|wonder if|wonder whether|doubt) (i can|ill ever|i could|i have|im)
@@ -179,7 +198,16 @@ export const SELF: FamilyKeywords<'self'> = {
       (ive|im|i have|i am) (got|getting|gotten) worse
       waiting (to be|for the|for someone to) (tap|found|exposed|rumbled|unmasked|realise|notice)
       (worry|afraid|scared|feel|think) [that|like] (im|i am) (underperforming|failing|letting everyone down|
-        falling short|not doing well|not doing a good job|holding the team back)`,
+        falling short|not doing well|not doing a good job|holding the team back)
+      i @not (believe|trust) (i can|my own|my hands|my eye)
+      (fell|landed|dropped) in my lap ... (doubt|dont know how|luck)
+      i doubt i (ever|can|could|will|have|am), too polite to (say|tell me), (been|im) getting away with it
+      only (keep|hired|picked|promoted|chose) me because
+      (suspect|think|worry|maybe|fear) (im|i am) [just] not [very|that|much] (good|bright|clever|talented|
+        smart)
+      a (better|real|proper|good|competent) ~1 (would have|wouldve)
+      (@not know|not sure|wonder) (if|whether) i should (be|even|still)
+      (well|good) enough to be (paid|here|trusted|doing), in spite of me, maybe i (was|am) never`,
     concepts: {
       introspection: `
         (i|keep|start to|^) ~1 (wonder|ask myself|doubt|question|suspect|keep thinking|cant help thinking|
@@ -190,7 +218,8 @@ export const SELF: FamilyKeywords<'self'> = {
           who was i kidding|kidding myself|any day now|matter of time)
         feel (like|so|such|small|tiny)
         (i|^) (still|honestly|really|sometimes|often) (think|feel|worry|believe) (i|im|ive)
-        i think (ive|im)`,
+        i think (ive|im)
+        (all i can think|suddenly i|perhaps some|maybe some)`,
       competence: `
         (@able enough|any good|good at|bad at|talent|talented|the brain|the brains|the head for|the hands for|
           the stomach for|the eye|ability|competent|incompetent|capable|deserve|belong|qualified|fluke|luck|
@@ -285,7 +314,23 @@ export const SELF: FamilyKeywords<'self'> = {
       (walked|walking|escorted|left) [out] with a [cardboard] box
       (software|tool|ai|bot|machine|robot) (do|can do) ~4 (what i do|my job)
       (showing|show) (people|buyers|men) (round|around) in suits
-      (our|my) (branch|store|site|school|ward|office|plant|depot|team) ~4 (closure|at risk|under review)`,
+      (our|my) (branch|store|site|school|ward|office|plant|depot|team) ~4 (closure|at risk|under review)
+      (#|@many|half the|our|some) (jobs|posts|roles|positions) (to go|going|at risk|will go|cut)
+      let (us|me) [all] go $
+      (may|might|will|could) have to (shut|close|sell|fold)
+      (bought|taken over|acquired|swallowed) by ... (need|duplicate|overlap|own)
+      (mines|mine is|im|my role is) in the (pool|firing line|frame)
+      @not need (two|both|all|as many|so many) ~1 (@occupation|of us|people|staff)
+      (dropping|closing|shutting|axing|selling|scrapping) our (base|site|route|line|unit|ward|team|office|
+        shop|store|depot|division)
+      stopped (putting|giving|offering|booking) me ~2 (rota|schedule|shifts|work|hours)
+      @boss ~4 (packing it in|selling up|calling it a day|closing up for good)
+      (some|few|half|many) [of us] [will|may|might|could] be let go
+      only (needs|wants|keeps|keeping|taking) (#|two|@many) of (the|us|our)
+      (dropping|ditching|replacing|shedding|binning) (us|freelancers|contractors|the temps)
+      (consulting|consultation|vote|talks|proposal|plans) (on|about|to) (closing|close|shutting|cutting|
+        merging)
+      (switching|moving) to (remote|machine|automated|self|ai|an app|an agency) ... (contract|us|my|our)`,
     concepts: {
       threat: `
         (contract|funding|grant|visa|cover|lease|placement|secondment|season|money|budget|runway|
@@ -312,7 +357,10 @@ export const SELF: FamilyKeywords<'self'> = {
         only (keep|need) (one|two|#|half), (escorted|walked) out, (empty|cleared) desks
         (accounts|slack|badge) ~1 deactivated, (invite|meeting|call) ~3 =hr, =hr ~3 (invite|meeting)
         (contract|contracts) up, order book ~2 (empty|thin|bare), (investors|funders) (passed|pulled|walked)
-        (all hands|town hall) ... =hr`,
+        (all hands|town hall) ... =hr, (bought|taken over|swallowed) by
+        (losing|lost) (the|its|our) (franchise|licence|lease|accreditation)
+        only # ~1 (enrolled|signed up|registered), going (online|digital) only
+        (shutting|closing|axing) (#|two|@many) *s`,
       stake: `
         (mortgage|rent|savings|bills|kids to feed|job hunting|job boards|job ads|job alerts|indeed|cv|resume|
           linkedin|unemployed|dole|plan b)
@@ -326,7 +374,9 @@ export const SELF: FamilyKeywords<'self'> = {
         (no|any) (word|news|mention|promises|guarantee|talk) (on|of|about|yet|$)
         @nobody ~2 (say|tell|mention|confirm)
         (wont|cant|wouldnt|couldnt) (say|promise|confirm|guarantee|look me|look us)
-        (rumour|uncertain|uncertainty|limbo|safe), (gone|its|been) [very] quiet`,
+        (rumour|uncertain|uncertainty|limbo|safe), (gone|its|been) [very] quiet, look (us|me) in the eye
+        ours (is|might|could|may), my ~2 (agencies|clients|retainers)
+        (mine is|mines|including mine|including ours|some of us)`,
     },
     exceptions: '(data|server|network|power|add|build|built) ~1 redundancy, lay off the, probation officer',
   },
@@ -355,7 +405,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (cream crackered|bushed|dog tired|dead tired|out on my feet|on my last legs|on my knees $|
         running on nothing|bone weary|half dead|walking dead|out of spoons|no spoons|burning the candle|
         spent force|😴|🥱)
-      grind me (to|into), (chew|chewed) me up`,
+      grind me (to|into), (chew|chewed) me up, (so|@very|im) =spent (i|that|and|today|after)
+      dead (behind the eyes|inside|to the world)`,
     likely: `
       (tired|drained|draining|tiring|fatigue|shattered)
       (legs|feet|body|arms) ~2 (jelly|lead|dead|give out|give up|wrecked|destroyed|broken|done $)
@@ -375,7 +426,14 @@ export const SELF: FamilyKeywords<'self'> = {
       (run|live|survive) on (coffee|caffeine|red bull|energy drinks|adrenaline|sugar)
       (eat|ate) me alive, how done i am
       (weekend|holiday|sleep) [be] (going to|gonna|will|can) (fix|cure|touch) this
-      (fall asleep|nod off|doze off) in the (staff|car|van|cab|break|toilet|loo|office|bath)`,
+      (fall asleep|nod off|doze off) in the (staff|car|van|cab|break|toilet|loo|office|bath)
+      (crawled|crawl|hauled myself|dragged myself) (up the stairs|into bed|home|to bed|through the door|
+        through the day|to the car)
+      (has|have|nearly|about) (finished|flattened|broken|floored|destroyed|killed) me $
+      @cant (form|string) (sentences|words|two words), can (barely|hardly) (stand|walk|move|speak) $
+      (slept|sleep) in my (clothes|uniform|boots|scrubs)
+      (fell asleep|nodded off|dozed off|passed out) (against|over|holding|with a|with my|into my|sitting)
+      (worked|ran|run) myself (ragged|into the ground|flat|so flat|sick)`,
     concepts: {
       symptom: `
         (fall asleep|nod off|pass out|doze off|drift off|conk out|crash out|collapse|asleep|face down|
@@ -390,8 +448,8 @@ export const SELF: FamilyKeywords<'self'> = {
         (2|3|4|two|three|four) hour [of] sleep, straight to (bed|sleep)
         (in bed|bed) (by|at) (6|7|8|six|seven|eight)
         (drag myself|dragging|crawl|stagger|limp|hobble|autopilot)
-        (hollow|numb|empty|husk|shell of|brain fog|foggy|fog|yawn|bleary|dizzy|delirious|aching|achy|=spent $|
-          =beat $|sleepy|drowsy)
+        (hollow|numb|feel empty|husk|shell of|brain fog|foggy|fog|yawn|bleary|dizzy|delirious|aching|achy|
+          =spent $|=beat $|sleepy|drowsy)
         @nth (coffee|energy drink|red bull|espresso)
         @cant (speak|talk|move|lift|stand|walk|think|face|remember my|remember the drive|form|climb|feel|
           get up|get off|be bothered|manage a)
@@ -399,7 +457,8 @@ export const SELF: FamilyKeywords<'self'> = {
         (no|out of) words
         (cried|cry) (in the car|over nothing|on the way|in the shower)
         keys in the fridge, @not (care|feel anything) (anymore|any more)
-        (milk|keys|phone|kettle|remote) in the (cupboard|fridge|oven|microwave|freezer)`,
+        (milk|keys|phone|kettle|remote) in the (cupboard|fridge|oven|microwave|freezer)
+        (cried|cry|wept) (at|over) (a|an|the) ~1 $`,
       exertion: `
         (@nth|@many|#) ~1 (night|double|shift|day|week|close|earlies) (in a row|straight|running|on the trot|
           back to back|without|of #|on $)
@@ -409,7 +468,8 @@ export const SELF: FamilyKeywords<'self'> = {
           week|close|on call|harvest|clinic|round|rush)
         (busy|peak|tax|audit|wedding|exam) season
         (long|brutal|heavy|hard|endless|what a) (day|week|shift|night|month|term)
-        ## k steps, (day|night|week) (#|@many) of, end of (term|the shift|the week)`,
+        ## k steps, (day|night|week) (#|@many) of, end of (term|the shift|the week), ## steps
+        (trial|audit|season|term|harvest|tour|shoot|launch|trials) [be] (over|done)`,
       aftermath: `
         (in my|with my|still in) [work] (uniform|clothes|scrubs|boots|shoes|coat|whites|hi vis|lanyard|apron|
           overalls)

@@ -40,7 +40,8 @@ export const CLASSES: Record<string, Phrases> = {
     (the|new) =lead, head of, higher ups
     (the|my|our|department|dept|deputy|assistant) =head (said|told|teacher|called|just|keeps|has|wants|of)
     (head|sous|exec|executive) chef, (^|the) =chef, (charge|head) nurse, ward sister, matron
-    (the|my|our) attending, (^|the|senior|audit|managing) =partner
+    (the|my|our) attending
+    (^|the|senior|audit|managing|engagement|tax) =partner
     (^|the|store|shop|our|cafe|salon|restaurant|bar|hotel|garage|business|agency|studio|practice|gym|farm|
       franchise|company|new) =owner
     (my|the|our|^) (editor|pi|advisor), (management|leadership|sup|sarge|registrar)
@@ -48,9 +49,14 @@ export const CLASSES: Record<string, Phrases> = {
     (deputy|bursar|controller|overseer|chargehand|ganger|skipper|guv|governor|commander|lieutenant|purser|
       dispatcher|maitre|svp|cmo|cio|agm|cd|prof|professor)
     (the|my|our|new|deputy|^) =head, (nurse|sister|officer|person) in charge
-    (^|the|our|my) (sous|=lead|=charge|=owners|=partners|chair|president)
+    (^|the|our|my) (sous|=lead|=charge|=owners|=partners|chairman|president)
     (upper|top) (brass|floor), (my|our) employer, (my|our|in) (1:1|one to one|one on one)
-    (owners|managers|bosses) been`,
+    (owners|managers|bosses) been
+    (head|chief|lead|master|supervising|principal) (@occupation|partner|gardener|brewer|butcher|groom|waiter|
+      concierge|solicitor)
+    (news|night|desk|features|managing) editor, editor in chief
+    (branch|section|unit|year|team|group|regional|area) =head
+    the farmer (said|swore|promised|told|says)`,
   peer: `
     (colleague|coworker|teammate|workmate|peer|crew|teammember|counterpart)
     co (worker|teacher), team (mate|member), (my|the|our|whole|other|another|^) team
@@ -80,7 +86,10 @@ export const CLASSES: Record<string, Phrases> = {
     ^ (=nights|=days|=earlies|=lates|=sales|=marketing|=dispatch) (left|leave|never|didnt|keep|blame|promise|
       forgot)
     (guy|girl|woman|bloke|lad|lady) (on|at|in) the next
-    (both|all|two) of us on`,
+    (both|all|two) of us on
+    (the|a) @occupation (opposite|next to me|beside me|behind me|at the next|on the next|i share|i work with)
+    the (other|sound|it|new|night|maintenance|warehouse) (guy|girl|bloke|lad|woman)
+    (other|another|fellow) (guide|medic|crew|hand|temp|intern|trainee|apprentice|lawyer|freelancer)`,
   client: `
     (client|customer|patient|pt|guest|passenger|caller|shopper|diner|tenant|buyer|prospect|homeowner|patron|
       punter)
@@ -103,11 +112,16 @@ export const CLASSES: Record<string, Phrases> = {
     owner of (the|a) (dog|cat|car|spaniel|puppy|horse|house|flat)
     (dad|mum|mom|mother|father) (at|in) (pickup|pick up|drop off|the gate|the school gate|parents evening|
       reception|the playground)
-    (patients|residents) (wife|husband|brother|sister|niece|nephew)`,
+    (patients|residents) (wife|husband|brother|sister|niece|nephew)
+    (taxpayer|importer|exporter|shipper|consignee|retailer|wholesaler|advertiser|investor|donor|licensee|
+      defendant|witness|inmate|prisoner|detainee|rough sleeper|moviegoer|ticket holder|drinker|gambler|
+      householder|occupant|learner driver|fare dodger|end user)
+    (seat|row|room|cabin|bed) # (called|threw|shouted|complained|demanded|kept|wanted|screamed)
+    # (b|c|d|e|f) (called|threw|shouted|complained|demanded|kept|wanted|screamed)`,
   outsider: `
     (wife|husband|hubby|boyfriend|girlfriend|bf|gf|fiance|fiancee|spouse|roommate|flatmate|housemate|
       neighbour|neighbor|landlord)
-    (cousin|uncle|aunt|grandma|grandpa|grandmother|grandfather|niece|nephew|grandson|granddaughter|toddler|
+    (cousin|uncle|aunt|grandma|grandpa|grandmother|grandfather|niece|nephew|grandson|granddaughter|my toddler|
       brother)
     (my|our|^) [little|older|younger|best|old|oldest|youngest] (mum|mom|dad|mother|father|sister|son|daughter|
       friend|baby|dog|cat)
@@ -139,7 +153,16 @@ export const CLASSES: Record<string, Phrases> = {
       tess|theo|tina|todd|tom|tomas)
     (tony|tracy|trev|trevor|trish|tyler|val|vik|wei|wendy|yusuf|zara|zoe)
     (with|and|but|from|when|because) (=ben|=dan|=kim|=mo|=sam|=tim)
-    ^ (=sam|=dan|=kim)`,
+    ^ (=sam|=dan|=kim)
+    (abdul|adele|aidan|alfie|amit|angie|anton|archie|asha|bea|bella|bernie|beth|bilal|bryan|caro|cass|
+      chantelle|cheryl|cindy|clara|clive|dale|damien|danielle|declan|deepa|des|dina|dylan|elaine|eli|ella|
+      esther|ethan|eva|ewa|felix|finn|fred|freya|gabe|gail|geoff|gill|glen|gus|gwen|halima|hamza|harriet|
+      holly|hugo|ibrahim|irene|isla|jacob|jade|jasmine|jean|joanne|jodie|joel|jonah|joyce|judith|kasia|kaz|
+      kerry|khalid|kieran|kirsty|kwame|lara|larry|len|lewis|lily|lindsay|luca|lydia|magda|malik|marge|
+      margaret|mario|milo|molly|mona|monica|nat|nathan|niamh|nigel|nikki|norma|oscar|paolo|patrick|paulo|
+      piotr|polly|rafa|rahul|rana|reece|renee|rhys|ricky|robyn|roger|rory|rosie|roy|ruby|russ|sadie|samir|
+      sana|sasha|seb|shannon|shaun|shelley|sian|siobhan|sonia|stan|stella|stuart|sunita|suzy|tamsin|tasha|ted|
+      toby|tomasz|tracey|vanessa|vera|vicky|vince|viv|wayne|yasmin|yvonne|zach|zainab)`,
   role: '(@boss|@peer|@client|@outsider)',
 
   /** A text with one of these is about work. */
@@ -170,19 +193,25 @@ export const CLASSES: Record<string, Phrases> = {
       garage|nursery|library|newsroom|cabin|cockpit|depot|tacho|trailer|tractor|herd|milking|rewire|boiler|
       snag|roof|gearbox|clutch|payslip|timesheet|wages|receipts|journal|expenses|booking|logo|copy|ads|shoot|
       edit|translation|freelance|gig|headset|queue|script|target|lanyard|badge|locker|canteen|clocked|
-      coworking|startup|corporate|onboarding|position|promoted|customer service)`,
+      coworking|startup|corporate|onboarding|position|promoted|customer service)
+    (billing|billable|disclosure|timesheets|dealership|showroom|forecourt|newsdesk|byline|freight|customs|
+      vessel|container|dough|ovens|pipetting|xray|kennel|foil|toddler room|caseworker)
+    (aircraft|flight|galley|layover|gate|ramp|press|proof|plates|print run|leaflets|lambing|ewes|cattle|crop|
+      spray|baler|stage|venue|delegates|coach|tour group|circuit|pipe|cable|medic|station|guide|patrol|tender|
+      glossary|catalogue|shopfloor|tills|mop|toolbox)`,
   /** In a text that is not about work, a sentence with one of these earns nothing. */
   leisure: `
     @outsider
-    (gym|workout|hike|marathon|yoga|jog|swim|football|soccer|basketball|tennis|golf|netflix|movie|film|tv|
+    (gym|workout|hike|marathon|yoga|jog|swim|football|soccer|basketball|tennis|golf|netflix|movie|=film|tv|
       episode|game|gaming)
-    (puzzle|crossword|novel|party|concert|festival|wedding|beach|camping|garden|hobby|guitar|piano|recipe|
-      sourdough|knit|crochet|laundry|lawn)
+    (puzzle|crossword|novel|=party|concert|beach|camping|garden|hobby|guitar|piano|recipe|sourdough|knit|
+      crochet|laundry|lawn)
     (homework|diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy)
     (work|worked|working) out at, (5|10) k, (long|morning|mile) (run|ride|walk), moving house
     (stag|hen do|pint|pub quiz|zelda|xbox|playstation|driving test|at home|my house|my flat|my apartment|
       vacation|exam|college|semester|relationship|dating|therapist)
-    (watched|watching) (a|the|that) (show|series|documentary|drama|match)`,
+    (watched|watching) (a|the|that) (show|series|documentary|drama|match)
+    (five a side|padel|squash|netball|rugby|spin class|pilates|leg day|allotment|night out)`,
 
   task: `
     (task|project|report|ticket|bug|feature|release|migration|deck|slides|presentation|proposal|draft|invoice|
@@ -279,7 +308,8 @@ export const CLASSES: Record<string, Phrases> = {
     in @count (minute|hour|h|day), this (week|afternoon|morning|friday), end of [the] (day|week|play)
     first thing, # (pm|am)
     (saturday|sunday|morning|lunchtime|close of play|eow)
-    the # (th|st|nd|rd), next week, end of [the] (month|term|quarter)`,
+    the # (th|st|nd|rd), next week, end of [the] (month|term|quarter), (at|by) (@many|one|two) $
+    (dawn|daybreak|sunrise), @count (day|week) (from now|away)`,
 
   /** Done to the writer. Whoever was named last did it. */
   hostile: `
@@ -324,7 +354,11 @@ export const CLASSES: Record<string, Phrases> = {
     (jab|wag|point|stick) (@their|a) finger, put me down, make my life a living hell, @not like me
     drive me (crazy|nuts|insane|mad|up the wall), get me (in|into) trouble
     (out to get|get on my nerves|has a problem with me|gang up on me|look down on me|boss me around|
-      push me around|walk all over me|take advantage of me)`,
+      push me around|walk all over me|take advantage of me)
+    (lay|laid|tear|rip|wade) into me
+    call me a ~2 and (threw|told|stormed|spat|hung|walked)
+    tell me not to (answer back|talk back|question|argue)
+    say not to (answer|talk) back`,
   quarrel: `
     (argue|argument|clash|fight|quarrel|bicker|squabble|spat|tiff|feud|friction|tension|conflict|
       confrontation|standoff|blowup|beef)
@@ -356,7 +390,10 @@ export const CLASSES: Record<string, Phrases> = {
     (handle|do|done|run|explain|manage) ~3 (well|brilliantly|perfectly|beautifully|great)
     (nailed|smashed|crushed) it, make ~2 difference, without (me|you), lucky to have
     (beautiful|gorgeous|perfect|exceptional|terrific|incredible|top|tidy|neat|clean|strong|quality|textbook|
-      phenomenal) (job|=work|stuff|effort)`,
+      phenomenal) (job|=work|stuff|effort)
+    (cracking|great|brilliant|lovely|excellent|superb|beautiful|terrific|fantastic|strong|top) (story|piece|
+      report|lesson|session|pitch|presentation|call|save|shift|draft|analysis|cut|weld|service|result|
+      write up|handover|demo|talk)`,
   stranger: '(^|a|some|this|one|old|drunk) (man|woman|lady|guy|bloke|dude|gentleman|couple)',
   staff: `
     (nurse|people|person|staff|cook|chef|server|driver|men|guy|teacher|tech|carer|aide|picker|packer|agent|
@@ -377,7 +414,7 @@ export const CLASSES: Record<string, Phrases> = {
   voice: `
     (idea|suggestion|input|proposal|point|concern|contribution|effort|=work|opinion|warning|research|photos)`,
   rage: `
-    (yell|shout|scream|swear|curse|cuss|rant|rage|threaten|explode|=snapped|berate)
+    (yell|shout|scream|swear at|=swearing|curse|cuss|rant|rage|threaten|explode|=snapped|berate)
     (kick off|lose it|blow up|go off on|go ballistic|go mad|flip out|have a go at|make a scene|throw a fit|
       tantrum|meltdown)
     (roar|bellow|screech|holler|erupt|seethe)
@@ -426,7 +463,13 @@ export const CLASSES: Record<string, Phrases> = {
     (isnt|not) paying me to, tell me to prove
     (stare|staring|look|looking) (me down|right at me|straight at me|me up and down)
     (go|went) nuclear
-    @not (say|said) (hello|hi|good morning|morning|a word|two words)`,
+    @not (say|said) (hello|hi|good morning|morning|a word|two words)
+    (snap|click) @their fingers
+    tell me to (lump it|like it or|get on with it|sort it myself|do it myself|find another|look elsewhere)
+    call me (precious|touchy|uptight|hormonal|emotional|aggressive|jealous|paranoid|bitter|kiddo|sweetie|hun)
+    (know|knows) where i (park|live)
+    (deliberate|deliberately|on purpose|to spite|to wind me up)
+    (whistle|bark|snap|hiss|tut|spit) at me, lucky to (be here|have a job|be employed)`,
   faulted: `
     (sloppy|careless|lazy|amateur|amateurish|unprofessional|unacceptable|subpar|substandard|incompetent|
       disorganised|disorganized|abrasive|underwhelming|shoddy|naive|weak|thin|poor|garbage|rubbish|trash|crap|
@@ -455,7 +498,11 @@ export const CLASSES: Record<string, Phrases> = {
     (unsound|misguided|unoriginal|overstated|unsupported|pedestrian|laughable|hopeless|amateur hour|clip art|
       first draft|first year|work experience|a toddler|a child could)
     (seen|had|read|tasted|heard) (better|neater|cleaner|straighter)
-    (look|read|sound|taste) like, (down to|because of|thanks to) me $`,
+    (look|read|sound|taste) like, (down to|because of|thanks to) me $, (worst|messiest|sloppiest|weakest)
+    what not to do, how not to
+    (chimp|monkey|child|blind man|anyone|trainee) (would|wouldve|could) [have] (noticed|spotted|seen|done|
+      caught)
+    all the (charm|grace|appeal|personality|warmth|subtlety|elegance) of`,
   handle: `
     (send|give|use|order|put|enter|book|load|ship|deliver|attach|email|cut|pick|print|charge|quote|pay|type|
       key|delete|merge|push|deploy|run|hang|grab|call|write|mark|label|upload|install|drill|pour|serve|ring|
@@ -473,7 +520,7 @@ export const CLASSES: Record<string, Phrases> = {
   glad: `
     (proud|chuffed|buzzing|thrilled|relief|relieved|satisfying|yay|woohoo|happy|glad|touched|beaming|love|
       feel good|feel great|made my day|made my week|🥹|😊|🥳|🎉)
-    (finally|yes $|yess|phew|woo|boom|hooray|hurrah|delighted|pleased|stoked|elated|grinning|smiling|floating|
+    (finally|yess|phew|woo|boom|hooray|hurrah|delighted|pleased|stoked|elated|grinning|smiling|floating|
       glowing|celebrate|celebrating|satisfied|satisfaction|🙌|💪|🚀|✅|😁|😄|🥰|☺|❤)
     (over the moon|on cloud nine|happy dance|good day|great day|best day|ill take it|get in $|nearly cried|
       teared up|welled up|on the fridge|framing it)`,
@@ -489,7 +536,11 @@ export const CLASSES: Record<string, Phrases> = {
       associate|paralegal|recruiter|rep|agent|planner|coordinator|assistant|trainer|caseworker|worker|
       volunteer)
     (driver|courier|rider|picker|packer|loader|operator|machinist|welder|fitter|mechanic|tech|technician|
-      sparky|electrician|plumber|joiner|chippy|carpenter|plasterer|brickie|roofer|painter|labourer|scaffolder)`,
+      sparky|electrician|plumber|joiner|chippy|carpenter|plasterer|brickie|roofer|painter|labourer|scaffolder)
+    (florist|lifeguard|gardener|farmer|photographer|seamstress|tailor|butcher|interpreter|archivist|curator|
+      usher|steward|pilot|conductor|postie|firefighter|constable|solicitor|surveyor|architect|adviser|advisor|
+      underwriter|broker|trader|therapist|counsellor|instructor|coach|nanny|optician|orderly|valet|concierge|
+      sommelier|runner|rigger|miner|deckhand|salesman|saleswoman|admin)`,
   person: `
     (@boss|@peer|@client|@name|@occupation)
     (he|she|mentor|senior|student|pupil|family|someone|everyone|lad|lady|inspector|auditor|judge|author|
@@ -501,7 +552,10 @@ export const CLASSES: Record<string, Phrases> = {
     feel ~2 sick, (my|the) (stomach|chest|gut), stomach (in|drop|churn|knot|turn)
     heart (in my|pounding|racing|sank|going), on edge, (lie|lay) awake, @cant (sleep|breathe)
     (oh god|oh no|send help|help me $|wish me luck|kill me|god help)
-    (hands|hand) (shaking|trembling), (no pressure $|cold sweat|losing sleep|knot in my)`,
+    (hands|hand) (shaking|trembling), (no pressure $|cold sweat|losing sleep|knot in my)
+    (stomach ache|shaky|clammy|palpitations|hyperventilating|flapping|frazzled|^ help $)
+    (chew|bite|bit|bitten) ~2 (pen|nails|lip), (maths|math) @not (mathsing|mathing|work|add up)
+    (jaw|teeth) (clenched|grinding), (waking|wake) up at #`,
   hurt: `
     (ouch|stung|sting|hurt|harsh|brutal|humiliating|humiliated|replaying|cried|crushed|deflated|gutted|
       mortified|smarting|bruised|oof|wince)
@@ -520,13 +574,19 @@ export const CLASSES: Record<string, Phrases> = {
     (uneventful|peaceful|relaxed|relaxing|manageable|comfortable|comfortably|pleasant|leisurely|bliss|
       blissful|chill|chilled|ordinary|routine|steady)
     (quiet|easy|nice|calm|normal|slow) (one|day|shift|night|morning|afternoon|week|pace)`,
+  transaction: `
+    (refund|receipt|=bill|=charge|charged|charges|price|prices|quote|invoice|deposit|discount|voucher|coupon|
+      warranty|=fee|=fare|=paid|paying|booking|appointment|reservation|=order|parcel|prescription|haircut|
+      latte|meal|steak|waiting room|counter|checkout|the =till|reception|queue|salon|shop|store|drive through|
+      his car|her car|his dog|her dog|her cat|his cat|her hair|her nails|his money|her money|their money)`,
 };
 
 export const GRAMMAR: Grammar = {
   negations: `
     (@not|cant|cannot|couldnt|@nobody|nothing|without|hardly|barely) ~4
     (no|zero|less|fewer|neither|nor|rarely) ~3, no longer ~4
-    (hope|hopefully|wish|if|unless|whether|imagine|pretend|dreamt|dreamed) ~7
+    (hope|hopefully|wish|imagine|pretend|dreamt|dreamed) ~7
+    (if|unless|whether) ~5
     (would|will|ill|gonna|should|must|wanna|gotta|might|lets) ~3
     (want|need|plan|=going|aim|try|intend|about|supposed|meant|like|love|yet|promise|hope|expect|forward|
       ready|fail|refuse) to ~3
@@ -545,7 +605,14 @@ export const GRAMMAR: Grammar = {
     (wifes|husbands|sisters|brothers|friends|partners|mums|moms|dads|sons|daughters|girlfriends|boyfriends|
       flatmates|roommates|neighbours|cousins) (boss|manager|company|firm|job|work|office|team|colleague|
       been) ~9
-    (episode|show|film|novel|thread|poster|leaflet|quiz|joke|meme) (about|on|where) ~7`,
+    (episode|show|film|novel|thread|poster|leaflet|quiz|joke|meme) (about|on|where) ~7
+    (telling|told|tell) me [all] about @their ...
+    (piece|story|essay|report|policy|survey|lesson|lecture|talk|slides|module|course|training|guidance|
+      chapter|case|display|assembly) (on|about) ~3
+    (book|film|song|play|show|podcast|beer|cocktail|game|band) (called|titled|named|be about) ~7
+    (ask|asked|question|form) about ~1
+    (willing|opportunity|chance|option|able) to (work|give|do) ~4
+    (character|hero|heroine|protagonist|narrator) ~8`,
   terminators: `
     (but|and|because|though|although|then|until|when|while|since|after|except|which|im|just)
     so (i|we), # k
@@ -558,7 +625,11 @@ export const GRAMMAR: Grammar = {
     @not even cover, @not stop, so [that] i (wouldnt|didnt|wasnt)
     (patients|clients|customers|residents|pupils|brides) (wife|husband|brother|boyfriend|girlfriend|niece|
       nephew)
-    (barely|hardly) (keep|cope|stand|standing|awake)`,
+    (barely|hardly) (keep|cope|stand|standing|awake)
+    (@nobody|they|he|she) will (say|tell|confirm|look|own|decide|explain|sign)
+    keep trying to, (need|want) to be ccd
+    @not have the (brain|brains|hands|head|eye|stomach|talent|knack|temperament|personality|patience|skills|
+      mind|ability|instinct)`,
   stopPhrases: `
     (tech|it|customer|child|life|technical) support
     support (ticket|queue|bracket|worker|staff|role|agent|desk)
@@ -566,5 +637,7 @@ export const GRAMMAR: Grammar = {
     learning (support|disability|difficulty|objective|platform)
     fire (drill|alarm|up|off), thank (god|goodness|heavens|fuck|christ)
     (overtime|ot|micromanagement|layoffs|politics) be (rare|optional|minimal|nonexistent|unheard of|
-      discouraged)`,
+      discouraged)
+    (overtime|ot) [be] [generally|always] (permitted|available|allowed|offered)
+    (overtime|ot) (opportunities|rate|rates|form|policy)`,
 };

@@ -18,7 +18,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (rush|scramble|race|sprint|hurry) to (finish|submit|hit|deliver|ship|file|complete|close|wrap)
       (want|need) it [done] yesterday, (deadline|due date) ~2 (is|was) @soon, (against|up against) it for
       eleventh hour, (squeak|scrape) (in|it in|under), under the wire
-      (unrealistic|impossible|aggressive|tight) (schedule|dates|delivery dates)`,
+      (unrealistic|impossible|aggressive|tight) (schedule|dates|delivery dates)
+      unrealistic ~1 (time|estimates)`,
     likely: `
       run out of time, time be running out, clock [be] ticking, cut it (close|fine)
       @task ~2 (overdue|past due), rush (job|order)
@@ -35,7 +36,15 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (knock|take|cut|shave|chop) ~1 (week|fortnight|month|day) off the (programme|program|schedule|timeline|
         deadline)
       (too little|not enough|never enough|no) time to (complete|finish|deliver)
-      (date|deadline) @not (changing|moving|move|budge), (needed|wanted|due) (asap|yesterday)`,
+      (date|deadline) @not (changing|moving|move|budge), (needed|wanted|due) (asap|yesterday)
+      (on|against) deadline
+      due (at|by|in) ~3 [$] (its|it be) [now|already] (#|@many)
+      due [at|by] # (=am|pm) $ ##
+      (moved|pulled|bumped|brought) the ~2 (up|forward) (to|by)
+      (want|need) ~6 @soon [now] instead of @soon, if we miss the ~1 (they|we|its)
+      (doors open|service starts|curtain up|kick off|guests arrive|we open|we go live|
+        on air) in @count (minute|hour) and
+      (badly|way|miles|seriously|hopelessly|so far) behind ... (by|due|@soon)`,
     concepts: {
       dueDate: `
         (deadline|due|cutoff|cut off|overdue|sla|code freeze|countdown|time limit|turnaround)
@@ -60,7 +69,16 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (collects|picks up|coming for) ~3 @soon, (have|has|got|need) to (go|be) ~2 @soon
         (sprint|quarter|month|window|offer) (end|close) @soon
         (meant|supposed) to (hand|send|submit|deliver|file|ship|finish|be in|be done) ~4 (yesterday|last week|
-          monday|friday|ago)`,
+          monday|friday|ago)
+        (expire|lapse|close|run out) (this|next|on) @soon, (held|holding|hold) ~2 until (#|@many)
+        its (#|ten|twenty|quarter|half) (past|to) (#|@many)
+        (vessel|flight|post|bank|payroll|print|order|filing) (cutoff|cut off)
+        (pickup|collection|delivery|drop off) [be] (at|to) #
+        (funeral|ceremony|shoot|gig|flight|sale|auction|party|banquet|performance|curtain|inspections|
+          deadlines|demos|handovers|hearings) [be] (at #|@soon|first thing|up in)
+        promised (it|them|her|him) (for|by) @soon
+        must (drop|go|ship|be in|be out|land|leave|print) [out|on|by] @soon
+        (has|have) to be (with|in|at|on|out|done|ready) ~3 by`,
       unfinished: `
         (@not|barely|nothing|none|hardly|nowhere near|yet to) ~2 (start|ready|done|finish|write|draw|build|
           touch|print|pack|open|begin|close|in $|dry|work|test|rehearse|halfway|look at|compile|balance)
@@ -78,7 +96,15 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (one|two|1|2) (sentence|paragraph|slide|page|bullet) $
         (bullet points|placeholder|skeleton|shoebox), no ~2 yet
         (on the bench|a disaster|a mess|a shambles|in a heap|a hole in)
-        # ~1 (open|outstanding|remaining)`,
+        # ~1 (open|outstanding|remaining)
+        (half|none|nothing|barely|@not|only one|only two) *ed
+        ## ~1 to go
+        (i have|ive got|got|have) (a|one|the) (headline|title|intro|heading|first line|sketch|cover|outline)
+        still in ~1 (buckets|boxes|the box|the van|draft|my head|primer)
+        @not (hung|made|cut|set|sent|laid|shot|booked)
+        (page|episode|chapter|room|slide|file|number) # of #
+        (its|it be) (# $|monday night|tuesday night|wednesday night|thursday night|sunday night)
+        i have no`,
       haste: `
         (rush|scramble|race|sprinting|hurry|frantic|frantically|furiously|dash|cram|hustle|scrambling|
           speedrun|hounding|chasing me|breathing down|pressure|tight|crunch)
@@ -88,12 +114,17 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           be close|a miracle|the clock|every minute|counting)
         (skip|no) lunch, (=ran|=running) (between|around|all), (type|work|go|write|move|sew|pack) faster
         like (a demon|a man possessed|a woman possessed|a loon|a headless|headless|fury)
-        running (round|around|about)`,
+        running (round|around|about)
+        (hammering|bashing|banging|churning|cranking|smashing|firing) (out|through)
+        (never|not) ~2 so fast, (so|that) fast, at (top|full|double|breakneck) speed, against the
+        counting (days|hours|the days|the hours)`,
       movedEarlier: `
-        (move|bring|pull|bump|drag|shift) ~3 (forward|up by|up a|up to|up two|earlier|in by)
+        (=moved|bring|pull|bump|=dragged|=shifted) ~3 (forward|up by|up a|up to|up two|earlier|in by)
         (want|need|come|arrive|due) ~3 @count (hour|day|week) (early|earlier|sooner)
         now (due|want it|need it), half the time
-        (shorten|halve|compress|squeeze) ~2 (timeline|schedule|window)`,
+        (shorten|halve|compress|squeeze) ~2 (timeline|schedule|window)
+        (=moved|=changed|brought) [the] (pickup|collection|delivery|deadline|handover|launch|hearing|
+          inspection) to (# =am|today|tomorrow|tonight|this)`,
     },
     exceptions: `
       (deadline|due date) ~3 (extend|relax|pushed back|moved back|pushed out|postponed|lifted)
@@ -137,7 +168,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @cant see (my|the) (desk|floor|bench|counter) for
       more =work than (you|i|we|anyone|one person) (can|could)
       (responsibilities|duties) ~1 (doubled|tripled|keep growing)
-      (crazy|insanely|ridiculously|stupidly|unbelievably) busy`,
+      (crazy|insanely|ridiculously|stupidly|unbelievably) busy
+      stretched to ~1 (limit|breaking)
+      juggle (multiple|too many|so many) ~1 (tasks|projects|roles)`,
     likely: `
       (overwhelmed|overloaded|drowning)
       @cant (keep up|keep on top|get through it all|get round|get to them all|fit it all|do it all)
@@ -159,7 +192,14 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @their (job|work|role|caseload|desk) be ~2 (my job|mine)
       @many peoples (inboxes|jobs|work|workloads|caseloads)
       @count @occupation (down|short), (say|said) yes to (everything|too)
-      @not fit (in|into) (a|one|the) (day|shift|week)`,
+      @not fit (in|into) (a|one|the) (day|shift|week)
+      (triple|double|twice|three times|more than|past|beyond) what (one|two|three|#|a|i|we|any) ~1 (can|could)
+      (arrive|come|coming in|pile up|stack up|land) faster than
+      (meant|supposed) to (have|be) (#|@many) ~3 [$] (we had|there were|we have|theres|=were) (#|one|two|
+        three)
+      (added|given|gave me|landed with) ~5 to my (round|route|list|caseload|patch|area|plate|load)
+      covering ~2 $ ~2 and
+      (queue|inbox|count|backlog) ~3 (climbs|climbing|grows|growing|rising|breeding|multiplying)`,
     concepts: {
       volume: `
         ## ~2 (@unit|@task|unread|behind|check in|cage|item|thing|people|children|women|dog|car|load|drink|
@@ -183,7 +223,17 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         ## [open|live|active] (role|vacancy|position|module|investigation|property|learner|trainee|tenancy)
         (i have|ive got|im on|im at|im carrying|i had|mine is|mines) ## $
         ## (animals|pets|pupils|learners|cars|trays|reports|applicants)
-        queue (to|out|down|round)`,
+        queue (to|out|down|round)
+        ## [more|new|open|unprocessed|outstanding|urgent] *s (to|in|on|waiting|booked|today|and|for|due|$)
+        (#|@many) *s (booked|waiting|open|queued|outstanding|on the go)
+        (fridge|rack|tray|shelf|yard|diary|book|list|ward|waiting room|bay|board|rail|screen) be (full|
+          overflowing)
+        (in|on) every (room|chair|surface|bench|ramp)
+        (orders|bookings|referrals|admissions|cases|volume|demand|calls) [be|have] (triple|tripled|double|
+          doubled|through the roof|exploded|up #)
+        @many (emergencies|heads|ramps|pans|screens|phones|tills|counters)
+        (#|@many) *s (to|on one|in one|at once)
+        (jobs|calls|orders|tickets|patients|planes|trucks) (stacking|queuing|backing up|banked up|piling)`,
       understaffing: `
         (call out|call in sick|call off|ring in sick|off sick|out sick|no show|never replaced|not replaced|
           vacancy|unfilled|maternity|mat leave|no cover|no agency|no relief|no float|no help|no backup)
@@ -194,7 +244,11 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (only|just|with|for|and|between) (one|two|1|2|three|3|four|4) (@staff|@occupation|of us|till|on $|
           on the floor)
         the only (one|@occupation|person), @not (replace|backfill|hire|turn up|show up)
-        @nobody (else|to cover|to help), @nobody replace, ^ one (@occupation|@staff|till) $`,
+        @nobody (else|to cover|to help), @nobody replace, ^ one (@occupation|@staff|till) $
+        (im|i be|i am) the only ~1 (who|in|on|here|left|today|$)
+        since ~3 (left|quit|resigned|retired|went on), the other ~1 (off|out|sick|away|quit)
+        ^ (two|2|three|3) (@occupation|@staff) $, (=were|we are) the only ~1
+        (half a|half the|a skeleton) (team|crew|staff)`,
       extraWork: `
         (another|extra|additional|more) ~1 (@task|@unit|=work|duty|responsibility|route|round)
         (@many|two|2|#) more
@@ -207,7 +261,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           and|on|to|be mine|go to me|come to me)
         (keep|still) (coming|arriving|adding|growing|printing)
         (doubled|tripled|twice the|double the|triple the), (leave|left) me [with] (#|@many)
-        (i|im) [be] (also|now also) the, plus ~4 plus`,
+        (i|im) [be] (also|now also) the, plus ~4 plus
+        (squeeze|cram|shoehorn|fit|slot|book) in (#|another|two|@many|more)
+        plus (#|@many|two), # (extra|more)`,
       strain: `
         (nonstop|non stop|relentless|flat out|buried|chaos|mayhem|carnage|bedlam|madness|overwhelming|sinking|
           unmanageable|unsustainable|unsafe|impossible|insane|ridiculous|inhuman|triage my)
@@ -223,7 +279,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         something (has to|will|is going to|is gonna) (give|slip|drop)
         (fall|slip) (behind|through the cracks), where to (start|begin), (further|more) behind
         barely (scratch|made a dent), (eat|ate) (standing|at my desk|while)
-        (cap|capped|limit|maximum) (at|of|be) #`,
+        (cap|capped|limit|maximum) (at|of|be) #, (and|im|=were) losing $
+        (running|bouncing|sprinting|ping ponging) between, (sliding|falling|dropping) off
+        (way|far|well) (past|beyond|over|more than) what, (hectic|manic|mental $), @cant be done
+        @cant keep up`,
     },
     exceptions: `
       (overwhelmed|overloaded) (by|with) ~2 (kindness|gratitude|joy|love|support|thanks)
@@ -231,7 +290,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       overloaded (@system|circuit|socket|pallet|trailer), slammed (the|my|his|her|a|into|on|it|shut|by|for)
       (too|so) (many|much) (@meeting|coffee|cake|food|fun|better)
       (cleared|closed|finished|marked|graded|sold|all) ~1 ##
-      so much for`,
+      so much for
+      (learned|learnt|thanks|thank you|love|enjoyed|laughed|helped|meant) ~2 so much
+      could work round the clock, # ~1 instead of # ~1`,
   },
 
   'after-hours': {
@@ -295,7 +356,17 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (cleaner|security|caretaker|janitor) ~2 (hoover|vacuum|mop|lock up) (round|around) me
       (contract|contracted|paid) ~2 ## (hour|h) ... (50|52|55|58|60|65|70)
       (@meeting|=emails|slack|work call) from (the|a|my) (ski|beach|pool|tent|hospital|maternity|delivery|
-        ferry|mountain|campsite|sickbed)`,
+        ferry|mountain|campsite|sickbed)
+      (dinner|breakfast|pizza|takeaway) ~2 (to|in|at) the office ... (due|again|midnight)
+      (slept|sleep|sleeping) (in|at|under) (the office|my desk|work)
+      spent my [one|only|whole] (day off|weekend|evening|holiday|sunday|saturday) *ing ~4 (@client|@task|
+        @boss|office|work)
+      (come|came|get) [in] early and (leave|stay) late
+      (call|text|email|contact) (you|me|us) (during|on|in) (your|my|our) (time off|days off|vacation|holiday)
+      (off|finished|out|left|home) @count (hour|h) late
+      (long|hours|well) after (ive|i|id|my shift) ~1 (finished|ended|clocked|logged|left|gone home)
+      @count (hour|h) past (clocking|knocking|logging|signing) (off|out)
+      late (job|call|admission|table|delivery) ~5 before (finish|the end|closing|close|handover)`,
     concepts: {
       offHours: `
         @late, @timeOff, (sat|sun) (morning|night|afternoon)
@@ -312,7 +383,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           christening|graduation|cinema|concert|swimming lesson|school play)
         (after|once|while|when) (the|my) (kids|family|baby|children|wife|husband|partner|house)
         (everyone|family) ~2 (asleep|in bed|gone home|had left)
-        (meant|supposed) to be off, @not even on call`,
+        (meant|supposed) to be off, @not even on call, on a (sunday|saturday|day off|bank holiday)
+        @not on call`,
       activity: `
         (laptop|slack|=emails|inbox|work phone|work call|dial in|log on|log in|logged|marking|grading|
           charting|invoices|invoicing|quotes|paperwork|admin|planning|prepping|laminating|spreadsheet|hotfix|
@@ -331,7 +403,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (go|come|back|called) (in|into work) (to|for|on|$|anyway|again)
         on the phone (sorting|to work|with work|about|to the)
         (=marked|=graded|=charted|=edited|=planned|=prepped|=drafted|=coded|=debugged|redrew|rewrote|redid|
-          rebuilding|reworking)`,
+          rebuilding|reworking)
+        (billing|=rota|reports|in theatre|in surgery|on the tools|on a job|under a car|at the bench)
+        ended up (in|at|back|working|doing)
+        ^ *ing (from|at|on|in|during|through) (my|the|a) ~2 (lesson|party|wedding|match|table|bed|holiday)
+        (bridge|incident|conference|client) call
+        (did|doing) the (vat|tax|books|wages|banking|ordering)
+        =work (of course|again|calling)`,
       scheduledEnd: `
         (supposed|meant|due|scheduled|rostered|contracted|paid) (to|until) [be] (finish|leave|off|home|end|
           done|clock|knock|stop|#|@many)
@@ -350,14 +428,15 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           gone) ~2 (@lateHour|12)
         still ~5 at ~1 (@lateHour|6|12), (at|its) @late, @count (hour|h) (late|later|over|extra)
         (=stayed|kept me|held back|kept us|ran over|overran)
-        last (bus|train|one out|car in)`,
+        last (bus|train|one out|car in), guess who (stayed|had to stay|was still)
+        (strolled|rolled|wandered|walked|turned up|showed up) [in] [at] #`,
       sacrifice: `
         miss ~3 (dinner|bedtime|bath time|bathtime|last train|last bus|recital|birthday|pickup|tea|match|game|
           play|party|gym|story|sunset)
         (kids|children|baby|everyone|son|daughter|wife|husband) ~2 (asleep|in bed)
         dinner ~3 (cold|in the oven|microwave|at my desk|vending)
         (cancel|bail on|there go|so much for|give up|gave up) ~2 (plans|dinner|date|@timeOff)
-        (unpaid|for free|not paid|no extra pay|without pay|off the books|without me)`,
+        (unpaid|working for free|not paid|no extra pay|without pay|off the books|without me)`,
     },
     exceptions: `
       (game|match|win|won|score|goal) ~3 (overtime|ot)
@@ -404,7 +483,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @many ~1 (calibration|planning|alignment|strategy|review|grooming|brainstorming|steering|
         committee) (sessions|calls)
       (a|another) call (to plan|to prepare for|to schedule|about) (the|a|another|tomorrows) call
-      (sit|sat) through ~2 (slides|hours|presentations|updates)`,
+      (sit|sat) through ~2 (slides|hours|presentations|updates)
+      (runs|run|live|lives) (on|in) meetings, hour of ~2 meetings
+      (review|session|workshop|committee|presentation) (overran|ran over|dragged on|went on for)`,
     concepts: {
       meeting: `
         @meeting
@@ -416,7 +497,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (strategy|alignment|review|feedback|working|listening|vision|values) (session|day)
         in a room
         (faculty|exam|management|programme|project|editorial) board
-        (=sessions|calibration|moderation|governance|senate|case conference)`,
+        (=sessions|calibration|moderation|governance|senate|case conference)
+        (morning|noon|daily|news|editorial|afternoon|pm) conference
+        (all parties|joint|weekly|monthly|regional|governance|steering|team|another) =call`,
       excess: `
         (2|3|4|5|6|7|8|two|three|four|five|six|seven|eight) [and a half|solid|straight|whole|full] (hour|h)
         (90|ninety|75|80|100) minute
@@ -429,7 +512,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (three|four|five|six|3|4|5|6) (separate|different|more|of them)
         (from|^) (8|9|10|eight|nine|ten) [=am] (to|until) (#|@many)
         (twice|times) a day, then (another|a second), (ate|eaten|swallowed|took up) (my|the|by)
-        # (h|hour) # (m|minute), ## minute (on|about|discussing|over)`,
+        # (h|hour) # (m|minute), ## minute (on|about|discussing|over), (#|two|three|four) [more] =hours
+        (five|six|seven|four|4|5|6|7) (today|a day|this morning|before lunch)
+        (last|lasts|lasted|go on) (longer than|forever), over an hour, ## (people|attendees|participants)
+        (three|four|five|six|3|4|5|6) this week`,
       futility: `
         (no|zero|without a|without any|not one|not a single) (decision|agenda|outcome|conclusion|action|point|
           purpose|result)
@@ -444,7 +530,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (pointless|useless|waste|drone|numb|tedious|waffle|rehash|bikeshedding|doodle|glazed|zoned out|
           debating|arguing about|wording|font|colour of|color of)
         (actual|real|any|no|zero) =work, (sit|sat) through, read ~4 (aloud|to us|at us|out loud)
-        when (do|am) i, (an|one) email`,
+        when (do|am) i, (an|one) email, (agreed|set|fixed|pick|picked) a date for
+        (needed|spoke|relevant) in none, not one ~1 anything`,
     },
     exceptions: `
       (useful|productive|great|good|helpful|quick|short|nice) ~4 (@meeting|call)
@@ -486,7 +573,14 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @cant ~6 without (answering|being called|being asked|someone|the phone|a knock)
       between (knocks|calls and questions|pings|phone calls and)
       (quick q|quick question|got a sec) ~1 x #
-      (each|every) time i ~5 (someone|the phone|the bell|the door|the radio|a customer)`,
+      (each|every) time i ~5 (someone|the phone|the bell|the door|the radio|a customer)
+      tap me on the shoulder
+      keep (ringing|calling|phoning|texting|emailing|radioing|buzzing|shouting) [me|up|through] (to ask|
+        to check|to see|for updates|with questions|out from|out to|away|over|back to|to the)
+      every (#|two|three|five|ten|few|couple of) (minute|second) [$] (someone|a customer|the phone|the door|
+        theres|another)
+      (people|they|everyone|customers|staff) (keep|kept) (talking|chatting|coming up) to me
+      (help|question|questions|someone|customer|knock|ping|request) ~2 every (#|two|five|ten|few) minute`,
     concepts: {
       source: `
         @alert
@@ -506,7 +600,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           by|onto)
         (call|pull|send|drag|grab|stop) me (to|into|out|over|away|off|for|onto)
         (hover|pester|badger|heckle|bug me|at my shoulder|popping in)
-        (in and out|answering the door|answering the phone|sent out for|sent for)`,
+        (in and out|answering the door|answering the phone|sent out for|sent for)
+        (cheering|shouting|laughing|screaming|arguing|coughing|hoovering|vacuuming|grinding|revving)
+        (phone|bell|buzzer|door) (ring|go), (comes|come|came|coming) by`,
       repetition: `
         every (#|two|three|five|ten|twenty|thirty|few|couple of|other) (minute|second)
         (every|each) time
@@ -516,13 +612,14 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           one after another|never stop)
         keep *ing
         (all day|all morning|all afternoon|all shift|all lesson)
-        then ~5 [$] then, @not stop *ing`,
+        then ~5 [$] then, @not stop *ing, (through|during) every [single]
+        (three|four|five|six|#) different people`,
       lostFocus: `
         @cant ~1 (concentrate|focus|think|hear|get going|get into|get anything|settle|finish)
         lose (my|the) (place|count|thread|focus|rhythm|thought|class|room)
         lose (track|count|focus)
         (distract|distraction|disturb|derail|sidetrack|fragmented|chopped|confetti|scattered)
-        (start over|start again|restart|recount|reread|from the top|from scratch|back to the start)
+        (start over|start again|restart|recount|reread|from the top|back to the start)
         same (paragraph|line|page|sentence|email|row|column|cell|clause|count)
         (one|two|three|1|2|3|a single|half a) (paragraph|sentence|line|page|email|slide) (in|all|took|written|
           done|so far)
@@ -530,7 +627,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         take ~1 (@ages) to (write|do|finish|count|read), never (get going|get back|got back|finish)
         (focus|concentration|flow|thought) ~1 (gone|shot|ruined|dead)
         (tea|coffee) ~2 cold, no ~1 (written|done|typed|finished)
-        never got (typed|done|written|finished|started)`,
+        never got (typed|done|written|finished|started), @cant ~1 with (the|all|this|that|people)
+        lose my (sections|numbers|total|measurements|stitch|line|spot|train|step)
+        (gloves|headphones|mask|apron) off
+        keep (rescoring|rereading|recounting|redoing|restarting|retyping|losing)`,
       focusedWork: `
         (halfway through|in the middle of|midway through|mid|in the zone|deep work|focus time|focus block|
           headphones on|do not disturb)
@@ -547,7 +647,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       i interrupted, interrupt (handler|routine), interrupted sleep, (pull|call) it off
       (phone|slack|notification|radio|=teams) ~2 (off|silent|quiet|muted|away|on silent)
       (mute|silence|turn off) ~1 @alert, (steering|working|focus|tour|age|year) group
-      (waiting|wait) (to be|for the) tap ~3 shoulder`,
+      (waiting|wait) (to be|for the) tap ~3 shoulder, @alert @not (ring|go|buzz|ping) ~1, (ask|asks) for me
+      ## =calls`,
   },
 
   'unclear-direction': {
@@ -575,7 +676,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       depend [on] (who|which|what day) ~2 (ask|it is), clear as mud, read (minds|@their mind), move the goal
       @brief ~1 change (all the time|frequently|often|weekly|on a whim|too often|a lot)
       (roles|responsibilities|@brief) ~3 (@not|poorly|ill|badly) [well|clearly] (defined|communicated|
-        explained)`,
+        explained)
+      @not (provide|give) [any|clear|us|me] (direction|guidance|instructions|requirements)`,
     likely: `
       @unsure ~1 what (he|she|they|@role|the @role|my @role|management|anyone) ~1 (want|mean|expect|need|
         be asking)
@@ -599,7 +701,11 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (thats|its|it be|apparently) not what (he|she|they|@role) ~1 (=meant|had in mind)
       @nobody ~1 (tell|explain) [to] me what my (job|role)
       (want|wants) it ~1 (and|but) [with|also] (more|less|longer|shorter|bigger|smaller)
-      (last week|yesterday|monday) ~5 [$] (this week|today|now) its ... (who knows|next week|tomorrow)`,
+      (last week|yesterday|monday) ~5 [$] (this week|today|now) its ... (who knows|next week|tomorrow)
+      (on|with|down to) (us|me) or (the|them|@name) ~3 $, @nobody ~2 (decided|defined|explained|clarified) $
+      =says (the|one) ~3 ... =says the other, (says|say|said) one ~1 $ ~3 another
+      no more (detail|information|guidance|context) than that
+      (told|asked|meant|supposed) to ~5 (and|but) also ~4 (and|but) also`,
     concepts: {
       instruction: `
         @brief
@@ -616,8 +722,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (change|switch|flip|reverse|rewritten|rewrite|revise|scrap|swap|move) ~3 (again|twice|daily|every|
           back|times|overnight|halfway|mid)
         @nth (version|change|plan|rewrite|direction|strategy|revision|set of|new)
-        (opposite|undo|cancel each other|conflicting|contradictory|contradict|u turn|pivot|about face|
-          reversal|neither)
+        (the opposite|cancel each other|conflicting|contradictory|contradict|u turn|pivot|about face|reversal|
+          neither)
         (two|2|@many) [different|separate] (versions|answers|ways|sets|lists|plans|stories|owners|managers|
           bosses|people telling)
         (new|different) (answer|story|version|rule|plan|priority|thing|way|system) (daily|every|each|from)
@@ -627,20 +733,25 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         change (@their|its) mind, but ~2 $ ~1 but
         (simple|minimal|clean|bold|premium|modern|fun|fast|cheap|short|edgy|classic|playful|serious|
           luxury) (but|yet) ~1 (busy|quiet|cheap|timeless|traditional|serious|detailed|thorough|safe|subtle|
-          corporate|affordable|comprehensive|fun|bold)`,
+          corporate|affordable|comprehensive|fun|bold)
+        (say|says) ~7 $ ~2 (say|says) (never|dont|do not|not to|the opposite|always)`,
       vagueness: `
         (vague|vaguely|unclear|ambiguous|cryptic|woolly|fuzzy|undefined|unspecified|tbd|tbc|vibes|buzzwords|
           hand wavy|napkin)
         no (details|detail|context|description|explanation|dimensions|measurements|examples|criteria|
           definition|scope|owner|address|drawing|plan|date|budget|acceptance|specifics|further|other info)
-        (one|two|three|1|2|3|single) (line|word|sentence|liner)
+        (be|just|only|a) (one|two|three|1|2|3|single) (line|word|sentence|liner)
         thats (it|all|the whole|the entire)
         just (say|says|figure it|work it|sort it|make it|do something|handle it|wing it|run with)
         use (your|my) (judgement|judgment|initiative|common sense)
         make it (better|nicer|more|less|work|sing|fresh|modern|sexy)
         (more|less) ~1 but (not|also|less|more), youll know, (something|somehow) (different|fresh|else|like)
         (be|think) more strategic, (sort|fix|do) the thing
-        (fresh|bold|modern|simple|new|different|clean|fun|premium|edgy) (but|yet)`,
+        (fresh|bold|modern|simple|new|different|clean|fun|premium|edgy) (but|yet)
+        (do|wants|want|make|write|need) something (on|about|seasonal|with|for|a bit|more|creative|fun|special|
+          viral)
+        @not (be drawn|elaborate|be more specific|say more|expand|specify)
+        but not (too|that|like)`,
       confusion: `
         @unsure ~2 (what|which|who|whose|whether|if|where|how)
         (confused|confusing|confusion|guessing|guesswork|clarify|clarification|clarity|mind reader|psychic|
@@ -694,7 +805,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         abroad)
       ready to ~3 but ~2 @not
       (on pause|paused|parked|suspended) (until|pending|while)
-      take (forever|ages|weeks|months) to (get approved|approve|get approval|get access|get signed)`,
+      take (forever|ages|weeks|months) to (get approved|approve|get approval|get access|get signed)
+      so nothing (moves|ships|goes out|can move|gets done|happens)
+      no ~2 [$] so (we|i) (cant|cannot|couldnt|sit|wait|stand|just sit|just wait)
+      still @not ~4 [$] so (we|i) (cant|cannot|couldnt)`,
     concepts: {
       standstill: `
         @cant ~1 (do|work|start|finish|run|test|ship|send|submit|file|close|book|order|print|cook|serve|pour|
@@ -712,7 +826,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         so (no|nothing|@nobody)
         (it|job|car|order|@task|file|container) (sits|has sat|be sitting|just sits)
         (no|without) ~2 [$] no, (on pause|on the ramp|on the lift|on stands), turn ~1 away
-        too (wet|windy|cold|icy) to`,
+        too (wet|windy|cold|icy) to
+        nothing to (cut|sew|pack|load|fit|build|test|process|pick|install|lay|weld|work on|work with|deliver)
+        (stood|sat) (on|in|outside|at) the ~2 for @count (hour|h)`,
       dependency: `
         (wait|await|chase|pending|nudge|=chasing|follow up|followed up)
         (until|unless) (the|they|he|she|someone|it|we get|i get|i hear|a|@role|@name|legal|finance)
@@ -730,7 +846,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           packed in|bust|kaput|locked|playing up|on the blink|tripped|timing out|unavailable)
         (outage|power cut|blackout|breakdown|locked out)
         no (power|internet|wifi|water|gas|signal|network|electricity|connection)
-        @system ~1 @not (start|load|connect|boot|work|let), (error|bug) ~2 @cant`,
+        @system ~1 @not (start|load|connect|boot|work|let), (error|bug) ~2 @cant
+        (port|rail|dock|customs|postal|haulier|truckers) strike
+        (road|port|border|bridge|site|runway) (closed|shut)`,
       provider: `
         (supplier|vendor|council|customs|insurer|insurance|legal|inspector|lab|contractor|landlord|bank|
           finance|procurement|=hr|helpdesk|it department|it ticket|security|compliance|head office|pharmacy|

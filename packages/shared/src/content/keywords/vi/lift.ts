@@ -21,7 +21,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       nhờ [có] (cô|thầy|em) mà
       (feedback|đánh giá|phản hồi|review|nhận xét) [rất] (tốt|tích cực|5 sao)
       (lấy|đem|dùng) ~5 làm (mẫu|gương)
-      @client ~4 (chỉ đích danh|xin đích danh|=bo|=boa|tip)`,
+      @client ~4 (chỉ đích danh|xin đích danh|=bo|=boa|tip)
+      được (giải|huy chương|danh hiệu|học bổng) (a|b|c|nhất|nhì|ba|vàng|bạc|khuyến khích|thưởng|$)`,
     likely: `
       (nhắc|đọc|nêu|gọi|xướng) tên @self, (@boss|@client) ~3 (lì xì|thưởng|gật gù|vỗ vai)
       (@boss|công ty|cty) ~2 (tăng|thưởng|cho thêm|nâng) ~2 (lương|#|bậc)
@@ -34,16 +35,19 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (nói|bảo|nhắn|kêu) nhờ (con|cháu|em|cô|thầy|bác sĩ|mình|anh|chị)
       được (chọn|bình chọn|bầu) ~3 nhất, @noOne ~3 bằng (mình|em) $
       (ký tiếp|quay lại|gia hạn|mua|ở lại) [là] vì (mình|em)
-      (nói|bảo) [mình|em] xứng đáng`,
+      (nói|bảo) [mình|em] xứng đáng, được ~3 =thưởng vì
+      (nói|bảo|khen) (con|cháu|em|mình) ~3 (kỹ|khéo|giỏi|tốt|ngon|hay) hơn
+      (trưởng bản|bà con|người dân|chủ nhà) ~4 cảm ơn`,
     concepts: {
       praise: `
-        (=đẹp|=giỏi|=tốt|=ngon|=khéo|=chuẩn|=ưng|=thích|=mê|=đỉnh|=xịn|=siêu|=cừ|nhất|dễ hiểu|được đấy|
-          được đó|được việc|khá lắm|hay lắm|hay quá|tuyệt vời|xuất sắc|có tâm|tận tâm|nhiệt tình|chu đáo|
-          cẩn thận|kỹ tính|chuyên nghiệp|nhẹ tay|không đau|yên tâm|tin tưởng|hài lòng|tiến bộ|có nghề|
-          có khiếu|cứu tinh|10 điểm|mười điểm|cảm ơn|cám ơn|biết ơn|chúc mừng|nhờ cô|nhờ thầy|nhờ em|nhờ mình|
-          nhờ có|may có em|không có em)`,
+        (=đẹp|giỏi|tốt|=ngon|khéo|chuẩn|=ưng|thích|=mê|=đỉnh|=xịn|siêu|=cừ|nhất|dễ hiểu|được đấy|được đó|
+          được việc|khá lắm|hay lắm|hay quá|tuyệt vời|xuất sắc|có tâm|tận tâm|nhiệt tình|chu đáo|cẩn thận|
+          kỹ tính|chuyên nghiệp|nhẹ tay|không đau|yên tâm|tin tưởng|hài lòng|tiến bộ|có nghề|có khiếu|
+          cứu tinh|10 điểm|mười điểm|cảm ơn|cám ơn|biết ơn|chúc mừng|nhờ cô|nhờ thầy|nhờ em|nhờ mình|nhờ có|
+          may có em|không có em)
+        (mẫu mực|chỉn chu|quá ổn|sắc sảo|đáng học|số một|số 1|hết sảy|hết ý|chuẩn bài|đẳng cấp)`,
       message: `
-        (=bảo|=nói|nhắn|=viết|=kêu|=ghi|gọi điện|gọi lại|comment|bình luận|đăng bài|gửi thư|gửi mail|để lại|
+        (=bảo|=nói|nhắn|=viết|kêu|=ghi|gọi điện|gọi lại|comment|bình luận|đăng bài|gửi thư|gửi mail|để lại|
           =khoe|nhận xét|thốt lên|gật gù)`,
       ownWork: '(của|cho|tên|nhờ|với) @self, @self (làm|nấu|dạy|viết|pha|cắt|may|tiêm|tư vấn|được|có tên)',
       reward: `
@@ -70,8 +74,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (sinh nhật|chia tay|8 3|20 10) ... (hoa|quà|chúc mừng)
       (thứ|duy|thống|ít|tệ|chậm|kém|thấp|dở) nhất
       (cho|phải|sao cho|chưa|cần) ~1 (đẹp|tốt|ngon|chuẩn|chuyên nghiệp|cẩn thận|nhiệt tình)
-      (hứa|xin|đòi|đề nghị) ~2 (tăng|thưởng|nâng), giải =thích
-      (bác sĩ|người ta|người khác|@peer|@name) được ~2`,
+      (hứa|xin|đòi|đề nghị) ~2 (tăng|thưởng|nâng), giải thích
+      (bác sĩ|người ta|người khác|@peer|@name) được ~2, (trừ|cắt|mất|giảm|không có) =thưởng`,
   },
 
   progress: {
@@ -114,14 +118,18 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (ra|có|nổ) đơn đầu, cũng xong (nguyên|cả|hết|được|cái)
       ^ ~1 xong (mái|móng|tầng|chương|lô|mẻ|căn|bộ|đợt), chịu (ra|chạy|nổ|khớp|ký|lên)
       (nay|tuần này|tháng này) (bán|chốt|ký) [được] (#|hai|ba) (căn|xe|đơn|hợp đồng|lô)
-      tìm ra ~3 rồi, cả lớp (biết|đọc được|làm được|hiểu|đậu|qua), tồn (dưới|còn|về) #`,
+      tìm ra ~3 rồi, cả lớp (biết|đọc được|làm được|hiểu|đậu|qua), tồn (dưới|còn|về) #
+      (bắt|đoán) (được|ra|đúng) (bệnh|pan), đủ số (tháng|quý|rồi), thắng (vụ|kiện|pitch)
+      xong # (cont|bộ|căn|lô|chiếc|bài|hồ sơ|đơn|xe|máy)
+      (đơn|lô|chuyến|thùng) cuối [cùng] [cũng|đã] (lên xe|xong|đi)
+      (cán|chạm|vượt|đạt) mốc, (đã|cũng) tự (đi|đứng|ăn|đọc|viết|ngồi) được`,
     concepts: {
       completion: `
         (đã|cũng|vừa|^) xong, xong (hết|cả|rồi|xuôi|toàn bộ|sạch|được|nốt|#|$)
-        (=khớp|=chốt được|=đạt|=vượt|=đậu|=pass|thông qua|được duyệt|đã duyệt|đã ký|đã nộp|đã gửi|đã giao|
+        (khớp|=chốt được|=đạt|=vượt|=đậu|=pass|thông qua|được duyệt|đã duyệt|đã ký|đã nộp|đã gửi|đã giao|
           đã bán|nộp rồi|gửi rồi|ký rồi|chạy rồi|chạy được|nổ máy|lên rồi|ra rồi|thu hoạch|ra mắt|xuất xưởng|
-          lên kệ|được đăng|được nhận|sạch bong|sạch trơn|gọn gàng|ngăn nắp|hết sạch|hết veo|hết lỗi|xanh hết|
-          xanh lè|merge rồi|đóng được|bán được|làm được rồi|ra được|giải được|dẹp được|thanh toán xong)`,
+          lên kệ|được đăng|sạch bong|sạch trơn|gọn gàng|ngăn nắp|hết sạch|hết veo|hết lỗi|xanh hết|xanh lè|
+          merge rồi|đóng được|bán được|làm được rồi|ra được|giải được|dẹp được|thanh toán xong)`,
       deliverable: `
         (@task|@unit)
         (bug|task|ticket|sprint|query|test|tầng|móng|mái|sàn|tường|=tủ|=kho|=kệ|=máy|=căn|=lô|=mẻ|chương|=sổ|
@@ -149,10 +157,10 @@ export const LIFT: FamilyKeywords<'lift'> = {
   support: {
     certain: `
       (giúp|giúp đỡ|hỗ trợ|=bênh|bênh vực|bảo vệ|động viên|an ủi|hướng dẫn|chỉ dẫn|chỉ bảo|chỉ dạy|=kèm|
-        kèm cặp|dìu dắt|trấn an|=cứu|=phụ|ủng hộ|lắng nghe|cover|support|hỏi han|khích lệ|giải vây|=khuyên|
-        =chỉ|=đỡ|=gỡ|giảng|giải thích) [cho] @self
+        kèm cặp|dìu dắt|trấn an|cứu|=phụ|ủng hộ|lắng nghe|cover|support|hỏi han|khích lệ|giải vây|khuyên|=chỉ|
+        =đỡ|=gỡ|giảng|giải thích) [cho] @self
       được ~4 (giúp|hỗ trợ|=bênh|động viên|an ủi|hướng dẫn|chỉ bảo|chỉ dạy|chỉ cho|=kèm|dìu dắt|trấn an|
-        ủng hộ|lắng nghe|support|thông cảm|tạo điều kiện|san sẻ|=phụ|=cứu|chia sẻ bớt)
+        ủng hộ|lắng nghe|support|thông cảm|tạo điều kiện|san sẻ|=phụ|cứu|chia sẻ bớt)
       (may|hên|may mà|may quá|cũng may|may mắn|nhờ) [là] có ~1 (@boss|@peer|anh|chị|em|bạn|cô|chú|bé|
         mọi người|mentor|thầy|bác|ông)
       (trực|làm|dạy|gánh|đứng|chạy|trông|coi|nhận|xử lý|nói|sửa|giao|ôm|bê|khiêng|check|kiểm tra|đổi ca|
@@ -188,17 +196,20 @@ export const LIFT: FamilyKeywords<'lift'> = {
       ngồi (với|cùng|cạnh) @self (tới|đến|cả|suốt), ở đây (có|để) (anh|chị|tụi|mọi)
       (phân tích|giảng|khuyên|gỡ) cho (nghe|mình)
       không (được|cho phép) (nói|chửi|xúc phạm|quát) nhân viên
-      hỏi [mình] [có] ổn không`,
+      hỏi [mình] [có] ổn không
+      (qua|sang|vào|vô|xuống|ra) ~7 (giúp|giùm|=phụ|=thay mình) ($|cả|một|luôn)
+      giành phần (đỡ|nâng|bế|làm|trực|nặng), (đứng|ra) (chắn|che|đỡ|chặn) cho @self
+      (xếp|đổi|sắp) lại (lịch|ca|việc) cho @self, nghe (hết|mình nói) rồi, đỡ cho mình $`,
     concepts: {
       assistance: `
         để @self (đi|về|nghỉ|kịp|ăn|ngủ|chợp mắt|đón con|lo việc)
         (bảo|nói|kêu|giục|đuổi|cho) [mình] [cứ|ra|đi] (về nghỉ|về sớm|nghỉ đi|yên tâm|về đi|về trước|nghỉ để|
           đừng lo|không sao|từ từ)
-        (ngồi nghe|nghe mình|giúp|=phụ|hỗ trợ|xắn tay|chạy tới|chạy qua|chạy ra|chia đơn|cho mượn|=nhường|
+        (ngồi nghe|nghe mình|giúp|=phụ|hỗ trợ|xắn tay|chạy tới|chạy qua|chạy ra|chia đơn|cho mượn|nhường|
           động viên|an ủi|lời khuyên|hỏi thăm|vỗ về|=dỗ|gỡ rối|nói đỡ|đỡ lời|xin giùm|nhận thay|nhận bớt|
           làm thay|trực thay|đứng thay|làm nốt cho|can thiệp|che cho|bao che|góp tiền|chở mình|pha cho|
           mua cho|nấu cho|gửi cho mình|share cho|soát lại cho|xem lại cho|sửa cho mình|dò cùng|nhắc nhỏ|
-          nhắc khéo|chỉ từng|đứng cạnh|đứng kế)`,
+          nhắc khéo|chỉ từng)`,
       gratitude: `
         (biết ơn|ấm lòng|nhẹ lòng|cảm động|thương ghê|thương tình|thương quá|tốt bụng|tốt ghê|dễ thương|tử tế|
           đỡ hẳn|đỡ run|đỡ tủi|đỡ ghê|đỡ quá|đỡ biết bao|may mà|may quá|may có|quý ghê|quý lắm|mang ơn|nợ một|
@@ -216,16 +227,17 @@ export const LIFT: FamilyKeywords<'lift'> = {
       được (giao|phân công|cử) ~4, (chú|bác|anh|ông) bảo vệ, càng thấy mình, (càng|mà|mới|cứ|lại|tự) thay mình
       (giúp|phụ|hỗ trợ|động viên|an ủi) (khách|bệnh nhân|học sinh|bé mới|bạn mới|em mới|nó|họ|dân|người ta)
       (sản|thai|bếp|thợ) =phụ, =phụ (bếp|hồ|xe), cho nó, (bệnh|đau|ho|cô|bác|chú) đỡ (hẳn|nhiều|rồi)
-      (giùm|dùm|giúp|hộ) (bà cụ|ông cụ|khách|bé|nó|sếp|chị ấy|anh ấy|đồng nghiệp|người ta|bạn)`,
+      (giùm|dùm|giúp|hộ) (bà cụ|ông cụ|khách|bé|nó|sếp|chị ấy|anh ấy|đồng nghiệp|người ta|bạn)
+      sản phụ`,
   },
 
   learning: {
     certain: `
-      học (được|hỏi|thêm|cách|lỏm|ra|nghề|dùng|xài|làm|sử dụng|về|xong khóa)
+      học (được|hỏi|thêm|cách|lỏm|ra|dùng|xài|làm|sử dụng|về|xong khóa)
       (rút|đúc) [ra|kết] [được] [thêm|nhiều] (kinh nghiệm|bài học)
       rút ra (được|là|một)
       bài học (là|hôm nay|rút|nhớ đời|xương máu|đắt giá|lớn|quý|cho mình|$)
-      (ngộ|vỡ|hiểu|sáng|vỡ lẽ) ra
+      (=ngộ|=vỡ|hiểu|vỡ lẽ) ra
       (vỡ lẽ|mở mang|mở rộng tầm mắt|khai sáng|thông não|lên tay|quen tay|thạo dần|thạo hơn|lên trình|
         nâng tay nghề|trau dồi|tự học|cứng tay|rành hơn)
       (mới|đã|giờ) biết (cách|dùng|xài|làm|sử dụng|thêm|chạy|đọc|viết)
@@ -244,8 +256,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       kinh nghiệm xương máu, (nghiệm|ngẫm) ra, (mò|tìm|nghĩ) ra cách (viết|dùng|làm|xài)
       (mới|đã|giờ) [thì] [mình] (hiểu|biết|thấm) (vì sao|tại sao|thế nào|là phải|ra là|cách)
       (qua|sau) (vụ|lần|chuyện|ca) này ~2 (thấm|hiểu|biết|nhớ|chừa|tởn)
-      (vừa làm vừa học|vừa học vừa làm|nhớ đời|học phí cho)
-      (phân biệt|nhận biết|đọc hiểu) được ~9 rồi, (đã|giờ) [mình] [đã] biết ~6 (không cần|rồi)
+      (vừa làm vừa học|vừa học vừa làm|nhớ đời), (phân biệt|nhận biết|đọc hiểu) được ~9 rồi
+      (đã|giờ) [mình] [đã] biết ~6 (không cần|rồi)
       (cải thiện|nâng cao|rèn|rèn luyện|phát triển) được ~1 (tiếng|kỹ năng|tay nghề|chuyên môn|khả năng|
         tư duy)
       được (training|đào tạo) (bài bản|kỹ|nhiều), tiếp cận (công nghệ|kiến thức) mới`,
@@ -254,41 +266,46 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (hóa ra|thì ra|nhận ra|mới biết) ~9 (nhanh hơn|dễ hơn|tốt hơn|hiệu quả hơn|có thể|chỉ cần)
       (từ giờ|từ nay|lần sau) [mình] (phải|sẽ|nhớ|chừa)
       (đi|tham gia|dự|được) ~1 (tập huấn|đào tạo|khóa học|training)
-      (nay|giờ) [mới|đã] biết, từ (nay|giờ) biết, cũng hiểu, mới (hiểu|thấm) ~6 (thế nào|ra sao|là gì|là sao)
+      (nay|giờ) (mới|đã) biết, từ (nay|giờ) biết, cũng hiểu, mới (hiểu|thấm) ~6 (thế nào|ra sao|là gì|là sao)
       (sáng|khôn) ra (nhiều|hẳn|được)
       (đã|bắt đầu|dần) (quen|thạo|rành|biết) (tay|việc|máy|dùng|cách)
       biết cách, (nhớ|thuộc|nắm) thêm, ôn lại ~6 [$] (nhớ|hiểu|biết), (à ra|à thì ra|ồ ra) ~5 là
       (chú|anh|chị|cô|thầy|bác) ~1 dạy (nghe|nhìn|coi|xem|đọc|pha|hàn|may|cắt|dùng|xài|làm|cho)
       không cần (nhìn|hỏi|tra|dò|giở) ~2 nữa, lần sau ~4 trước
-      (coi|xem|để ý|quan sát) cách (anh|chị|cô|chú|thầy|bác|sếp|người ta)`,
+      (coi|xem|để ý|quan sát) cách (anh|chị|cô|chú|thầy|bác|sếp|người ta)
+      bài học nhớ, thêm được (một|1) (nghề|ngón|chiêu)
+      ^ biết (nhìn|đọc|nghe|dùng|xài|chạy|chỉnh|canh|pha|đoán) ~6 rồi
+      mò ra cách`,
     concepts: {
       insight: `
         (thì ra|hóa ra|té ra|mới biết|giờ biết|mới hiểu|mới thấm|nhận ra|để ý thấy|phát hiện ra|=hiểu|
           nắm được|biết được|ra là|bao năm nay|bấy lâu nay|trước giờ|xưa giờ|lâu nay)`,
       source: `
-        (tập huấn|đào tạo|khóa học|hội thảo|=học|tìm hiểu|mày mò|tự mò|thực hành|thực tập trên|diễn tập|
-          mô hình|đi lớp|lớp bồi dưỡng|bồi dưỡng|chuyên đề|dự giờ|tập thử|làm thử|=luyện|=tập)
+        (tập huấn|đào tạo|khóa học|hội thảo|học|tìm hiểu|mày mò|tự mò|thực hành|thực tập trên|diễn tập|
+          mô hình|đi lớp|lớp bồi dưỡng|bồi dưỡng|chuyên đề|dự giờ|tập thử|làm thử|luyện|=tập)
         (đọc|xem|coi|nghe) (tài liệu|sách|source|docs|clip|video|youtube|podcast|hướng dẫn|thông tư|code)
         (nhìn|xem|coi|theo|quan sát|nghe) (anh|chị|cô|chú|thầy|bác|sếp|thợ)
         (bày cho|chỉ cho|giảng cho|giải thích|làm mẫu|thị phạm)
         (ôn lại|ôn tập|khóa online)`,
       method: `
         @skill
-        (=cách|nhanh hơn|dễ hơn|đẹp hơn|ngon hơn|đỡ tốn|đúng cách|phân biệt|nguyên lý|nguyên tắc|kỹ thuật|
+        (cách|nhanh hơn|dễ hơn|đẹp hơn|ngon hơn|đỡ tốn|đúng cách|phân biệt|nguyên lý|nguyên tắc|kỹ thuật|
           công thức|=hàm|thao tác|quy tắc|vì sao|tại sao|chỉ cần)
         phải ~7 (mới|thì|rồi|trước)`,
       ability: `
         (đều|đẹp|nhanh|thẳng|chắc|vững|khá|mượt|nhuyễn|tự tin) (hơn|dần|tay) (rồi|hẳn|trước|nhiều|$)
-        (đã|giờ) tự ~3 được, không cần (nhìn|hỏi|ai kèm|ai chỉ|giở sổ), lần đầu (tự|làm được)`,
+        mình (đã|giờ) tự ~3 được, không cần (nhìn|hỏi|ai kèm|ai chỉ|giở sổ), lần đầu (tự|làm được)`,
       usefulness: `
         (bổ ích|hữu ích|hay phết|hay ghê|hay thật|thú vị|đáng tiền|đáng giá|thiết thực|áp dụng|ghi chép|
           ghi sổ|ghi kín|nhiều cái mới|nhiều cái hay|mở mắt|sáng dạ)`,
     },
     exceptions: `
       (học sinh|tụi nhỏ|các em|=con|lớp|bé|học viên|hs) ~2 (học|hiểu) ~1
-      =học (sinh|viên|trò|kỳ|phí|bạ)
-      (năm|tiết|lớp|đại|tiểu|trường|khoa|buổi|phòng|giờ|dạy|nghỉ) =học
+      học (sinh|viên|trò|kỳ|phí|bạ)
+      (năm|tiết|lớp|đại|tiểu|trường|khoa|buổi|phòng|giờ|dạy|nghỉ) học
       (soạn|dạy|giảng) bài học, (họp|bị|yêu cầu|nhắc) ~2 rút kinh nghiệm, (^|buổi|hồi|mới) sáng ra
-      (ai|người ta) cũng hiểu, (phân vân|tính|định) học, tưởng ... hóa ra`,
+      (ai|người ta) cũng hiểu, (phân vân|tính|định) học, tưởng ... hóa ra
+      (mới|giờ) biết (chú|anh|chị|cô|bác|sếp|bé|nó|quán|căn tin)
+      (ra giêng|sang năm|tháng sau|năm sau|mai mốt|sau này) [sẽ|đi] học ~1`,
   },
 };

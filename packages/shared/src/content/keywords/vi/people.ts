@@ -6,7 +6,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @boss .. @harsh, @quarrel ~2 [với] ~1 @boss, (với|và) ~1 @boss ~3 @quarrel
       @boss (với|và) @self ~2 @quarrel, @boss ~3 @unkind
       bị ~1 @boss (la|mắng|nạt|đì|ép|soi|hành|ghim|ghét|dìm|sạc|xài xể)
-      @boss ~4 (=soi|soi mói|săm soi|xét nét|thiên vị|bất công|áp đặt|=ép|ép buộc|kiểm soát|bóc lột|nuốt lời|
+      @boss ~4 (=soi|soi mói|săm soi|xét nét|thiên vị|bất công|áp đặt|ép|ép buộc|kiểm soát|bóc lột|nuốt lời|
         thất hứa|lật kèo|hứa suông|hứa lèo|lật lọng|trở mặt|gạt phắt|gạt đi|cướp công|giành công|=trù|=dìm|
         phân biệt|chặn họng|ngắt lời|cắt lời|bênh người|ưu ái|canh từng|check camera|không công bằng|
         làm bẽ mặt|làm mất mặt|chối)
@@ -23,13 +23,14 @@ export const PEOPLE: FamilyKeywords<'people'> = {
     likely: '(không làm|không thích|không chịu được|làm không được) thì nghỉ',
     concepts: {
       abuseOfPower: `
-        (=hứa|chưa từng nói|như chưa|nuốt lời|đâu có hứa|có nói đâu|không nhớ đã)
+        (hứa|chưa từng nói|như chưa|nuốt lời|đâu có hứa|có nói đâu|không nhớ đã)
         (lúc|hồi|khi) (tuyển|phỏng vấn|đầu|mới vào) ... (giờ|nay|bây giờ)
-        (=bắt|=cấm|=ép|bắt mình|bắt phải|bắt cả|ép mình|ép ký)
+        (=cấm|ép|bắt mình|bắt phải|bắt cả|ép mình|ép ký)
         (camera|bật cam|định vị|chụp màn hình|từng phút|từng chút|từng li|từng chữ|từng dấu|bấm giờ|
-          đi vệ sinh|cũng phải đưa|cũng phải xin|cũng phải báo|như tù|đứng sau lưng|đứng canh|kè kè|rình|lục)
+          đi vệ sinh|cũng phải đưa|cũng phải xin|cũng phải báo|như tù|đứng sau lưng|đứng canh|kè kè|=rình|
+          =lục)
         (người nhà|người quen|con ông cháu cha|=cưng|gà cưng|đệ ruột|ca xấu|ca đẹp|việc ngon|khách ngon|
-          dọa đuổi|trả đũa|để bụng|=ghét|=ghim)
+          dọa đuổi|trả đũa|để bụng|ghét|=ghim)
         (trừ|cắt|giam|giữ|quỵt|ăn chặn|bớt|hủy|xén|phạt) (lương|thưởng|tiền|phép|ngày off|ngày nghỉ|hoa hồng|
           tip|công|ca|chuyên cần)
         xin (nghỉ|về sớm|đổi ca|tăng lương|phép) ... (không|mà|thì bảo|thì nói|hỏi)
@@ -39,7 +40,12 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (đổi|xếp|cắt|chuyển|hủy) (lịch|ca|tuyến) ~7 không (báo|hỏi|nói)
         tính @self (nghỉ không phép|đi trễ|vắng), (nào|đâu|gì) cũng phải (cc|báo|xin|hỏi|trình)
         từ (hôm|bữa|ngày|khi) mình (ý kiến|cãi|từ chối|báo|phản ánh|có bầu)
-        (xếp|giao|chia) (toàn|hết cho), hội nhậu, (áp đặt|thiên vị|bất công|soi mói|không lắng nghe)`,
+        (xếp|giao|chia) (toàn|hết cho), hội nhậu, (áp đặt|thiên vị|bất công|soi mói|không lắng nghe)
+        (giam|giữ|trừ|nợ) ~3 (lương|bằng gốc|căn cước)
+        lấy (khách|việc|dự án|lớp) ~5 (chuyển|đưa|giao) cho
+        (anh|tôi|tao|chị) là (luật|chủ|sếp), (gợi ý|đòi|vòi) ~1 (phong bì|chung chi|quà cáp)
+        bị (chuyển|đẩy|điều|đày) [ngay] (xuống|đi|ra)
+        bắt (làm|đi|ở lại|viết|ký|đứng|nộp|dọn|đền|xin lỗi|uống)`,
     },
     exceptions: `
       @boss ~3 (bênh|đỡ cho|đứng ra|bảo vệ|an ủi) ... @harsh
@@ -52,19 +58,19 @@ export const PEOPLE: FamilyKeywords<'people'> = {
   'colleague-friction': {
     certain: `
       @peer .. @harsh, @quarrel ~2 [với|giữa] ~3 @peer, @peer ~5 @quarrel
-      @peer ~3 (@unkind|=lười|lười biếng|ỷ lại|tị nạnh|=ẩu|vô trách nhiệm|không hợp tác|không chịu|cướp công|
-        giành khách|giành công|=giật|=cướp|=mách|=méc|=trốn|=né|bỏ về|bày bừa|để lại|bơ|ngồi chơi|ngồi bấm|
-        lướt)
+      @peer ~3 (@unkind|lười|lười biếng|ỷ lại|tị nạnh|=ẩu|vô trách nhiệm|không hợp tác|không chịu|cướp công|
+        giành khách|giành công|=giật|cướp|=mách|méc|=trốn|=né|bỏ về|bày bừa|để lại|bơ|ngồi chơi|ngồi bấm|lướt)
       @quarrel ~1 với @name, @name ~4 @harsh
       (đùn đẩy|đùn việc|đẩy việc|né việc|trốn việc|tị nạnh|ganh tị|ganh ghét|đố kỵ|chia phe|bè phái|phe phái|
-        kéo bè|cô lập|tẩy chay|đâm sau lưng|đâm chọt|đâm thọc|mách lẻo|đặt điều|ma cũ|hùa nhau|chơi xấu|
+        kéo bè|cô lập|tẩy chay|đâm sau lưng|đâm chọt|đâm thọc|mách lẻo|đặt điều|ma =cũ|hùa nhau|chơi xấu|
         đá bóng trách nhiệm|thảo mai)
       nói xấu (@self|sau lưng|nhau), bị (nói xấu|nói móc|nói kháy|cho ra rìa|đồn)
       (xì xào|bàn tán|xầm xì|nói) ~2 (sau lưng|về mình)
       (giật|cướp|giành|hớt|nẫng) (khách|đơn|tay trên|mối)
       (mách|méc) [với|lại] @boss, đổ (lỗi|thừa) (cho nhau|qua lại|lẫn nhau), đổ qua đổ lại
       bằng mặt không bằng lòng, drama (công sở|văn phòng|nội bộ), (ghét|bực|tức|chán|ức chế) ~2 @peer
-      (chia bè|kéo phái|kết bè), (nhiều|lắm|toàn) (drama|thị phi), bị @peer (ghét|chơi|hại|đì|bơ|xa lánh)`,
+      (chia bè|kéo phái|kết bè), (nhiều|lắm|toàn) (drama|thị phi), bị @peer (ghét|chơi|hại|đì|bơ|xa lánh)
+      (đâm chọc|tranh giành khách), bị (bắt nạt|ma =cũ|chơi khăm|cô lập)`,
     likely: `
       @quarrel, nói (móc|xấu|kháy|mỉa|xéo|đểu), (mỉa mai|đá xéo|cà khịa|xỉa xói|mặt nặng mày nhẹ)
       không [ai|thèm] rủ @self, (lập|có) (nhóm|group) ~1 riêng
@@ -81,21 +87,23 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (lặn mất|mất tăm|mất hút|biến mất|trốn ra|trốn đi|bấm điện thoại|lướt điện thoại|lướt tiktok|
           chơi game|bỏ về trước|về sớm|đi trễ|tới trễ|vô trễ|đi cà phê|đi hút thuốc|ngồi chơi|không đụng tay|
           không động tay|không phụ|không dọn|không trả|không bàn giao|không chịu làm|không hợp tác)
-        (để|chừa|bỏ|đẩy|dồn|chỉ|đá|quăng) [lại|nguyên|hết] ~5 (cho|sang|qua) [ca|quầy|bàn] @self
-        (=trốn|=lười|=né|=đùn|=méc|=mách|=chôm|=giấu|=nịnh|=xén|hớt tay trên|nhận vơ|cướp công|ăn cắp|
-          lấy trộm|xài ké|tự tiện|tự ý)
+        (để|chừa|bỏ|đẩy|dồn|chỉ|đá|=quăng) [lại|nguyên|hết] ~5 (cho|sang|qua) [ca|quầy|bàn] @self
+        (=trốn|lười|=né|đùn|méc|=mách|chôm|=giấu|nịnh|=xén|hớt tay trên|nhận vơ|cướp công|ăn cắp|lấy trộm|
+          xài ké|tự tiện|tự ý)
         (lựa|chọn|giành|lấy|xí|ôm) [hết|toàn] ~1 (dễ|ngon|nhẹ|gần|đẹp|sộp)
         (bừa bộn|bày bừa|bầy hầy|tanh bành|như bãi), là của (nó|bả|ổng)
         (không rủ|xì xào|xầm xì|rỉ tai|đồn ầm|đi đồn|đi kể|chụp màn hình gửi|cc sếp)
         (đổ|đá) [hết] (cho|qua|sang) (@occupation|bên mình|team mình|phòng mình)
-        hứa (bừa|đại|lèo)`,
+        hứa (bừa|đại|lèo), (chèo kéo|dụ|câu|lôi kéo) khách, nhận công
+        giành (rổ|phần|chỗ|máy|bàn|ca|cuốc) ~1 (to|ngon|dễ|đẹp|của)
+        (lập|chơi) (hội|phe) riêng, (chừa|để|bắt) mình (rửa|dọn|khiêng|lau|làm hết|đổ)`,
     },
     exceptions: `
       (@boss|@client|@outsider) .. (@harsh|@quarrel), @quarrel ~2 [với] ~1 (@boss|@client|@outsider)
       @quarrel ... (vui vẻ|cho vui|vui phết|cười)
       (yêu cầu|chỉ đạo|số liệu|spec|hướng dẫn|thông tin) ~4 mâu thuẫn
       va chạm (xe|giao thông|nhẹ), trước [mặt] @peer, (@boss|@client|@outsider) .. @slight
-      @quarrel ... ^ =vui $`,
+      @quarrel ... ^ =vui $, ngồi =cãi`,
   },
 
   'client-friction': {
@@ -106,7 +114,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         la ó|la um|ăn vạ|bóc phốt|bắt đền|đòi kiện|đòi gặp quản lý|đòi bồi thường|đòi hoàn tiền|đòi trả|
         đòi đền|đòi hỏi|yêu sách|sừng sộ|hùng hổ|càm ràm|cằn nhằn|chất vấn|kỳ kèo|lật kèo|ép giá|ép giảm|
         bom hàng|boom hàng|=bùng|=quỵt|1 sao|một sao|không chịu trả|không chịu thanh toán|không trả thêm|
-        mắng vốn|gây rối|=quậy|=trách|xối xả|tức giận|bức xúc|không hài lòng|complain)
+        mắng vốn|gây rối|=quậy|trách|xối xả|tức giận|bức xúc|không hài lòng|complain)
       @client ~2 (đòi|bắt) ~5 (miễn phí|free|lần thứ|@lots lần|bằng được|cho bằng)
       (ghét|bực|tức|ức chế|ngán|mệt) (với|vì) ~2 @client, bị (bom|boom|bùng) (hàng|đơn)`,
     likely: 'đòi (miễn tiền|hoàn tiền|gặp quản lý|bồi thường)',
@@ -122,7 +130,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           không trả tiền|không chịu trả|chen ngang|chen hàng|sàm sỡ|búng tay|biết tao là ai|trả giá|mặc cả|
           kì kèo|cò kè|chê ỏng|chê lên chê xuống)
         (đòi|bắt) (miễn|hoàn|trả|bồi thường|đổi trả)`,
-      demand: '(=đòi|=ép|=bắt|=muốn|yêu cầu|đổi ý|đòi đổi|đòi sửa|bắt sửa|bắt làm)',
+      demand: '(=đòi|ép|=bắt|=muốn|yêu cầu|đổi ý|đòi đổi|đòi sửa|bắt sửa|bắt làm)',
       excess: `
         (miễn phí|free|giảm giá|nửa giá|giá cũ|không thêm|không trả thêm|làm lại|xây lại|đập ra|từ đầu|
           ngay lập tức|bằng được|cho bằng|nửa đêm|đã duyệt|duyệt rồi|chốt rồi|dùng rồi|mặc rồi|ăn hết|
@@ -136,12 +144,12 @@ export const PEOPLE: FamilyKeywords<'people'> = {
 
   criticism: {
     certain: `
-      (bị ~5|=ăn) (phê bình|chỉ trích|khiển trách|=chê|=mắng|=la|=chửi|=trách|=quở|=rầy|=sạc|=phê|nhắc nhở|
+      (bị ~5|=ăn) (phê bình|chỉ trích|khiển trách|=chê|=mắng|=la|=chửi|trách|=quở|=rầy|=sạc|=phê|nhắc nhở|
         kiểm điểm|cảnh cáo|kỷ luật|bêu tên|bêu|nêu tên|xài xể|lập biên bản|đổ lỗi|đổ thừa|quy trách nhiệm|
         đánh giá thấp|đánh giá kém|bắt lỗi|vạch lỗi|hạ thi đua|phàn nàn|phản ánh|lên lớp|giáo huấn|
         góp ý gay gắt|góp ý nặng)
       bị [@boss|@client] (chê|mắng|la|chửi|trách|nhắc|chỉnh|quát|phạt|dũa|giũa|sấy|vặn|cạo)
-      (phê bình|chỉ trích|khiển trách|=chê|=mắng|=trách|=rầy) @self
+      (phê bình|chỉ trích|khiển trách|=chê|=mắng|trách|=rầy) @self
       =la (=mình|em|tụi mình)
       (@boss|@client|@peer|giám khảo|hội đồng|thanh tra) ~3 (=chê|phê bình|khiển trách|chỉ trích|=phê)
       (chê|mắng|chửi|sạc|phê|soi|vùi dập|góp ý|feedback|comment|ném đá|dập) ~3 (tơi tả|tơi bời|te tua|thậm tệ|
@@ -157,12 +165,13 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       bị (nhận xét|đánh giá|nói) là, (quy|đổ|gán) [hết] cho @self
       (nêu|bêu|réo|chỉ) (tên|đích danh|mặt) ~4 (vì|lỗi|chậm|sai|kém|thấp)
       (lấy|đem|lôi) ~4 ra (làm ví dụ xấu|mổ xẻ|bêu|chê|phê|soi)
-      (kcs|qc|@boss) ~1 (trả|gạch|xé|quăng|bác|đổ bỏ) (nguyên|hết|cả|lại|về|bài|bản)
+      (kcs|qc|@boss) ~1 (trả|gạch|xé|=quăng|bác|đổ bỏ) (nguyên|hết|cả|lại|về|bài|bản)
       bắt (làm|viết|may|tháo|lau|vẽ|sửa|soạn) lại (hết|toàn bộ|từ đầu|cả)
       (qa|qc|kcs|@boss) chấm (rớt|trượt|thấp|lỗi), gạch (chéo|hết|nguyên|bỏ hết)
       (khoanh|bôi|tô) đỏ ~3 (tên|cả|hết), tên mình ~3 (cuối bảng|chót bảng|bôi đỏ|khoanh đỏ)
       bị (gọi|kêu|mời) (lên|vô|vào) ~6 (thái độ|nghe giảng|uống trà|uống nước chè|giải trình)
-      (nói|bảo|kêu) ~6 là (tại|do|lỗi) [của] @self`,
+      (nói|bảo|kêu) ~6 là (tại|do|lỗi) [của] @self
+      bị ~3 (sạc|dũa|quạt|sấy|cạo|mắng|la|chửi) (te tua|tơi tả|một trận|cho)`,
     concepts: {
       fault: `
         @poorly, (=sai|=lỗi|nguyên nhân|tại mình|do mình)
@@ -214,7 +223,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       công cốc, không có (nổi|lấy|một chữ) [cái] tên @self
       @khong được (đánh giá đúng|lắng nghe|xem trọng|để ý tới)`,
     likely: `
-      @noOne [thèm|buồn] (để ý|quan tâm|nghe mình|lắng nghe|đọc|biết tới|biết đến|thấy $)
+      @noOne [thèm|buồn] (để ý|quan tâm|nghe mình|lắng nghe|đọc|biết tới|biết đến|=thấy $)
       không được (mời|gọi|hỏi|nhắc|khen), (làm ngơ|ngó lơ|phớt lờ|lờ đi|bỏ ngoài tai)
       nói với (bức tường|tường|đầu gối|không khí), nước đổ (lá khoai|đầu vịt)
       tính (công|doanh số|thành tích) cho, @noOne (nhớ|nhắc|hỏi|cho nói|gọi tên|đả động tới)
@@ -226,7 +235,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (ý tưởng|sáng kiến|@task) ~2 của @self bị ~2 (nộp|lấy|chôm|cướp|bê|copy|nhận)
       (trừ|sót|quên) (phòng|team|tổ|ca|bộ phận|khoa|bếp) mình
       không (ghi|đề|để) (tên|nguồn|credit), tuyển (người ngoài|ngoài vào|người mới về làm)
-      (trình bày|báo cáo|nộp|dùng) ~2 của @self ... (nói là|bảo là|như của|không nhắc)`,
+      (trình bày|báo cáo|nộp|dùng) ~2 của @self ... (nói là|bảo là|như của|không nhắc)
+      (@name|@peer|@boss|nó|ảnh) nhận công, ghi công (cho|@boss|người khác|@name)
+      chỉ (thấy|có|ghi|đề|nhắc) tên (anh|chị|ông|bà|@boss)
+      không có tên (người dịch|tác giả|người chụp|người viết|người làm)`,
     concepts: {
       ownEffort: `
         (góp ý|đề xuất|kiến nghị|ý tưởng|sáng kiến|giơ tay|công sức|cống hiến|phát biểu|ý kiến)
@@ -235,7 +247,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (@task|bài|công thức|công|ý|khách|món|mẫu|số|code|ảnh) ~1 của @self
         (làm|luyện|cày|theo|gắn bó|chăm|lo|chạy|thức) ~3 (@lots năm|cả năm|nửa năm|cả tháng|@lots tháng|
           hai tháng|mấy đêm|cả tuần)
-        @lots năm (rồi|làm|trời|ở)`,
+        @lots năm (rồi|làm|trời|ở)
+        mình (nhuộm|cắt|may|pha|xây|dịch|quay|lắp|trồng|trang trí) $`,
       reward: `
         (danh sách|tổng kết|bình xét|khen thưởng|tuyên dương|vinh danh|thi đua|lên chức|thăng chức|giấy khen|
           bằng khen|trao giải|lên báo|lên sân khấu|=thưởng|=khen|cảm ơn|cám ơn|thành tích|hoa hồng|doanh số|
@@ -247,7 +260,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (thành|là) ~3 của (@boss|nó|ảnh|chị|anh|bả|ổng|họ)
         (@boss|nó|ảnh|ổng|bả|@name|@peer|cháu sếp) ~1 (được khen|được thưởng|được lên|lên nhận|nhận thưởng|
           nhận giải|nhận công|được chọn|được cử|ký tên)
-        (chỉ|toàn) (khen|cảm ơn|nhắc|nhớ|thưởng), (đứa|người|bé) (mới vào|vào sau|mình kèm|mình dạy)`,
+        (chỉ|toàn) (khen|cảm ơn|nhắc|nhớ|thưởng), (đứa|người|bé) (mới vào|vào sau|mình kèm|mình dạy)
+        (ghi|đề|đăng|giới thiệu) ~3 của (@boss|nó|người khác)`,
       omission: `
         (mình|còn mình) [thì] (không|chưa|vẫn) (có|được|$|vậy|thế|là|dậm)
         (trừ|sót|quên|thiếu|vắng|chừa) [mỗi|mất|đúng] [tên] @self
@@ -262,6 +276,6 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (0|không) (lượt xem|view|phản hồi|hồi âm)
         không (một|1|có một) (tin nhắn|lời|câu|dòng|cái mail)`,
     },
-    exceptions: '(tranh|giành) công (trình|việc|ty), hối thúc, gọi ~3 @noOne nghe',
+    exceptions: '(tranh|giành) công (trình|việc|ty), hối thúc, gọi ~3 @noOne nghe, (chẳng|không) ai hối',
   },
 };

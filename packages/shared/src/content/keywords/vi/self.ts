@@ -25,10 +25,10 @@ export const SELF: FamilyKeywords<'self'> = {
       quên (béng|khuấy|bẵng), (ẩu|ngu|hậu đậu) (quá|thật|ghê) [mình|đi] (ơi|$)
       (đổ|bơm|xịt|trộn|châm|nêm|sơn|ráp|tra|cắm|nối|mở|tắt|kéo|share|tag|forward|rep|nhắn|mua|nhận|bốc|chở|
         treo|gắn|nhuộm|truyền|lưu|duyệt|hủy|khai) (nhầm|=lộn)
-      (tra|ráp|lắp|may|in|dán|gắn|đấu|cắm) =ngược
+      (tra|ráp|lắp|may|in|dán|gắn|đấu|cắm) ngược
       (mình|^) [vừa|đã|lại] gây ra ~1 (lỗi|sự cố|sai sót)`,
     likely: `
-      (=nhầm|nhầm lẫn|sai sót), (^|mình|lại) quên, phải (đền|bù tiền|viết tường trình|bỏ tiền túi)
+      (=nhầm|nhầm lẫn|sai sót), (^|mình|lại) =quên, phải (đền|bù tiền|viết tường trình|bỏ tiền túi)
       sai (số liệu|chính tả|công thức|tên|giá|ngày|mã|kích thước)
       (để|bỏ) quên, reply all, (khoan|cắt|đào) (trúng|phạm|đứt), (lùi|de|quẹt|cọ) ~2 (trúng|vào|trầy)
       (nêm|bỏ|cho|tính|thu|chuyển|gửi|nhập|quẹt|trừ|chi|đặt|bấm|hạch toán|thanh toán) ~3 (hai|2) lần
@@ -37,7 +37,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (lưu|ghi|chép|save) đè
       (tay nhanh hơn não|nhanh nhảu đoảng|bút sa gà chết)
       muốn độn thổ, (cắt|cưa|đo|khoan) ~3 (hụt|lố|lệch|thiếu) #
-      gửi (bảng lương|tin nhắn riêng|ảnh riêng|giá vốn|bản nháp) ~2 (toàn|cả|nhóm|khách)`,
+      gửi (bảng lương|tin nhắn riêng|ảnh riêng|giá vốn|bản nháp) ~2 (toàn|cả|nhóm|khách)
+      (set|gõ|nhập|ghi|bấm|đánh|báo|in|để|đăng|chuyển) ~1 # [k|tr|triệu] thành #`,
     concepts: {
       ownAction: `
         (^|mình|lỡ|lại|tự tay) [đã|vừa|lại|lỡ] (gửi|nhập|ghi|tính|gõ|đánh|giao|lấy|đưa|cắt|in|xuất|chuyển|đặt|
@@ -45,15 +46,15 @@ export const SELF: FamilyKeywords<'self'> = {
           kê|tiêm|may|ráp|hàn|khoan|book|mang|bưng|để|viết|dịch|chạy|cài|đấu|thu|nêm|nấu|nướng|ủi|nhuộm|sơn|
           xây|lát|quét|xếp)`,
       error: `
-        (=sai|nhầm|=lộn|=sót|quên|=lỡ|=ngược|=lệch|=trùng|=hụt|=lố|thay vì|bản cũ|file cũ|giá cũ|bản nháp|
-          quá tay|quá lửa|không kiểm|không check|không để ý|không nhìn|không đọc kỹ|chưa lưu)
+        (=sai|nhầm|=lộn|=sót|quên|ngược|lệch|=trùng|=hụt|=lố|thay vì|bản cũ|file cũ|giá cũ|bản nháp|quá tay|
+          quá lửa|không kiểm|không check|không để ý|không nhìn|không đọc kỹ|chưa lưu)
         # thành #
         (thối|chuyển|trả|két|quỹ|tiền) ~1 (dư|thừa|thiếu|hụt|âm)
-        (mới thấy|mới phát hiện|mới nhớ|mới tá hỏa|mới giật mình|mới sực|mới ngớ)
+        (mới phát hiện|mới nhớ ra|mới tá hỏa|mới giật mình|mới sực|mới ngớ)
         (lâu quá|mở cả đêm|qua đêm ngoài)`,
       damage: `
-        (^|mình|lỡ|tay) [làm|để|đánh] (=cháy|=khét|=vỡ|=bể|=trầy|=rớt|=rơi|=đổ|=gãy|=rách|=mẻ|=móp) (nguyên|
-          cả|mất|hết|cái|một|mẻ|nồi|khay|chồng|thùng)
+        (^|mình|lỡ|tay) [làm|để|đánh] (=cháy|khét|=vỡ|=bể|=trầy|=rớt|=rơi|=đổ|=gãy|rách|=mẻ|=móp) (nguyên|cả|
+          mất|hết|cái|một|mẻ|nồi|khay|chồng|thùng)
         (trượt|tuột|sẩy|run) tay`,
       remorse: `
         (=ẩu|hậu đậu|lơ đãng|lơ đễnh|đoảng|hú hồn|hú vía|tái mặt|xanh mặt|điếng|tá hỏa|giật mình|toát mồ hôi|
@@ -75,7 +76,7 @@ export const SELF: FamilyKeywords<'self'> = {
       mình sai (nó|em|người)
       (tìm|phát hiện|bắt|soi|dò|sửa|mò) [ra|được|thấy] ~2 (sai|nhầm|lệch|sót|trùng)
       (như|bị|toàn|hay|cứ) =sai (con|osin|đi|mình|việc), (nói|bảo|kêu) ~7 (tại|do) mình
-      chọn (sai|nhầm) (nghề|ngành), tim ~1 (rớt|rơi), quên ~2 đang`,
+      chọn (sai|nhầm) (nghề|ngành), tim ~1 (rớt|rơi), quên ~2 đang, (nói|bảo|kêu) ... (là do|là tại) mình`,
   },
 
   'self-doubt': {
@@ -124,7 +125,12 @@ export const SELF: FamilyKeywords<'self'> = {
       (biết|phát hiện|nhận ra) mình không (biết gì|giỏi|có gì)
       (vầy|này|vậy) ai [mà] (thuê|nhận|mướn|tin|cần)
       không dám (nộp|ứng tuyển|nhận) (vị trí|chức|vai|dự án|ca khó)
-      (người|cô giáo|giáo viên|bác sĩ|thợ) (khác|giỏi) chắc [đã] ~1 được`,
+      (người|cô giáo|giáo viên|bác sĩ|thợ) (khác|giỏi) chắc [đã] ~1 được
+      mình không sinh ra để
+      mình có biết (viết|làm|dạy|code|vẽ|nấu|bán) ~1 không
+      (chắc|có khi|có lẽ) (tay|đầu|số) mình không [có]
+      thấy mình như (đồ giả|kẻ lừa|kẻ giả|đứa lừa|con vẹt|trò hề|đồ bỏ)
+      mình [cũng] không hơn gì, (hay|chắc) (tại|do) ~2 mình (kém|dở|yếu|non|tệ)`,
     concepts: {
       introspection: `
         (tự hỏi|cứ nghĩ|trong đầu|hay là mình|hay mình|chắc mình|có lẽ mình|có khi mình|=liệu mình|thấy mình|
@@ -181,7 +187,15 @@ export const SELF: FamilyKeywords<'self'> = {
       (chắc|sắp) sang (quán|tiệm), ôm (thùng|đồ) (ra về|về|đi), (xưởng|công ty|cty) không còn đơn
       tiền [chỉ] đủ (tới|đến) tháng, bàn giao việc của mình cho (team|bên)
       (#|hai|ba|bốn|năm) ~2 [chỉ] (giữ|lấy) [lại] (1|một|2|hai) $
-      # (ca|buổi|công) giờ [chỉ] còn #, hết (dự án|việc|đơn) là (cho nghỉ|đuổi|cắt)`,
+      # (ca|buổi|công) giờ [chỉ] còn #, hết (dự án|việc|đơn) là (cho nghỉ|đuổi|cắt)
+      (không đủ|không đạt|không có) (số|kpi|doanh số|chỉ tiêu) là (out|nghỉ|đuổi|cắt|bay)
+      (thuộc|trong|nằm trong) diện (giải thể|sáp nhập|tinh giản|cắt|dôi dư|sắp xếp)
+      (bảo|kêu|dặn) ~4 tìm (chỗ|việc) (khác|mới), tuyển ~3 (đúng|thay) (vị trí|ca|chỗ) [của] mình
+      không qua (nổi|được|khỏi) (tháng|đợt|năm) này
+      (sắp|sẽ|tính) (cắt|dẹp|giải tán|bỏ) (team|tổ|phòng|bộ phận|một ca|bớt ca|người)
+      (hết|cuối) (tháng|năm|vụ|mùa) [là|này] cho nghỉ, dôi dư (#|hai|ba|mấy) người
+      (lớp|ca|tiết|giờ|cuốc|tuyến) [của] mình bị cắt, (chưa|không) biết có được (nhận lại|giữ|ở lại|ký)
+      (chắc|sẽ|là người) (đi|bị cắt|ra đi) (trước|đầu tiên)`,
     concepts: {
       threat: `
         (sáp nhập|sát nhập|tái cơ cấu|tái cấu trúc|cơ cấu lại|sắp xếp lại|cắt giảm|bay màu|dôi dư|tinh gọn|
@@ -197,7 +211,8 @@ export const SELF: FamilyKeywords<'self'> = {
         (dư|thừa|dôi) [ra] (người|một nửa|1 nửa|nửa|# người|nhân sự|giáo viên)
         từ (#|năm|sáu|mười|bốn|tám) người [xuống] còn, không tuyển đủ
         (tính|định|sắp|sẽ) (đóng|dẹp|giải thể|bán), đóng bớt, không (rót|cấp|tài trợ) [vốn|tiền] nữa
-        (coi|xem) mặt bằng`,
+        (coi|xem) mặt bằng, chuyển sang (dịch máy|tự động|dùng máy|thuê ngoài), (trả|bán|thanh lý) bớt
+        đổi (nhà thầu|công ty bảo vệ|đơn vị), đóng # (cơ sở|trung tâm|văn phòng)`,
       stake: `
         (đi đâu về đâu|trụ được|tới lượt|đến lượt|ai đi ai ở|ai ở ai đi|làm ở đâu|làm gì sống|sống sao|lấy gì|
           tính sao|ra sao|về quê|ra đường|xin đâu|ai nhận|ai thuê|tìm việc|kiếm việc|đường lui|=chỗ mình|
@@ -205,7 +220,7 @@ export const SELF: FamilyKeywords<'self'> = {
         (tiền nhà|tiền trọ|trả góp|tiền học|nợ ngân hàng|nuôi con)
         (sửa|cập nhật|update|rải) [lại] =cv, (nghe đồn|tin đồn|nghe phong thanh|râm ran)
         (chưa|không) [ai|thấy|nghe] (nói gì|đả động|nhắc gì|báo gì|ký tiếp|gia hạn)
-        (im re|im ru|im lặng)`,
+        (im re|im ru|im lặng), (có thể|chắc|sợ) có mình`,
     },
     exceptions: `
       cắt giảm (chi phí|chi tiêu|ngân sách|đường|thời gian)
@@ -215,12 +230,14 @@ export const SELF: FamilyKeywords<'self'> = {
 
   exhaustion: {
     certain: `
-      (=mệt|=đuối|=oải|=phờ|=rệu)
+      (=mệt|=đuối|oải|=phờ|=rệu)
       (kiệt sức|kiệt quệ|cạn kiệt|mệt mỏi|rã rời|uể oải|bơ phờ|phờ phạc|đuối sức|rệu rã|bải hoải|vắt kiệt|
-        suy kiệt|lao lực|tàn tạ|bã người|rã người|lả người|đừ người|nhừ tử|mỏi nhừ|rũ rượi|sức cùng lực kiệt|
-        thân tàn|bào mòn|bào sức|xuống sức)
-      (mệt|đuối|oải) (@much|lử|nhoài|rã|lả|phờ|đừ|nghỉ|bở|đứt|rũ|không)
-      (quá|rất|thấy|hơi|siêu|người|nay|về|làm|cũng|vẫn|mà|vừa|khá|thật sự) (mệt|đuối|oải)
+        suy kiệt|lao lực|tàn tạ|=bã người|=rã người|=lả người|đừ người|nhừ tử|mỏi nhừ|rũ rượi|
+        sức cùng lực kiệt|thân tàn|bào mòn|bào sức|xuống sức)
+      đuối @much
+      mệt (@much|lử|nhoài|rã|lả|phờ|đừ|nghỉ|bở|đứt|rũ|không|tới|đến|muốn)
+      (quá|rất|thấy|hơi|siêu|người|nay|về|làm|cũng|vẫn|mà|vừa|khá|thật sự) (mệt|oải)
+      (quá|rất|thấy|hơi|siêu) đuối
       (hết|cạn|không còn|tụt|cạn sạch|hết sạch|rút cạn|không có) [chút|tí] (sức $|sức lực|sức để|sức đâu|
         năng lượng|hơi $|hơi sức|pin)
       (không còn|cạn) [chút|tí] sức, sập nguồn
@@ -230,13 +247,14 @@ export const SELF: FamilyKeywords<'self'> = {
       (ngủ gục|ngủ gật|ngủ thiếp|gục luôn|gục xuống|lết về|lết xác)
       (mắt|chân|tay|người) ~1 (mở không|nhấc không|díp|rụng rời|muốn rụng|rã ra|muốn rã)
       (dậy|đứng|lết|nhấc|mở mắt|gượng) không (nổi|lên), không (dậy|lết|nhấc|gượng) ~1 nổi, thở không ra hơi
-      không (lại|hồi) sức, không (buồn|thiết) (ăn|tắm|nói|thay), người (bã|rã|lả|đừ|nhũn|rỗng)
+      không (lại|hồi) sức, không (buồn|thiết) (ăn|tắm|nói|thay), người (=bã|=rã|=lả|=đừ|nhũn|=rỗng)
       vắt ~2 (khô|kiệt|cạn), như [cái] (giẻ|mền rách), không (đứng|ngồi|bò|ngóc) ~1 (dậy|lên) nổi
       (hết|cạn) (xí quách|hơi $|xăng $|mana|máu $), (đứt|hụt) hơi, (sụm|rụng) (bà chè|nụ|rời)
       (tã|nát|rã|bã|nhão|đơ|mềm) (cả|hết) người
       (người|thân) ~1 (như bún|như cọng|như đi mượn|như bị đánh|như bị xe|không còn là)
       (khô kiệt|rụng rời tay chân|rụng rời chân tay|rũ ra|rũ người)
-      (chân|tay|lưng|người) ~1 không (còn là|phải) của mình`,
+      (chân|tay|lưng|người) ~1 không (còn là|phải) của mình
+      (xụi lơ|xuội lơ|bèo nhèo|hết hơi hết sức|mềm oặt|rũ như)`,
     likely: `
       ngủ ~3 (cũng|vẫn) (không đủ|không lại|thèm), chỉ (muốn|thèm) (ngủ|nằm)
       (rút|hút|vắt) (hết|sạch|cạn) ~1 (sức|năng lượng|sinh khí)
@@ -244,10 +262,11 @@ export const SELF: FamilyKeywords<'self'> = {
       ngủ dậy ~2 như chưa ngủ
       sống (bằng|nhờ) (cà phê|cafe|cf|bò húc|nước tăng lực)
       (tay|chân) (giơ|nhấc|bước|lê) không (nổi|lên), nằm (úp mặt|sấp|vật|ườn) (xuống|ra)
-      ngủ (quên|gục) (trong|ở|ngay|trên) (nhà xe|kho|bàn|toilet|phòng thay|cabin|ghế)`,
+      ngủ (quên|gục) (trong|ở|ngay|trên) (nhà xe|kho|bàn|toilet|phòng thay|cabin|ghế)
+      (đứng|đi) không vững, không nhúc nhích nổi, (thì|là) (gục|ngủ gục|thiếp|lăn ra ngủ|sập) $`,
     concepts: {
       symptom: `
-        (ngủ quên|thiếp đi|=gục|=lết|=bò về|ngồi bệt|ngồi thừ|ngồi đờ|ngồi thẫn|nằm dài|nằm sõng soài|
+        (ngủ quên|thiếp đi|gục|=lết|=bò về|ngồi bệt|ngồi thừ|ngồi đờ|ngồi thẫn|nằm dài|nằm sõng soài|
           nằm thẳng cẳng|lăn ra|ngủ luôn|ngủ như chết|ngủ li bì|nhìn trần|nhìn tường)
         (chân|tay|lưng|vai|mắt|cổ|gối|đầu|họng|giọng|người) ~2 (=mỏi|=nhức|=tê|=sưng|=run|=cứng|=đau|=khản|
           =khàn|muốn gãy|như gãy|cay xè|=mờ|nặng trĩu|như chì|ríu|sụp)

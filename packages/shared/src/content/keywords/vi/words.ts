@@ -5,7 +5,7 @@ export const SPELLINGS: Phrases = `
   được dc đc duoc, rồi r rùi òi, gì j, với vs, mình minh mk mik tui tôi tớ tao t, em e, người ng, việc cv
   khách kh, quá wá wa, biết bit bik, giờ h g, phút p, nhiều nhìu, deadline dl, sếp sep, luôn lun, bị bi, ký kí
   lý lí, kỹ kĩ, vậy z, trước trc, buồn bùn, phải fai, cũng cx, nhưng nhg, vẫn vx, làm lm, nữa nx, mới ms
-  nhắn nt, hôm hum, chưa chx, quên qên, thôi thui`;
+  nhắn nt, hôm hum, chưa chx, quên qên, thôi thui, sạc xạc`;
 
 export const CLASSES: Record<string, Phrases> = {
   boss: `
@@ -20,8 +20,11 @@ export const CLASSES: Record<string, Phrases> = {
     (trạm|thuyền|máy|tiếp viên|quầy|kíp|khối|đoàn|y tá|hộ sinh|lễ tân|cục|vụ|chi cục|tiểu đội) trưởng
     (chánh văn phòng|tổng biên tập|thư ký tòa soạn|bí thư|thủ trưởng|chủ nhiệm khoa|chủ nhiệm đề tài|chủ vườn|
       chủ salon|chủ spa|chủ gara|chủ cửa hàng|ban lãnh đạo|ban giám đốc|thầy hướng dẫn|giám sát|ql|cht|tp $)
-    ^ =chủ (kêu|bảo|nói|bắt|la|chửi|trừ|dọa|hứa|không|cứ|lại)
-    (đội trưởng|=ad|art director), (^|ông|anh) =cai, (^|ngon|việc|mà|thì|bị) lead`,
+    ^ =chủ (giam|kêu|bảo|nói|bắt|la|chửi|trừ|dọa|hứa|không|cứ|lại)
+    (đội trưởng|=ad|art director), (^|ông|anh) =cai, (^|ngon|việc|mà|thì|bị) lead
+    chủ (phòng khám|nha khoa|nhà thuốc|nhà hàng|khách sạn|trường|lò|vựa|cơ sở|doanh nghiệp)
+    (luật sư|thợ|kỹ sư|bác sĩ|dược sĩ) (trưởng|hướng dẫn|phụ trách)
+    (đội|ca|bếp|chuyền) phó`,
   peer: `
     đồng nghiệp, (=đn|tester)
     cùng (team|phòng|ca|tổ|nhóm|chuyền|khoa|bộ phận|kíp|quầy|công ty)
@@ -37,13 +40,13 @@ export const CLASSES: Record<string, Phrases> = {
       chung chuyền|lớp bên|bàn bên|quầy bên|máy bên|ngồi cạnh|ngồi kế|ngồi đối diện|ca sáng|ca chiều|ca tối|
       ca đêm|làm lâu năm|vào trước|mới vào)
     (thợ|bếp) (chính|phụ|cả)
-    (ma cũ|đồng đội|tiền bối|đàn anh|đàn chị|cả phòng|mấy đứa|mấy bà|mấy chị|mấy ông)
+    (ma =cũ|đồng đội|tiền bối|đàn anh|đàn chị|cả phòng|mấy đứa|mấy bà|mấy chị|mấy ông)
     (bạn|đứa|chị|anh|ông|bà) ngồi (sau|trước|gần)
     trong (bộ môn|line|chuyền|phòng|khoa|xưởng|bếp|khối) (cứ|lại|hay|toàn|nói|đi)
     bên (tín dụng|nhân sự|hành chính|mua hàng|sản xuất|pháp chế|account|content|backend|frontend|bảo trì|
       điều phối|cskh|lễ tân|buồng)
     ^ ca (đêm|sáng|chiều|ngày|tối) (lại|toàn|để|không|bỏ)
-    ^ sale (hứa|cứ|lại|toàn)`,
+    ^ sale (hứa|cứ|lại|toàn), (bà|chị|ông|đứa) cùng (bàn|dãy|line|máy)`,
   client: `
     khách [hàng]
     (bệnh nhân|người bệnh|phụ huynh|đối tác|đại lý|chủ đầu tư|người mua|người nhận|thân nhân|người nhà|bn|cđt|
@@ -54,7 +57,9 @@ export const CLASSES: Record<string, Phrases> = {
     (=dân|hành khách|thực khách|du khách|người thuê|người gửi|người vay|chủ shop|chủ chó|chủ mèo|chủ căn|
       chú rể|nhà phân phối|nhãn hàng|bên a|bên mua|bên thuê|bệnh nhi|công dân)
     (mẹ|ba|bố|chồng|vợ|con|bà|ông) [chồng|trai|gái|nội|ngoại] [của] (sản phụ|bệnh nhân|bn|học sinh|hs|khách)
-    bàn (#|số #)`,
+    bàn (#|số #)
+    (người nộp thuế|đương sự|chủ tàu|nhà nhập khẩu|chủ thú|người dùng|bạn đọc)
+    (bà|ông) (nội|ngoại) (bé|cháu), con (trai|gái|dâu) [của] (cụ|bà cụ|ông cụ), (=cụ|người xem)`,
   givenName: `
     (an|bảo|bình|châu|chi|cúc|cường|diễm|dung|dũng|duy|duyên|dương|đạt|đức|giang|hà|hải|hạnh|hằng|hân|hậu|
       hiền|hiếu|hoa|hòa|hoàng|hồng)
@@ -82,14 +87,16 @@ export const CLASSES: Record<string, Phrases> = {
     (ca đêm|ca sáng|ca chiều|hết ca|tan ca|vào ca|đầu ca|cuối ca|ra trực|tăng ca|quầy|tiệm|nhà máy|chi nhánh|
       phòng khám|bệnh viện|điều dưỡng|bác sĩ|giáo viên|kỹ sư|=thợ|tài xế|shipper|thực tập|thử việc|=nghề|
       nghề này|sản xuất|kỹ thuật|thi công|nghiệm thu|bê tông|=thầu|cont|vật tư|phụ tùng|nhà cung cấp|
-      giao hàng|bán hàng|xe hàng|=tuyến|=cuốc|=tiết|=dạy|đứng lớp|=giảng|=thuế|bảo hành|sale|content|qc|dev|
+      giao hàng|bán hàng|xe hàng|=tuyến|=cuốc|tiết|=dạy|đứng lớp|=giảng|=thuế|bảo hành|sale|content|qc|dev|
       ads|pháp chế|công văn|thi đua|y lệnh|=toa|menu|=lính|thâm niên)
     @occupation
     (deploy|bug|code|server|query|ticket|task|sprint|release|=bếp|=chảo|=quán|siêu thị|bưu cục|ủy ban|=phường|
       một cửa|văn bản|tờ trình|=trường|=lớp|=khối|chấm bài|dự giờ|máy may|mã hàng|định mức|sản lượng|hoa hồng|
       =cọc|=sàn|khách sạn|buồng phòng|nhà thuốc|=gara|công đoạn|giàn giáo|ngân hàng|tín dụng|giải ngân|
-      tổng đài|tòa soạn|=tour|=két|chấm công|=phép|=ship|bưu kiện|=spa|=salon|chỉ tiêu|biên chế|môi trường|
-      phúc lợi|đãi ngộ)`,
+      tổng đài|tòa soạn|=tour|=két|chấm công|phép|=ship|bưu kiện|=spa|=salon|chỉ tiêu|biên chế|môi trường|
+      phúc lợi|đãi ngộ)
+    (=vp|render|backdrop|=po|chuyến bay|=chặng|tiếp viên|=chốt|=gác|=trại|=vườn|thu mua|đóng hàng|sân khấu|
+      live|livestream|shop|lịch trình|=đoàn|sự cố|ngân sách|trung tâm|thư viện|xưởng in|bản in)`,
   leisure: `
     (đá banh|đá bóng|cầu lông|chạy bộ|leo núi|du lịch|xem phim|cày phim|bộ phim|đi chơi|đi nhậu|đi phượt|
       đám cưới|dọn nhà|chuyển nhà|đi bơi|đạp xe|pickleball|đọc truyện|trông con|thể dục|xem bóng)
@@ -146,25 +153,30 @@ export const CLASSES: Record<string, Phrases> = {
 
   /** Whoever was named last did it. */
   harsh: `
-    (chửi|quát|=mắng|=nạt|=gắt|=cáu|=đì|=sỉ|=khịa|=lườm|=dọa|=hét|=gào)
+    (chửi|quát|=mắng|=nạt|=gắt|=cáu|=đì|=sỉ|khịa|=lườm|dọa|=hét|=gào)
     (la mắng|la hét|to tiếng|lớn tiếng|nặng lời|gắt gỏng|cáu gắt|nổi nóng|nổi cáu|nổi điên|nổi khùng|nổi giận|
       đập bàn|xúc phạm|sỉ nhục|lăng mạ|mạt sát|miệt thị|đe dọa|hăm dọa|trút giận|giận cá)
-    (mỉa mai|móc mỉa|đá xéo|đá đểu|cà khịa|xỉa xói|châm chọc|chì chiết|cạnh khóe|hạch sách|hoạnh họe|bắt bẻ|
+    (mỉa mai|móc mỉa|đá xéo|đá đểu|cà khịa|xỉa xói|châm chọc|=chì chiết|cạnh khóe|hạch sách|hoạnh họe|bắt bẻ|
       làm khó|gây khó dễ|gây sự|kiếm chuyện|chèn ép|bắt nạt|ăn hiếp|trù dập|coi thường|khinh thường|hạ nhục|
       dằn mặt|vu oan|vu khống|quấy rối|chơi xấu|lên mặt|hách dịch)
     nói (móc|xấu|kháy|mỉa|xéo|đểu|nặng|trống không), (tỏ|có) thái độ, thái độ (với|lồi lõm|khó chịu|ra mặt)
     mặt nặng mày nhẹ
     (cộc lốc|khó nghe|thô lỗ|vô lý|quá đáng|ngang ngược|hằn học|xấc xược)
     đổ (lỗi|thừa|tội|vấy|oan|hết cho|hết lên|lên đầu|cho mình)
-    (=la|mắng|nạt|=đì|ghét|ghim|hành) @self, (ném|quăng|vứt|chỉ) ~3 (vào mặt|vô mặt|xuống bàn)
+    (mắng|nạt|=đì|ghét|ghim|hành) @self, =la =mình
+    (=ném|=quăng|vứt|chỉ) ~3 (vào mặt|vô mặt|xuống bàn)
     (=xô|=tát|=đấm|=rủa|túm áo|túm cổ|chỉ mặt|chỉ tay vào mặt|văng tục|chửi thề|chửi bới|quát tháo|nạt nộ|
       sỉ vả|nhiếc móc|đay nghiến|mắng nhiếc|xưng mày|mày tao|hất hàm|trợn mắt|sừng sộ|làm nhục|bêu xấu|
       bôi nhọ|dìm hàng|chọc ngoáy|nói cạnh|chặn họng)
     (xỉa|chỉ) [tay] (vô|vào|thẳng) mặt
     (kêu|gọi|bảo|nói) @self là (đồ|con|thằng|thứ|loại|cái thứ)
-    (bảo|kêu) (im đi|câm|cút|biến|ngậm miệng)`,
+    (bảo|kêu) (im đi|câm|cút|biến|ngậm miệng)
+    (dè bỉu|sửng cồ|huých|=hích|giẫm lên|chửi xéo|chửi đổng|xóc xỉa|nói kháy|=miệt|nhục mạ|đuổi ra khỏi|
+      đuổi mình ra|hăm he|ra oai|thị uy)
+    (vò|xé) (bản vẽ|bài|giấy|báo cáo) ~1 (ném|vứt|quăng)
+    gào lên`,
   quarrel: `
-    (cãi nhau|cãi lộn|cãi vã|cự cãi|tranh cãi|gây lộn|gây gổ|đôi co|xích mích|mâu thuẫn|bất đồng|xung đột|
+    (cãi nhau|cãi lộn|cãi vã|=cự cãi|tranh cãi|gây lộn|gây gổ|đôi co|xích mích|mâu thuẫn|bất đồng|xung đột|
       va chạm|lục đục|khẩu chiến|hục hặc|bất hòa|đấu đá|=cãi)
     (choảng|chửi|cự|gây|đánh) nhau, lời qua tiếng lại, chiến tranh lạnh
     (căng|căng thẳng|to tiếng|lớn tiếng) với, không [thèm] nhìn mặt
@@ -175,14 +187,14 @@ export const CLASSES: Record<string, Phrases> = {
       dở hơi|hắc ám)
     (bảo thủ|nóng tính|thiếu tôn trọng|lạm quyền|quan liêu|cửa quyền|thủ đoạn|giả tạo|sân si)`,
   poorly: `
-    (cẩu thả|=ẩu|=dở|=tệ|=kém|=yếu|=chậm|=xấu|=nhạt|=lười|=ngu|=dốt|sơ sài|hời hợt|lủng củng|rời rạc|vô dụng|
+    (cẩu thả|=ẩu|=dở|=tệ|=kém|=yếu|=chậm|xấu|=nhạt|lười|=ngu|=dốt|sơ sài|hời hợt|lủng củng|rời rạc|vô dụng|
       vô trách nhiệm|chậm chạp|lề mề|vớ vẩn|như hạch|như rác|như sinh viên|chống đối|thất vọng|lộn xộn)
     thiếu (trách nhiệm|chuyên nghiệp|chủ động|đầu tư|cẩn thận|năng lực|tập trung|chiều sâu)
     @khong (đạt|ra gì|chuyên nghiệp|có tâm|biết làm|có não|được việc|nên thân|tới)
     (=bẩn|=dơ|=sến|=quê|=phèn|buồn ngủ|nhàm chán|khó hiểu|lan man|non tay|nghiệp dư|rập khuôn|như trẻ con|
       như con nít|thiếu tương tác|thiếu sáng tạo|thiếu nhiệt tình|không dùng được|không có hồn|vứt đi|
       mà cũng nộp|thấp nhất|đội sổ)
-    (qua loa|đại khái|cho có|lem nhem|nham nhở|xiêu vẹo|=méo|=lệch|=mặn|=nguội|khô khan|đơn điệu|cứng nhắc|
+    (qua loa|đại khái|cho có|lem nhem|nham nhở|xiêu vẹo|=méo|lệch|=mặn|=nguội|khô khan|đơn điệu|cứng nhắc|
       máy móc|dài dòng|sáo rỗng|lỗi thời|rẻ tiền|thụ động|chậm tiêu|kém cỏi|tệ hại|thảm họa|bôi bác|ngớ ngẩn|
       vô hồn|khó đọc|khó nghe|khó coi|quá tệ|sai be bét|sai tùm lum|toàn lỗi|ai dám|ai mà|ai thèm|học lại|
       về học|học ở đâu|thua cả|còn thua|không bằng|mặt như|như rắn|như gà bới|như mèo|như google|như máy|
@@ -192,7 +204,7 @@ export const CLASSES: Record<string, Phrases> = {
     thiếu (chuyên môn|hiểu biết|ý thức|nghiêm túc)
     không có (đóng góp|gì mới|ý tưởng|điểm nhấn|trọng tâm)
     thua (thằng|đứa|con|cả|xa), (cuối|chót|bét) bảng, thiếu (đồng cảm|tôn trọng|kiên nhẫn)
-    (bản nháp|ăn hại|nhìn như|nghe như|đọc như)`,
+    (bản nháp|ăn hại|nhìn như|nghe như|đọc như), (vô duyên|rỗng tuếch|nhạt nhẽo|thiếu lửa|đơ như)`,
   upset: `
     (bực|=tức|=ức|=cay|=chán|=nản|ức chế|điên|phát điên|khóc|tủi|=buồn|ấm ức|trời ơi|haizz|haiz|huhu|toang|
       stress|chịu luôn|bó tay|hết nói|khổ|ngán|😩|😤|😡|🙂|😭)`,
@@ -210,15 +222,15 @@ export const CLASSES: Record<string, Phrases> = {
     (yêu cầu|chỉ đạo|hướng dẫn|mục tiêu|định hướng|đề bài|quy trình|phân công|quy định|tiêu chí|ưu tiên|
       chiến lược|chính sách|công văn|phương án|concept|biểu mẫu|tiêu chuẩn|mô tả|tiêu đề)`,
   slight: `
-    (=mỉa|=thách|=rủa|liếc xéo|=nguýt|=khinh|=hỗn|còn chối|thì chối|bĩu môi|cười khẩy|cười nhạt|thở dài|
-      tỉnh bơ|làm lơ|lạnh tanh|sầm mặt|xị mặt|nhăn nhó|khó chịu|hậm hực|vùng vằng|mày tao|chỉ mặt|la làng|
-      gạt đi|gạt phắt|bóng gió|lên giọng|biết phận|so đo|không thèm|không chịu|nói hoài không|nhắc hoài|
-      nhắc thì|góp ý thì|hỏi thì)
-    (=đồn|=lườm|=bơ|=gắt|=cáu|=quạu|=cọc cằn|=dỗi|=giận|=hằm hằm|=lơ|=nhại|=chọc|=ghẹo|=vặc|=sẵng|=cự|=gây $|
+    (=mỉa|=thách|=rủa|liếc xéo|nguýt|khinh|=hỗn|còn chối|thì chối|bĩu môi|cười khẩy|cười nhạt|thở dài|tỉnh bơ|
+      làm lơ|lạnh tanh|sầm mặt|xị mặt|nhăn nhó|khó chịu|hậm hực|vùng vằng|mày tao|=chỉ mặt|la làng|gạt đi|
+      gạt phắt|bóng gió|lên giọng|biết phận|so đo|không =thèm|không chịu|nói hoài không|nhắc hoài|nhắc thì|
+      góp ý thì|hỏi thì)
+    (=đồn|=lườm|=bơ|=gắt|=cáu|quạu|=cọc cằn|=dỗi|=giận|=hằm hằm|=lơ|=nhại|=chọc|ghẹo|=vặc|=sẵng|=cự|=gây $|
       nguýt dài|lườm nguýt|cười đểu|cười mỉa|cười vào mặt|nhếch mép|trề môi|chép miệng|quay ngoắt|quay lưng|
-      bỏ đi|đóng sầm|dập máy|cúp máy|tắt máy ngang|đá ghế|đập cửa|ném|quăng|hất|giật phắt|tỉnh queo|trơ trơ|
-      nhơn nhơn|cãi ngang|cãi cùn|chối bay|chối phăng|lật mặt|trở mặt|dạy đời|lên lớp|ra lệnh|sai như|kẻ cả|
-      coi như không|không chào|không nói chuyện|không nhìn|chỉ tay ra cửa|đừng trách|liệu hồn|biết điều|
+      bỏ đi|đóng sầm|dập máy|cúp máy|tắt máy ngang|đá ghế|đập cửa|=ném|=quăng|=hất|giật phắt|tỉnh queo|
+      trơ trơ|nhơn nhơn|cãi ngang|cãi cùn|chối bay|chối phăng|lật mặt|trở mặt|dạy đời|lên lớp|ra lệnh|sai như|
+      kẻ cả|coi như không|không chào|không nói chuyện|không nhìn|chỉ tay ra cửa|đừng trách|liệu hồn|biết điều|
       kêu ca gì|ý kiến gì|ý kiến ý cò|nhiều chuyện|lắm chuyện|làm quá|nhạy cảm quá|kệ mày|kệ em|mặc kệ|tự lo|
       tự chịu|ráng chịu|thì nghỉ|thì về|thì biến|thì cút|nuốt cục tức|cắn răng|nhịn nhục|tức nghẹn|tức ứa|
       sôi máu|ức phát khóc)
@@ -240,7 +252,9 @@ export const CLASSES: Record<string, Phrases> = {
       phập phồng|nơm nớp|sốt ruột|sốt hết|sốt vó|nóng ruột|ruột gan|như lửa|lửa đốt|đống lửa|toát mồ hôi|
       vã mồ hôi|tim đập|thót tim|đau tim|đau bao tử|lạnh ngắt|lạnh gáy|lạnh sống lưng|mất ngủ|mất ăn|
       không ngủ được|áp lực|stress|toang|chết chắc|chết rồi|chết mất|tiêu rồi|xong đời|cứu $|cứu với|
-      muốn khóc|rối bời|😰|😱)`,
+      muốn khóc|rối bời|😰|😱)
+    (quýnh quáng|luống cuống|cuống quýt|bủn rủn|run tay|đổ mồ hôi)
+    (cuống lắm|cuống quá|lo tới|lo đến|lo muốn|lo phát|nuốt không trôi)`,
   hurt: `
     (=nhục|=quê|xấu hổ|ê mặt|ê chề|muối mặt|=đau|=buồn|=tủi|=cay|=ức|nóng mặt|đỏ mặt|cúi mặt|cứng họng|
       chết lặng|nghẹn|khóc|độn thổ)
@@ -249,6 +263,9 @@ export const CLASSES: Record<string, Phrases> = {
     (bình thường|bình yên|yên ả|êm ru|nhẹ nhàng|thong thả|thoải mái|vừa sức|vừa phải|đều đều|thảnh thơi|
       dễ chịu|như thường|theo lịch|đúng lịch|không sao $|không có gì đặc biệt|cũng ổn|cũng vui|ổn cả|vui phết|
       nhàn)`,
+  transaction: `
+    (hóa đơn|tiền cọc|bảo hành|đổi trả|tính tiền|trả tiền|viện phí|học phí|tiền ship|phí ship|đặt bàn|
+      đặt phòng|phòng chờ|giao tới|giao hàng|lấy số)`,
 };
 
 export const GRAMMAR: Grammar = {
@@ -257,7 +274,7 @@ export const GRAMMAR: Grammar = {
     (không|chưa|khỏi|đỡ|hết) [hề|còn|có|thấy] (bị|phải|được|có|thấy|hề|còn|cần|đến nỗi|đến mức) ~3
     @noOne ~4, (đâu có|làm gì có|có ai) ~3, (không|chưa) bao giờ ~3
     (=sẽ|=định|dự định|=cần|=tránh|=ráng|=sắp|=muốn|phải cố) ~3
-    (=nếu|=ước|ước gì|giá mà|giá như|hy vọng|hi vọng|=mong|=tưởng|cứ tưởng|phải chi|lỡ mà) ~6
+    (=nếu|ước|ước gì|giá mà|giá như|hy vọng|hi vọng|=mong|=tưởng|cứ tưởng|phải chi|lỡ mà) ~6
     (mai|tuần sau|mục tiêu) (phải|cố|sẽ|ráng|là) ~3, hết ~1
     @outsider [mình] (bị|được|vừa|mới|đang|than|kể|cũng) ~7
     @outsider ~5 (=kể|=khoe) ~7
@@ -266,15 +283,22 @@ export const GRAMMAR: Grammar = {
     ^ [đứa|thằng|nhỏ|con|ông|bà|anh|chị] @outsider [mình] (bị|được|than|kể|dạo này|làm) ~9
     (chi nhánh|công ty|cty|xưởng|trường|quán|tiệm|viện) (khác|bên cạnh|đối diện|kế bên|người ta|nó|bạn) ~8
     (phim|truyện|clip|podcast|bài báo|bài viết|cuốn sách) (về|nói về|kể) ~8
-    (có nên|phân vân|đang tính) ~4, (ít khi|hiếm khi|hiếm có|chưa từng) ~3`,
+    (có nên|phân vân|đang tính) ~4, (ít khi|hiếm khi|hiếm có|chưa từng) ~3
+    (bài|phóng sự|tin|khảo sát|tập huấn|nghiên cứu|luận văn|tiểu luận|chuyên đề|slide|quy định|tiết) về ~5
+    @client ~6 (=kể|tâm sự|than thở) [chuyện] ..., không để [ai] ~2, (nhân vật|tiểu thuyết|kịch bản phim) ...
+    (cuốn|sách) [nói|viết] về ~5`,
   terminators: `
     (nhưng|mà|nên|vì|=thì|và|rồi|vẫn), không (ngờ|hiểu sao|những|chỉ|dưng)
     chưa (bao giờ|từng) ~3 (như|đến|tới) (vậy|thế|này), (giúp|nói|làm|gánh|ra) đỡ, (ngồi|công) không
     sắp (xếp|tới hạn|đến hạn|hết hạn|trễ|kiệt|gục|bị|mất|cắt|đóng|giải|phá|tới lượt|đến lượt)
     (quyết|quy|nhất|khẳng|ổn|xác|chỉ|kiểm) định, (ý|tin) tưởng, muốn (xỉu|chết|khóc|gục|điên|nổ|đứt)
-    (đổ|làm|gần|xong|ôm|gánh|dồn|đẩy|mất|nhận|cướp|giành|mệt|sai) hết`,
+    (đổ|làm|gần|xong|ôm|gánh|dồn|đẩy|mất|nhận|cướp|giành|mệt|sai) hết
+    con (trai|gái|dâu) cụ
+    (sẽ|sắp) (dôi dư|cắt|giải thể|đóng cửa|sáp nhập|cho nghỉ|bị cắt|dư)`,
   stopPhrases: `
     khách (sạn|quan), (xe|phòng) khách, (phần mềm|hệ thống|kỹ năng) quản lý
     (bộ phận|tổng đài|nhân viên|tiền|phí) hỗ trợ, sản =phụ khoa, từ chối khéo, (như|tưởng) mình là sếp
-    (ot|tăng ca) [thì] [rất|khá|cực] (ít|hiếm)`,
+    (ot|tăng ca) [thì] [rất|khá|cực] (ít|hiếm), (tắc kè|dễ cưng|ban công|thú cưng)
+    (một|cả|nguyên|nhìn) chồng (giấy|hồ sơ|sách|bài|chén)
+    chồng (giấy|hồ sơ|sách|bài vở)`,
 };

@@ -26,7 +26,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       rút (thời gian|hạn|tiến độ|deadline) từ`,
     likely: `
       (bị|@boss|@client) [cứ] (=dí|=hối|giục|=thúc), bị dí
-      (đòi|cần|bắt|phải) ~3 (gấp|ngay trong ngày|trong hôm nay|trong tối nay)
+      (đòi|cần|bắt|phải) ~3 (=gấp|ngay trong ngày|trong hôm nay|trong tối nay)
       (đơn|việc|hàng|task) gấp, (gấp|gấp gáp) @much, không kịp (nộp|giao|hạn|xong|bàn giao), chưa đâu vào đâu
       (trễ|chậm) (#|hai|ba|mấy) (ngày|hôm|tuần) (so với|rồi)
       phạt (trễ|chậm|tiến độ)
@@ -53,7 +53,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         # giờ [#] [đêm|tối|chiều|sáng|trưa] ~1 (đóng|khóa|chạy|cắt|lên khuôn)
         (kiểm toán|thanh tra|đoàn|khách|tàu|xe|bão|cont) ~2 (sắp vô|sắp tới|sắp về|mai tới|mai về|mai vô|
           chạy #|thứ #)
-        (đáng lẽ|lẽ ra) [phải] (nộp|giao|gửi|xong)`,
+        (đáng lẽ|lẽ ra) [phải] (nộp|giao|gửi|xong), hẹn ~1 giờ (lấy|giao|nhận|tới)
+        (hai|ba|bốn|năm|sáu|bảy|tám|chín|mười|#) giờ [sáng|chiều|tối|trưa] [mai|nay] [phải|là] (trình|trả bài|
+          trả|nộp|giao|gửi|diễn)
+        (mai|mốt) [là] (diễn|xe tới|xe lấy|thi|mở bán|lên hàng)`,
       unfinished: `
         mới ~2 (được|xong) (nửa|một nửa|#|một phần|có|phân nửa|một|hai|ba|vài|mỗi|cái)
         (chưa xong|còn nguyên|ngổn ngang|trắng trơn|trắng tinh|chữ nào|giờ mới|dở dang|còn thiếu|còn cả|
@@ -62,15 +65,17 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           mở)
         (vẫn|còn|mà) ~4 chưa, còn ## ~2 (nữa|chưa|$), (thiếu|còn) (#|hai|ba|mấy) ~2 (nữa|$)
         (vẫn|mới) [còn|chỉ] (là|có) ~3 (gạch đầu dòng|dàn ý|cái khung|tiêu đề|trang bìa|bản nháp)
-        còn (một|1|cả) (nùi|mớ|đống|núi|rổ|xấp), chưa ~1 xong, (rã tung|tanh bành|vẫn đang ngồi)`,
+        còn (một|1|cả) (nùi|mớ|đống|núi|rổ|xấp), chưa ~1 xong, (rã tung|tanh bành|vẫn đang ngồi)
+        mới có (cái|mỗi|được), còn nằm (dưới|trên|ngoài|nguyên)`,
       haste: `
-        (=gấp|=vội|=giục|=hối|=dí|=thúc|gấp rút|hỏa tốc|cuống cuồng|cuống lên|nháo nhào|cắm đầu|cắm mặt|
+        (=gấp|=vội|giục|=hối|=dí|=thúc|gấp rút|hỏa tốc|cuống cuồng|cuống lên|nháo nhào|cắm đầu|cắm mặt|
           hộc tốc|tức tốc|ba chân bốn cẳng|hết tốc lực|hết công suất|tăng tốc|chạy đua|chạy sấp mặt|chạy muốn|
           chạy hụt hơi|chạy xịt khói|cho kịp|không kịp|kịp không|sát nút|sát giờ|từng phút)
         (chạy|làm|gõ|may|cày) như (ma|điên|giặc|chó|vịt|bay|máy)
         (liếc|nhìn|canh|ngó) đồng hồ
         (xất bất xang bang|chạy tóe khói|chạy vắt|chạy hộc|chạy sml|trễ ngày nào|trễ là)
-        (muốn gãy tay|muốn khùng|bốc khói|cháy phím)`,
+        (muốn gãy tay|muốn khùng|bốc khói|cháy phím), (ngó|nhìn|canh) (ra cổng|ra cửa|giờ)
+        vừa ~2 vừa (run|ngó|canh|khóc)`,
       movedEarlier: `
         (kéo|đẩy|dời|đôn|rút) (ngày|lịch|hạn|giờ) ~3 (lên|xuống|còn)
         (đòi|bắt|muốn|báo|yêu cầu|đổi|xin) ~4 sớm (#|hơn|một|hai|ba|nửa|cả)
@@ -105,7 +110,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (gánh|ôm|=kiêm|=cân|=cõng) [thêm|luôn|hết|cả] [cả] (việc|phần|team|ca của|lớp|# việc|# dự án|# lớp)
       việc của (#|hai|ba|bốn|cả) (người|phòng|team), kiêm nhiệm
       thiếu (người|nhân sự|nhân lực|nhân viên|thợ|giáo viên|điều dưỡng)
-      (dồn|nhồi|=dí|chất|quăng|nhét) [thêm|hết] (việc|task)
+      (dồn|nhồi|=dí|chất|=quăng|nhét) [thêm|hết] (việc|task)
       chưa xong ~4 (đã|lại) ~2 (thêm|việc khác|tới|giao), (kham|gánh|ôm) không (nổi|hết)
       không (kham|gánh) nổi
       (khối lượng|lượng) (công việc|việc) ~2 (nhiều|lớn|nặng|khủng|tăng|quá)
@@ -139,7 +144,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           ra tận|cao điểm|vào mùa|nổ đơn|bão đơn|full bàn|full phòng)
         (=ùn|=ứ|=tồn|=ngập|chất đống|chất cao|chất đầy|đơn dồn|một đống|cả đống|một núi|cả núi|cả xấp|
           cả chồng|dài dằng dặc|dài như sớ)
-        (hàng dài|tới cổng)`,
+        (hàng dài|tới cổng)
+        (ngồi|đứng|chật) kín (tiệm|quán|sảnh|phòng|hành lang)
+        # ~2 (đang chờ|chờ sẵn|xếp hàng|chờ uốn|chờ sửa|chờ khám)`,
       understaffing: `
         (#|hai|ba|bốn|một|mấy|nửa) (người|bạn|chị|đứa|cô|anh|thợ|ông|tổ|phòng) ~1 (nghỉ|ốm|xin nghỉ|off|bỏ)
         nghỉ (mất|hết|liền) (#|hai|ba|bốn|một|$)
@@ -147,17 +154,18 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           không người phụ|không có người)
         (một|1|mỗi|có) mình
         (có|chỉ|mỗi|còn) (1|2|3|một|hai|ba) (đứa|người|cô|nhân viên|mạng|chị em|anh em|@occupation)
-        (^|nay|có|chỉ) (một|1|2|hai) @occupation $`,
+        (^|nay|có|chỉ) (một|1|2|hai) @occupation $
+        (1|2|3|một|hai|ba) (@occupation|người|đứa|cô) (mà|lo|cân|cho) #`,
       extraWork: `
-        (thêm|kiêm|nhét|nhồi|ấn|giao|quăng|dúi) ~1 (việc|@unit|@task|#|mảng|phần|tuyến)
+        (thêm|kiêm|nhét|nhồi|ấn|giao|=quăng|dúi) ~1 (việc|@unit|@task|#|mảng|phần|tuyến)
         (nhét|giao|nhận|gánh|ôm|dồn|đẩy|kiêm|cõng|đè) (thêm|luôn|hết|cả|sang|qua)
-        (=gánh|=ôm|=kiêm|=dồn|=cân)
+        (gánh|=ôm|=kiêm|=dồn|=cân)
         (cùng lúc|một lúc|gấp đôi|gấp ba|gấp rưỡi|chưa kể|đã vậy còn|lại còn)
         (phần|việc|tuyến|lớp|ca) của (họ|người khác|nó|chị ấy|cả)
         vừa ~4 vừa`,
       strain: `
         (bỏ|nhịn|quên) (bữa|ăn|cơm|tiểu|trưa)
-        (quay cuồng|luôn tay|sấp mặt|=ngộp|=đuối|bở hơi tai|chong chóng|như dế|tất bật|không hết|không nổi|
+        (quay cuồng|luôn tay|sấp mặt|ngộp|=đuối|bở hơi tai|chong chóng|như dế|tất bật|không hết|không nổi|
           không kịp|không ngơi|không ngớt|không xong|sao nổi|gì nổi|sao hết|hụt hơi|ná thở|tắt thở|ngạt thở|
           xoay không|chịu không thấu|muốn điên|phát điên|tẩu hỏa|rối tung|bù đầu|chưa được ngồi|chưa được ăn|
           chưa hột cơm|ăn vội|ăn đứng)
@@ -165,7 +173,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
     },
     exceptions: `
       (@system|thang máy|xe|điện|server|cầu|aptomat|motor|trạm) ~3 quá tải
-      quá tải (điện|server|hệ thống|trọng), (cảm biến|báo|chống|rơ le|còi|đèn|chở) quá tải`,
+      quá tải (điện|server|hệ thống|trọng), (cảm biến|báo|chống|rơ le|còi|đèn|chở) quá tải, (sợ|lo) không kịp`,
   },
 
   'after-hours': {
@@ -209,7 +217,12 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       làm luôn ca (tối|đêm|sau|chiều)
       ở (cty|công ty|văn phòng|xưởng|trường) (tới|đến) (8|9|10|11) giờ
       (ra trực|hết ca|tan ca) ~7 vẫn còn ở
-      (ôm|vác|mở) (lap|laptop) (ở|ra|trong|trên) (khách sạn|biển|resort|xe|quán nhậu|bệnh viện)`,
+      (ôm|vác|mở) (lap|laptop) (ở|ra|trong|trên) (khách sạn|biển|resort|xe|quán nhậu|bệnh viện)
+      (giữ|bắt|ở) lại thêm (#|hai|ba|bốn|mấy) tiếng
+      (trăng mật|nghỉ đẻ|nằm viện|ở cữ|chịu tang) ~1 (vẫn|còn|cũng) [phải] (ôm|làm|mở|trả lời|họp|sửa)
+      (ngủ|ở) lại vp
+      (tới|đến) @night ở (vp|cty|công ty|văn phòng|xưởng|studio)
+      phải (gác|trực|làm|đứng|chạy|lái) thêm (tới|đến|#|ca)`,
     concepts: {
       offHours: `
         @night, @dayOff
@@ -228,7 +241,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (@boss|@client|công ty|cty|khoa|nhóm) ~2 (gọi|nhắn|réo|ping|giao|đòi|hỏi|bắt|kêu|tag)
         (làm|sửa|soạn|viết|chấm|nhập|gửi|duyệt|check) ~1 (@task|bài|số|điểm|đơn)
         (deploy|hotfix|fix bug), (huy động|điều động|triệu tập)
-        (điện thoại công việc|tin nhắn công việc|xếp lịch|mail công việc)`,
+        (điện thoại công việc|tin nhắn công việc|xếp lịch|mail công việc)
+        (lên|ở) vp`,
       scheduledEnd: `
         (tan|hết|ra|xong) (học|ca|làm|giờ|trực|sở|tầm) ~2 (#|ba|bốn|năm|sáu|hai|rồi|mà)
         (đáng lẽ|lẽ ra|đáng ra|đúng ra|tưởng được về|chuẩn bị về|sắp về|định về|xách túi|xách cặp|
@@ -281,20 +295,23 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (tham luận|phát biểu|đọc slide|đọc báo cáo|ngồi nghe báo cáo|ngồi nghe đọc|google meet|cuộc call|
           cái call|ngồi call|phòng họp|hội thảo|tổng kết|chủ trì|biểu quyết|thảo luận|bàn bạc|ngồi bàn|
           brainstorm)
-        (daily|review)`,
+        (daily|review), (call|meet|zoom) (với|cùng)`,
       excess: `
         (nối đuôi|liền tù tì|kín mít|kín lịch|lê thê|hết ngày|hết buổi|mất toi|liên miên|triền miên|liên tục|
           ngày nào cũng|sáng nào cũng|tuần nào cũng|quá trưa|lố giờ|kéo tới|kéo đến|kéo dài)
         (2|3|4|5|6|hai|ba|bốn|năm|mấy) (tiếng|giờ đồng hồ), tiếng rưỡi, từ (#|sáng) ~3 (tới|đến)
         (cả|nguyên|suốt|hết|mất|nửa) (ngày|buổi|sáng|chiều|tuần)
-        @lots (cuộc|cữ), (cuộc|lần|buổi) thứ (#|ba|tư|năm), thì @lots (ngày|buổi), (60|70|75|80|90|120) phút`,
+        @lots (cuộc|cữ), (cuộc|lần|buổi) thứ (#|ba|tư|năm), thì @lots (ngày|buổi), (60|70|75|80|90|120) phút
+        @lots buổi ~1 (liền|liên tiếp), (tuần|ngày) (#|ba|bốn|năm) (buổi|cuộc|lần), (tới|đến) gần ~2 giờ`,
       futility: `
         (lòng vòng|vòng vo|lan man|dài dòng|dông dài|ê mông|ê cả mông|mòn ghế|ngủ gật|buồn ngủ|ngáp|vô bổ|
           vô ích|vô nghĩa|na ná|y như cũ|y chang|không liên quan|không dính|không chốt|chưa chốt|không ra|
           không quyết|không để làm gì|đọc lại|nói lại|nhai lại|nói đi nói lại|bàn tới bàn lui|chỉ để|
           chỉ xoay quanh|có mỗi chuyện|mỗi chuyện|vẫn chuyện|chuyện cũ|hẹn họp|họp tiếp|bàn tiếp|
           tốn thời gian|mất thời gian|phí cả|không làm được gì|chưa làm được gì|việc chính|giờ đâu|
-          thời gian đâu)`,
+          thời gian đâu)
+        (đã có|có sẵn|có hết) trong (mail|email|file|báo cáo|tài liệu)
+        chỉ là đọc, ai cũng (xem|đọc) được`,
     },
     exceptions: `
       hợp (đồng|lý|tác|lệ|nghề|với nghề|với mình|gu|nhau)
@@ -331,18 +348,21 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       hết (người|đứa|ông|khách|anh|chị) ~6 (tới|đến|lại) (người|đứa|bà|khách|anh|chị) ~1 (hỏi|nhờ|gọi|kêu|
         mượn|xin)
       (nhờ|hỏi) (tí|xíu|chút|cái này) ... (lần|hoài|suốt|cả ngày|cả buổi)
-      không ~2 (được yên|yên thân|ngồi yên)`,
+      không ~2 (được yên|yên thân|ngồi yên)
+      cứ (bị|phải) (gọi ra|kêu ra|tháo găng|chạy ra|bỏ đó|dừng lại|ngưng tay|đứng lên|rửa tay ra)`,
     concepts: {
       source: `
         @alert
-        (=ồn|ồn ào|=khoan|=đục|ầm ầm|ầm ĩ|oang oang|hô hố|loa ngoài|mở nhạc|karaoke|hát|buôn chuyện|
-          tám chuyện|cười nói|léo nhéo|ồn như|inh ỏi|chí chóe|gõ bàn|huýt sáo|còi|ting ting|=reo|=réo)
+        (=ồn|ồn ào|=khoan|=đục|ầm ầm|ầm ĩ|oang oang|hô hố|loa ngoài|mở nhạc|karaoke|hát suốt|hát hò|
+          buôn chuyện|tám chuyện|cười nói|léo nhéo|ồn như|inh ỏi|chí chóe|gõ bàn|huýt sáo|còi|ting ting|=reo|
+          =réo)
         (gõ cửa|chen vào|xen vào|xông vào|vỗ vai|khều|ra vào|ló đầu|thò đầu|xin dấu|xin đóng dấu|xin chữ ký|
           kêu mình|gọi mình|gọi giật|sai đi|nhờ đi)
         việc (vặt|lặt vặt|linh tinh|không tên|đột xuất|chen ngang)
         (qua|ghé|vào|vô|tới|sang|ra|lại|người|đứa|khách|cứ) (hỏi|nhờ|mượn|xin|bắt chuyện)
         bị (gọi|kêu|réo|kéo|lôi|nhờ|sai|hỏi|ping|tag), (nhờ|hỏi) (tí|xíu|chút|cái này)
-        (mở cửa|nghe điện thoại|bấm chuông)`,
+        (mở cửa|nghe điện thoại|bấm chuông), (đứng kế|đứng cạnh|đứng sau|kè kè) [bên] hỏi
+        (dắt|dẫn) (khách|người|đoàn) (vô|vào)`,
       repetition: `
         @often, (@lots|##|chục|mười) (lần|bận|lượt)
         (=cứ|chốc chốc|lát lát|lát lại|chút lại|tí lại|lại có|lại phải|lại bị|mỗi lần|hễ|cả buổi|cả sáng|
@@ -361,7 +381,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       focusedWork: `
         đang [ngồi|dở|mải|lo] (đếm|tính|viết|code|giảng|soạn|đọc|nhập|cộng|đối chiếu|kiểm|vẽ|dịch|chia thuốc|
           pha thuốc|canh|debug|nghĩ|tập trung|làm dở|vào guồng|có hứng|cân|đo|chấm|dựng|dò)
-        (vừa|mới) (ngồi xuống|ngồi vào|vào guồng|tập trung|mở file|cầm bút|đặt mông)`,
+        (vừa|mới) (ngồi xuống|ngồi vào|vào guồng|tập trung|mở file|cầm bút|đặt mông)
+        đang (luyện|học|thi|dạy|kiểm tra)`,
     },
     exceptions: `
       (mạng|dịch vụ|điện|hệ thống|kết nối|internet|đường truyền|cung ứng|sản xuất|giao thông) ~3 gián đoạn
@@ -409,18 +430,24 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @noOne (nói|bảo|chỉ|giao) [cho] mình (phải làm gì|làm gì|làm cái gì)
       ưu tiên ... lại ưu tiên
       không nói ~3 (chỗ nào|ở đâu|thế nào|sửa gì|muốn gì)
-      (một|1) (cao độ|kích thước|số|giá|mẫu|chuẩn) $ ~3 (một|1) (cao độ|kích thước|số|giá|mẫu|chuẩn)`,
+      (một|1) (cao độ|kích thước|số|giá|mẫu|chuẩn) $ ~3 (một|1) (cao độ|kích thước|số|giá|mẫu|chuẩn)
+      hỏi (#|ba|hai|mấy) người ~1 (#|ba|hai|mấy) (đáp án|câu trả lời|kiểu|ý)
+      ^ là (viết|làm|vẽ|sửa|nấu|hiểu) sao
+      (lo|làm|phụ trách|chịu) hay ~2 (lo|làm|phụ trách|chịu) $
+      không (cho biết|nói rõ|nói|dặn) (cần|phải|muốn) ~3 hay
+      mỗi ~2 (nói|bảo|chỉ|kêu|hướng dẫn) (một|1) (khác|kiểu|phách|đằng|nẻo)
+      (2|3|4|hai|ba|bốn) (bản|kiểu|mẫu|lệnh) ~3 khác nhau cho`,
     concepts: {
       instruction: `
         @brief
-        (=bảo|=kêu|=dặn|=ghi|=giao|=muốn|=đòi|=chốt|=lệnh|chỉ thị|thông tư|văn bản|bản vẽ|kế hoạch|task|
-          ticket|brief|spec|feedback|kpi|=mẫu|y lệnh|@boss)`,
+        (=bảo|kêu|=dặn|=ghi|=giao|=muốn|=đòi|=chốt|=lệnh|chỉ thị|thông tư|văn bản|bản vẽ|kế hoạch|task|ticket|
+          brief|spec|feedback|kpi|=mẫu|y lệnh|@boss)`,
       inconsistency: `
         (bảo|kêu|nói|ghi|dặn|chốt|bắt) ~7 $ ~3 (lại|thì lại) (bảo|kêu|nói|ghi|đòi|bắt|hỏi)
         (lại đổi|đổi lại|đổi ý|đổi tiếp|đổi nữa|quay xe|quay lại bản|quay về|về bản đầu|như cũ|ngược lại|
           trái ngược|khác hẳn|khác nhau|đá nhau|chỏi nhau|vênh nhau|không khớp nhau|chồng chéo|mâu thuẫn|
           kiểu khác|ý khác|mẫu khác|mẫu mới|hướng khác|đập đi|bỏ hết)
-        (bản|lần) thứ (#|ba|tư|năm|mấy), (đổi|sửa|thay) ~2 @lots lần
+        (bản|đổi lần|sửa lần) thứ (#|ba|tư|năm|mấy), (đổi|sửa|thay) ~2 @lots lần
         (hai|2|ba|3) (sếp|bản|kiểu|ý|hướng|phiên bản), (hôm|lúc|khi) thì ~6 [$] (hôm|lúc|khi) thì
         (vừa|phải) ~3 (mà|nhưng) (vẫn|phải|lại|không được|đừng)
         (lúc|hôm|khi) (đòi|bảo|kêu|muốn|thích) ~5 [$] (lúc|hôm|khi|giờ) [lại] (đòi|bảo|kêu|muốn|thích)`,
@@ -431,13 +458,15 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (đúng|mỗi|vỏn vẹn|có|chỉ) (một|1|hai|2|ba|3|cái|mấy|vài) (câu|dòng|chữ|tiêu đề)
         không [có|ghi|nói|kèm|cho] (mô tả|kích thước|chi tiết|cụ thể|giải thích|gì thêm|ví dụ|số đo|tiêu chí)
         (chưa đã|chưa ưng|thiếu thiếu|sao sao|gì đó|kiểu kiểu|đại loại|tự nghĩ|tự tìm hiểu|tự biết|tự xử|ậm ừ|
-          ậm ờ|ỡm ờ|lấp lửng|nước đôi|ba phải|vòng vo)`,
+          ậm ờ|ỡm ờ|lấp lửng|nước đôi|ba phải|vòng vo)
+        không [cho|có|ghi] (thông số|ngân sách|diện tích|số lượng|thời hạn|mẫu mã|quy cách)
+        thiếu (đầu bài|đề bài|thông tin), chỉ (nói|ghi|bảo|dặn) [là] làm cho`,
       confusion: `
         (cái gì|là sao|kiểu gì|thế nào|như nào|là gì|cái nào|bản nào|đường nào|bên nào|ai|sao) (trời|đây|giờ|
           mới được|mới đúng|bây giờ|cho vừa|thì không)
         (@khong|hết|@noOne) (rõ|hiểu|biết) ~4 (=ai|nào|gì|đâu|sao|hay)
         @noOne (biết $|rõ|trả lời được|dám chốt)
-        (hoang mang|rốt cuộc|tóm lại|=rối|=đoán|mò mẫm|mù tịt|ngơ ngác|chóng mặt|xoay như|hiểu chết liền|
+        (hoang mang|rốt cuộc|tóm lại|=đoán|mò mẫm|mù tịt|ngơ ngác|chóng mặt|xoay như|hiểu chết liền|
           ai mà hiểu|ai mà biết|biết đường nào)
         hỏi ~3 (nào|cụ thể|lại|rõ) ~2 thì
         (theo|nghe|áp dụng|tin) (ai|cái nào|bên nào|bản nào)
@@ -472,21 +501,21 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (mất|cúp|rớt) (điện|mạng) ... (không làm|ngồi chờ|ngồi chơi|ngồi không|dừng|ngưng|đứng)
       (cả|anh em|thợ|đành|phải) ~2 ngồi (không|chờ|chơi|ngó|đợi)`,
     likely: `
-      bế tắc, (chờ|đợi) ~3 (mãi|hoài|mòn mỏi|dài cổ|cả tuần)
+      bế tắc, (=chờ|=đợi) ~3 (mãi|hoài|cả tuần), (chờ|đợi) (mãi|hoài|mòn mỏi|dài cổ)
       (vẫn|còn) [đang|phải] (chờ|đợi) (bên|phòng|@role), (mò|tìm|debug|fix) ~3 (@long|vẫn) ~1 @khong ra
-      chưa ~4 nên @khong ~4 được, không nhúc nhích
+      chưa ~4 nên @khong ~4 được, (@task|việc|tiến độ) ~2 không nhúc nhích
       (nằm im|nằm đó|nằm chờ|đắp chiếu|=ngâm) ~3 (@long|bàn sếp)
       không có (gì|hàng|việc|đồ|vải) [để|mà] (ráp|may|làm|lắp|giao|đóng|chạy|nấu) ... (chưa|chờ|đợi)
       (thử đủ cách|hết cách|bí lù|bí toàn tập)
       thiếu [đúng|mỗi] (1|một|mỗi) (chữ ký|con dấu|cái dấu)
       chưa ~4 thì ~1 (sao|làm sao|lấy gì|lấy đâu) ~3 được
-      chưa [có|được] [cấp] (tài khoản|quyền|account)`,
+      chưa [có|được] [cấp] (tài khoản|quyền|account), nên @khong [thể] làm (gì|được gì) (thêm|được|tiếp)`,
     concepts: {
       standstill: `
         (nằm im|nằm đó|nằm chờ|nằm không|nằm bãi|nằm cảng|nằm yên|đứng hình|đứng im|đứng yên|đứng chơi|
           đứng ngó|đứng chuyền|đắp chiếu|để đó|bỏ đó|ngồi không|ngồi ngó|ngồi chơi|ngồi chờ|ngồi đợi|ngồi ôm|
           ngồi nhìn|ngồi ngáp|ngồi đuổi ruồi|chơi không|bó tay|bó gối|chịu chết|trói tay|=ngâm|=kẹt|=tắc|
-          =treo|=vướng|=hoãn|=ngưng|=dừng|tạm dừng|tạm ngưng|đình lại|gác lại|ách lại|mất trắng buổi|
+          =treo|vướng|=hoãn|=ngưng|=dừng|tạm dừng|tạm ngưng|đình lại|gác lại|ách lại|mất trắng buổi|
           mất toi buổi|về không|dậm chân)
         @khong [thể] (làm|gửi|nộp|in|xuất|nhập|chạy|test|deploy|merge|giao|đổ|lắp|ráp|may|chốt|ký|đóng|khóa|
           mổ|bán|lên|vào|đăng|thi công|triển khai|thanh toán|bốc|dỡ|sơn|nấu|sửa|mở|đi|ra|tính|cấp|trả|bắt đầu|
@@ -512,7 +541,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           quay vòng|xoay vòng|bị khóa|hết hạn|down|bị hư|bị lỗi|bị hỏng)
         (mất|cúp|rớt|đứt|cắt) (điện|mạng|nước|cáp|sóng)
         (hư|hỏng|sập|lỗi) (máy|hệ thống|mạng|server|phần mềm)
-        mưa (cả|suốt|to|lớn|dầm|hoài)
+        =mưa (cả|suốt|to|lớn|dầm|hoài)
         (core|erp|sap|misa|crm|cổng thuế|his) ~1 (=treo|sập|=lỗi|=đơ)`,
       provider: `
         (hải quan|=cảng|=hãng|nhà cung cấp|ncc|ngân hàng|pháp chế|=sở|kho bạc|bảo hiểm|bên kia|phòng ban|
