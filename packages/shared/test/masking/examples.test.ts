@@ -31,6 +31,7 @@ describe.each(['cv', 'jd'] as const)('in a document marked as a %s', (kind) => {
     '0 8 5 2 6 3 9 1 4 7',
     '212.555.0101 x204',
     '555-0152',
+    '01632 960123 / 960124',
     '(852) 5550 2793',
     '208 · 555 · 0139',
     '+254 712 555 064',
@@ -54,6 +55,7 @@ describe.each(['cv', 'jd'] as const)('in a document marked as a %s', (kind) => {
     ['12/05/1998 0912345678', '12/05/1998 [PHONE]'],
     ['1998-0912345678', '1998-[PHONE]'],
     ['Chennai 600020 0915 843 026', 'Chennai 600020 [PHONE]'],
+    ['£425 + VAT 0711111111', '£425 + VAT [PHONE]'],
     ['Company: 020 7946 0831', 'Company: [PHONE]'],
     ['0901234567 9 Lê Lợi Q1 TPHCM', '[PHONE] [ADDRESS]'],
     ['Email:2100458@sv.example.vn SĐT:0582740963', 'Email:[EMAIL] SĐT:[PHONE]'],
@@ -71,6 +73,8 @@ describe.each(['cv', 'jd'] as const)('in a document marked as a %s', (kind) => {
     'The Old Forge, Mill Lane, Stroud GL5 9QX',
     'Rose Cottage\nChurch Lane\nLittle Snoring\nNorfolk\nNR21 0HZ',
     'Unit 6/41 Wattlebird Parade, Coburg VIC 3058',
+    'Số 5 ngõ 12 phố Huế, phường\nHàng Bài, quận\nHoàn Kiếm',
+    '6 Lê Lợi, Cam Hải, Cam Lâm',
   ])('the address %j is masked without a label', (address) => {
     expect(mask(`${address}\nEDUCATION`, { kind })).toBe('[ADDRESS]\nEDUCATION');
   });
@@ -88,14 +92,52 @@ describe.each(['cv', 'jd'] as const)('in a document marked as a %s', (kind) => {
     'Địa điểm làm việc: Quận 7, TP.HCM',
     'Tiếng Anh Giao Tiếp, MS Access, Có Bằng B2',
     'Reports to: Chief Risk Officer',
+    'Từ 04-19/6/2026, 01.03 - 15.04.2026, 05/10 - 09/10',
+    'Store Manager\nTed Baker',
+    'Shift Supervisor | Tim Hortons | 2018',
+    '2019 Coronation Street (ITV)',
+    'Quản lý 3 khu đô thị Vinhomes',
+    'Giao hàng 3 tỉnh Hà Nam, Nam Định, Ninh Bình',
+    'Top 10 Sao Khuê, Sao Đỏ, Sao Vàng',
+    '08:00 Morning Prep: set up\nLunch Break 12:30',
+    "We're Ben & Jerry's.",
   ])('%j is left alone', (line) => {
     const text = `EXPERIENCE\nAnalyst\n${line}`;
     expect(mask(text, { kind })).toBe(text);
   });
 });
 
-test('a phone is masked whole even when the digits before it run into it', () => {
-  expect(mask('TOEIC 860/990 0274 3629 185')).toMatch(/\[PHONE\]$/);
+test.each(['TOEIC 860/990 0274 3629 185', 'vacancy 0425/2026\n091 1111 111'])(
+  'the phone in %j is masked whole despite the digits before it',
+  (text) => {
+    expect(mask(text)).toMatch(/\[PHONE\]$/);
+  },
+);
+
+test.each([
+  [
+    'left of a tab',
+    '14 Alder Road\tManaged 12 staff\nLittle Snoring\tCut waste\nNorfolk NR21 0HZ\tRan the rota',
+    '[ADDRESS]\tManaged 12 staff\n[ADDRESS]\tCut waste\n[ADDRESS]\tRan the rota',
+  ],
+  [
+    'right of a tab',
+    'Lập báo cáo thuế\t45 Nguyễn Trãi,\nĐối chiếu công nợ\tThanh Xuân, Hà Nội',
+    'Lập báo cáo thuế\t[ADDRESS]\nĐối chiếu công nợ\t[ADDRESS]',
+  ],
+  [
+    'left of a space',
+    '45 Nguyễn Trãi, Lập báo cáo thuế\nQuận 1, TP.HCM Kiểm kê kho',
+    '[ADDRESS] Lập báo cáo thuế\n[ADDRESS] Kiểm kê kho',
+  ],
+])('an address wrapped in the column %s is masked without the other column', (_, text, expected) => {
+  expect(mask(text, { kind: 'jd' })).toBe(expected);
+});
+
+test('a lower-case address inside a sentence is masked up to its city', () => {
+  expect(mask('đang trọ 45/2 đường số 8 linh trung thủ đức, 22t', { kind: 'jd' })).toBe(
+    'đang trọ [ADDRESS], 22t',
+  );
 });
 
 describe('a name is masked', () => {
@@ -111,6 +153,8 @@ describe('a name is masked', () => {
       'KỸ NĂNG\nExcel\nWord\nL Ê V Ă N P H O N G',
       'KỸ NĂNG\nExcel\nWord\n[NAME]',
     ],
+    ['in lower case after an introduction', 'em tên trần thị mai, 22t', 'em tên [NAME], 22t'],
+    ['with a rare family name', 'GIA ĐÌNH\nHọ và tên mẹ: Cà Thị Xương', 'GIA ĐÌNH\nHọ và tên mẹ: [NAME]'],
     ['after a label, in any script', 'Full name: 王小明', 'Full name: [NAME]'],
     [
       'in a table row that ran together',
@@ -143,6 +187,13 @@ describe('a name is masked', () => {
     ['Send it to Ingeborg Halvorsen at jobs@example.com.', 'Send it to [NAME] at [EMAIL].'],
     ['Our Head of Talent, Signe Dahl, reads each one.', 'Our Head of Talent, [NAME], reads each one.'],
     ['Teacher\nFull time\nHeadteacher: Rhodri Vaughan', 'Teacher\nFull time\nHeadteacher: [NAME]'],
+    ['Give Tane a bell on 021 555 0192.', 'Give [NAME] a bell on [PHONE].'],
+    ['If keen, Sarah is on 021 555 0192.', 'If keen, [NAME] is on [PHONE].'],
+    ['Ring 021 555 0192 (Wiremu)', 'Ring [PHONE] ([NAME])'],
+    ['Cần thì điện cho Thảo 0912345678', 'Cần thì điện cho [NAME] [PHONE]'],
+    ['lh 0912345678 (c hương)', 'lh [PHONE] (c [NAME])'],
+    ['14/01/26, 10:32 - Ngozi Okafor: still open', '14/01/26, 10:32 - [NAME]: still open'],
+    ['Analyst\nHiring Manager\nSigne Dahl', 'Analyst\nHiring Manager\n[NAME]'],
     ['Kind regards,\nOrlaith', 'Kind regards,\n[NAME]'],
   ])('for the recruiter in %j', (text, masked) => {
     expect(mask(text, { kind: 'jd' })).toBe(masked);

@@ -3,7 +3,7 @@ import { wordList } from './wordList';
 /** Words after which a number is a phone, whatever its format. */
 export const PHONE_LABELS = wordList(`
   phone, telephone, tel, ph, mobile, mob, cell, cellphone, landline, hotline, fax, hp, contact, direct line
-  call, call me, call us, ring, text, dial, reach me, sms, whatsapp, zalo, viber, telegram, wechat
+  call, call me, call us, ring, text, txt, dial, reach me, sms, whatsapp, zalo, viber, telegram, wechat
   điện thoại, đt, sđt, đtdđ, dđ, di động, máy bàn, số máy, liên hệ, liên lạc, lh, gọi, qua số
 `);
 

@@ -13,6 +13,7 @@ export const OTHER_FAMILY_NAMES = wordList(`
   Thạch, Tăng, Từ, Văn, Vi, Đàm, Đậu, Đồng, Diệp, Giang, Hứa, Khổng, Khúc, Khuất, Kim, Liêu, Âu, Bạch, Bế
   Cù, Chung, Giáp, Hàn, Sầm, Sơn, Thiều, Tiêu, Uông, Vàng, Giàng, Biện, Bành, Cấn
   Chử, Danh, Doãn, Dư, Hạ, Kha, Khương, Lăng, Lều, Lỗ, Mạch, Ngụy, Nhâm, Nhữ, Ôn, Thẩm, Trà, Trầm, Vưu
+  Lèo, Siu, Sùng
 `);
 
 /** Common Vietnamese middle and given names, for when the family name is rare or left out. */
@@ -25,6 +26,11 @@ export const VIETNAMESE_GIVEN_NAMES = wordList(`
   Quốc, Quý, Quyên, Quỳnh, Sang, Sơn, Tài, Tâm, Tân, Thái, Thắng, Thanh, Thảo, Thế, Thị, Thiện, Thịnh, Thu
   Thuận, Thương, Thùy, Tiến, Toàn, Trâm, Trân, Trang, Trí, Trinh, Trọng, Trúc, Trung, Trường, Tú, Tuấn, Tùng
   Tuyền, Tuyết, Uyên, Văn, Việt, Vinh, Vũ, Vy, Xuân, Yến
+`);
+
+/** After any other syllable, a capitalised "Thi" is the middle name Thị. */
+export const WORDS_BEFORE_THI = wordList(`
+  siêu, đô, tiếp, giám, hiển, chỉ, kỳ, cuộc, hội, đề, dự, luyện, thực, khả, đội, thợ, chấm, điểm, viên
 `);
 
 /** Common given names. They back up a layout that suggests a name, and are never enough alone. */
@@ -63,6 +69,9 @@ export const GIVEN_NAMES = wordList(`
   Tariq, Teresa, Tessa, Thabo, Theo, Theresa, Thomas, Tim, Timothy, Tina, Tobias, Tom, Tomas, Tomasz, Tony
   Tracy, Trevor, Tyler, Valerie, Vanessa, Veronica, Victor, Victoria, Vikram, Vincent, Walter, Wayne, Wei
   Wendy, William, Yasmin, Yuki, Yusuf, Yvonne, Zachary, Zainab, Zara, Zoe
+  Abby, Barb, Becca, Becky, Bev, Brad, Cathy, Deb, Debbie, Doug, Eddie, Ellie, Fred, Geoff, Jackie, Jen, Jess
+  Jill, Jimmy, Jo, Jon, Kathy, Larry, Liz, Maggie, Mandy, Meg, Mick, Ollie, Pam, Pete, Phil, Poppy, Rick, Ron
+  Rosie, Shane, Steph, Sue, Terry, Todd, Trish, Vicky, Zach
 `);
 
 /** Written in lower case inside a name. */
@@ -81,24 +90,26 @@ export const KIN_TITLES = wordList(`anh, chị, ông, bà, thầy, cô`);
 
 /** More often something else, so they also need a family name, a job title or a contact. */
 export const DOUBTFUL_KIN_TITLES = wordList(`
-  a, a., c, c., chú, bác, em, bạn, bác sĩ, tiến sĩ, thạc sĩ, luật sư
+  a, a., c, c., e, e., chú, bác, thím, sếp, em, bạn, bác sĩ, tiến sĩ, thạc sĩ, luật sư
 `);
 
 /** Words in which the second syllable only looks like a kin title. */
 export const FALSE_KIN_TITLES = wordList(`
   tiếng Anh, nước Anh, hình ảnh, nhiếp ảnh, điện ảnh, chứng chỉ, địa chỉ, tiêu chí, tạp chí, báo chí
   tín chỉ, thứ ba, giải ba, quảng bá, phố cổ, sự cố, trẻ em, ghi chú, làm chủ, cấp bậc, miền Bắc, cơ bản
-  Nhật Bản, phiên bản, trưởng ban, phòng ban, địa bàn, máy bàn
+  Nhật Bản, phiên bản, trưởng ban, phòng ban, địa bàn, máy bàn, xuất bản, văn bản, kịch bản, mua bán, ủy ban
 `);
 
-/** What follows one of these labels is the writer's own name, or a part of it. */
+/** What follows one of these labels is the name of the writer or a parent, or a part of it. */
 export const OWN_NAME_LABELS = wordList(`
   name, full name, first name, middle name, last name, given name, given names, family name, surname, forename
   preferred name, legal name, nickname, candidate, candidate name, applicant, applicant name
   name of applicant, signed, signature
   họ và tên, họ & tên, họ tên, họ, tên, tên đệm, tên đầy đủ, tên thường gọi, tên gọi khác, tên tiếng Anh
   bí danh, ứng viên, tên ứng viên, họ tên ứng viên, họ và tên ứng viên, họ và tên khai sinh, tôi tên là
-  tên tôi là, tôi tên, tên em là, em tên là
+  tên tôi là, tôi tên, tên em là, em tên là, tên lót, chữ lót, họ lót, họ đệm, bút danh, nghệ danh, biệt danh
+  tên khai sinh, maiden name, pen name, stage name, forenames, họ tên cha, họ tên bố, họ tên mẹ, họ và tên cha
+  họ và tên bố, họ và tên mẹ
 `);
 
 /** Labels of forms, which may have no colon. */
@@ -122,12 +133,12 @@ export const PERSON_LABELS = wordList(`
 export const INTRODUCTIONS = wordList(`
   my name is, my name's, known as, i go by, tên là, tên tôi là, tên em là, tên mình là, tôi tên, em tên
   mình tên, ask for, speak to, speak with, talk to, chat with, chat to, attention of, referred by
-  supervised by, mentored by, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
+  supervised by, mentored by, recommended by, under chef, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
 `);
 
 /** In a sentence, a name often follows these, and so does an employer or a job title. */
 export const PERSON_CUES = wordList(`
-  i am, i'm, this is, dear, hi, hello, contact, call, ring, phone, text, email, e-mail, message, dm, ping
+  i am, i'm, this is, dear, hi, hello, contact, call, ring, phone, text, txt, sms, email, e-mail, message, dm, ping
   reach out to, in touch with, write to, alongside, attn, c/o, report to, reports to, reporting to
   reported to, led by, signed, written by, vitae of, resume of, cv of, tôi là, em là, mình là, liên hệ
   liên hệ với, lh, gặp, gọi, nhắn, inbox, ib, zalo, gửi cho, gửi về, gửi tới, đồng nghiệp, tôi, em

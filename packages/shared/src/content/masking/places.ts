@@ -15,7 +15,7 @@ export const HOME_CUES = wordList(`
 
 /** After these, a house number and any two names are enough. */
 export const PLACE_CUES = wordList(`
-  at, office, venue, location, tại, ở, về, đến, địa điểm, làm việc, văn phòng, trụ sở
+  at, office, venue, location, tại, ở, về, đến, ghé, tới, cơ sở, cs1, cs2, cs3, địa điểm, làm việc, văn phòng, trụ sở
 `);
 
 /** Their full stop ends no sentence. */
@@ -24,6 +24,9 @@ export const ABBREVIATIONS = wordList(`
 `);
 
 export const ALLEYS = wordList(`ngõ, ngách, hẻm, kiệt, số nhà`);
+
+/** A code such as LK12-08 before one of these is a house or a flat. */
+export const HOUSING_ESTATES = wordList(`khu đô thị, kđt, khu dân cư, kdc, chung cư, cư xá, khu tập thể`);
 
 export const STREET_TYPES = wordList(`
   street, st, road, rd, avenue, ave, av, boulevard, blvd, lane, ln, drive, dr, court, ct, crescent, cres
@@ -76,7 +79,9 @@ export const REGIONS = wordList(`
   Thái Nguyên, Thanh Hóa, Tiền Giang, Trà Vinh, Tuyên Quang, Vĩnh Long, Vĩnh Phúc, Yên Bái
   Thủ Đức, Biên Hòa, Nha Trang, Đà Lạt, Quy Nhơn, Hạ Long, Hội An, Buôn Ma Thuột, Dĩ An, Thủ Dầu Một, Phú Quốc
   Phan Thiết, Ba Đình, Hoàn Kiếm, Đống Đa, Cầu Giấy, Thanh Xuân, Hai Bà Trưng, Hà Đông, Long Biên, Tây Hồ
-  Từ Liêm, Bình Thạnh, Gò Vấp, Phú Nhuận, Tân Bình, Tân Phú, Bình Tân, Nhà Bè, Hóc Môn, Bình Chánh
+  Từ Liêm, Bình Thạnh, Gò Vấp, Phú Nhuận, Tân Bình, Tân Phú, Bình Tân, Nhà Bè, Hóc Môn, Bình Chánh, Củ Chi, Cần Giờ
+  Đông Anh, Sóc Sơn, Mê Linh, Đan Phượng, Thạch Thất, Chương Mỹ, Thường Tín, Sơn Trà, Ngũ Hành Sơn, Liên Chiểu
+  Ninh Kiều, Cái Răng, Bến Cát, Tân Uyên, Nhơn Trạch, Trảng Bom, Bến Lức, Cam Ranh, Mỹ Tho, Rạch Giá, Pleiku
   Việt Nam, Vietnam, UK, United Kingdom, England, Scotland, Wales, Ireland, USA, United States, Canada
   Australia, New Zealand, NZ, Singapore, India, Malaysia, Philippines, South Africa, Nigeria, Kenya, Hong Kong
   Japan, Korea, Germany, France, Spain, Italy, Netherlands, UAE

@@ -68,6 +68,7 @@ export const ORGANISATION_SUFFIXES = wordList(`
   partners, pharmacy, plc, polytechnic, prize, properties, pte, pty, recruitment, resort, restaurant
   scholarship, school, services, society, software, solicitors, solutions, sons, staffing, store, stores
   studio, studios, systems, team, technologies, theatre, trading, trucking, trust, university, ventures
+  bursary, cup, festival, fund, marathon, medal, week
 `);
 
 /** What is named after one of these is a body or a landmark, even when it bears a person's name. */
@@ -76,7 +77,17 @@ export const ORGANISATION_PREFIXES = wordList(`
   đại học, đh, cao đẳng, học viện, trung cấp, tiểu học, mầm non, trung tâm, bệnh viện, phòng khám, nha khoa
   nhà thuốc, nhà hàng, khách sạn, cửa hàng, siêu thị, nhà sách, nhà máy, xí nghiệp, hợp tác xã, thương hiệu
   học bổng, giải thưởng, cuộc thi, câu lạc bộ, công trình, dự án, công viên, sân bay, bảo hiểm, chứng khoán
-  phân phối, bảo tàng, nhà hát, điện máy
+  phân phối, bảo tàng, nhà hát, điện máy, nhà xuất bản, nxb, tạp chí, tòa soạn, khu nghỉ dưỡng, khu du lịch
+  thẩm mỹ viện, nhà xe, tiệm vàng, nông trường
+`);
+
+/** Large employers and recruitment agencies whose whole name is a person's. */
+export const EPONYMOUS_EMPLOYERS = wordList(`
+  Michael Page, Robert Half, Robert Walters, Harvey Nash, Nigel Frank, Oliver James, Alexander Mann
+  John Lewis, Ted Baker, Paul Smith, Ralph Lauren, Hugo Boss, Michael Kors, Louis Vuitton, Kate Spade
+  Oliver Wyman, Charles Schwab, Edward Jones, Raymond James, John Hancock, John Deere, Philip Morris
+  Thomas Cook, William Hill, Tim Hortons, David Jones, David Lloyd, Harvey Norman, John Holland, James Hardie
+  Robert Bosch, Julius Baer, Nguyễn Kim, Trần Anh, Phan Vũ, Hoàng Anh Gia Lai, Mai Linh, Lê Bảo Minh
 `);
 
 /** Right before a name, these make it a place or a thing. */
@@ -94,6 +105,9 @@ export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ce
 /** Fields of work, tools and other words that are often capitalised and are nobody's name. */
 export const OTHER_WORDS = wordList(`
   pm, clients, customers, patients, students, suppliers, targets, users, managers, engineers, directors
+  abap, autocad, azure, bim, cnc, crm, devops, erp, fico, fmcg, fullstack, hgv, hse, hvac, ios, mep, oracle
+  php, qc, sap
+  anytime, daytime, direct, evening, evenings, fax, home, landline, main, preferred, switchboard, weekends
   account, accounting, accounts, address, adobe, age, analysis, analytics, and, android, apache, apply, at
   audit, available, aws, bachelor, backend, banking, birth, brand, budget, business, call, care, careers
   cell, certified, chartered, chinese, citizen, civil, client, clinical, cloud, commercial, community

@@ -1,8 +1,8 @@
 import { PHONE_LABELS } from '../../content/masking/contacts';
 import * as places from '../../content/masking/places';
 import type { Span } from '../text';
-import { CONTACT, NEXT_LABEL } from './layout';
-import { anyOf, textAfter, textBefore } from './patterns';
+import { CONTACT, isBesideContact, NEXT_LABEL } from './layout';
+import { anyOf, matched, textAfter, textBefore } from './patterns';
 import { findPhrase, isAllVietnamese, JOBS, mentions, NEVER_PLACES, wordsOf } from './vocabulary';
 
 /**
@@ -33,8 +33,8 @@ const LABEL = String.raw`${NEXT_LABEL}|${anyOf(PHONE_LABELS, ['email', 'e-mail']
 const SHORTENED = String.raw`(?:${ABBREVIATION}|(?<![a-z] )St|(?:St|Rd|Ave|Dr|Blvd|Ln|Ct)(?=\. (?:#|Apt|Unit|Suite|[NS][EW]\b)))\. ?`;
 const NAME_OR_NUMBER = String.raw`(?:[A-Z#]|[pq]?\d)(?:['/.-]?\w|(?<=\d),\d){0,30}`;
 const LOWER_CASE_SUFFIX = String.raw`(?:street|road|floor|ward|district|city|province)\b`;
-const WORD = `(?!${LABEL})(?:${SHORTENED}){0,2}(?:${KEYWORD} ){0,3}(?:${NAME_OR_NUMBER}|${LOWER_CASE_SUFFIX})`;
-const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${WORD}(?: ${WORD}){0,13}`, 'g');
+export const ADDRESS_WORD = `(?!${LABEL})(?:${SHORTENED}){0,2}(?:${KEYWORD} ){0,3}(?:${NAME_OR_NUMBER}|${LOWER_CASE_SUFFIX})`;
+const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${ADDRESS_WORD}(?: ${ADDRESS_WORD}){0,13}`, 'g');
 
 const NUMBER = String.raw`(?<![\w.,/:-])#?(?:[A-Z]{1,2}(?:\d{0,2}\.)?)?\d{1,5}(?:[Bb]is|[A-Za-z]\d?)?(?:[/-]\w{1,5}){0,3}`;
 const NOT_A_DATE = String.raw`(?!(?:\d\d?[/-]){0,2}(?:19[5-9]|20[0-3])\d\b)`;
@@ -44,8 +44,9 @@ const STREET = new RegExp(
   [
     String.raw`${NOT_A_DATE}${NUMBER} (?:[A-Z\d][\w'.-]* ){1,4}(?=[A-Z]|street|road)${STREET_TYPE}\b`,
     // A house number can look like a year, but "2019 Baker Street Media" is a job.
-    String.raw`^\d{4} (?:[A-Z\d][\w'.-]* ){1,4}${STREET_TYPE}(?:$| [NSEW]{1,2}\b| (?:North|South|East|West|#|${UNIT_ID}))`,
+    String.raw`^\d{4} (?!The |An? )(?:[A-Z\d][\w'.-]* ){1,4}${STREET_TYPE}(?:$| [NSEW]{1,2}\b| (?:North|South|East|West|#|${UNIT_ID}))`,
     String.raw`${NOT_A_DATE}${NUMBER} ${STREET_PREFIX} (?:so |d[eu][ls]? |la )*[A-Z\d]`,
+    String.raw`(?=[A-Z])${NUMBER} ${anyOf(places.HOUSING_ESTATES)} [A-Z]`,
     String.raw`\b${anyOf(places.ALLEYS)} ${NOT_A_DATE}${NUMBER} (?:${STREET_PREFIX} )?[A-Z]`,
     String.raw`^(?:Calle|Avenida|Carrer|Viale|Jalan) \w|^Rua d[aeo]s? |^(?:Rua|Via) [A-Za-z ]{3,30} \d+$`,
     String.raw`\b[A-Z][a-z]{2,20}(?:[ -]?[Ss]trasse|weg|gasse|platz|allee|straat|gracht|laan|gatan) \d`,
@@ -64,7 +65,9 @@ export const POSTCODE = new RegExp(
   ].join('|'),
 );
 
-const SPOT = new RegExp(String.raw`${UNIT_ID}|^${NOT_A_DATE}${NUMBER} (?:[A-Z]|${KEYWORD} )`);
+export const SPOT = new RegExp(
+  String.raw`${UNIT_ID}|^${NOT_A_DATE}${NUMBER} (?:[A-Z]|(?!(?:tinh|huyen|quan|xa|thanh pho) [A-Z])${KEYWORD} )`,
+);
 const LOCALITY = new RegExp(
   [
     String.raw`^(?:${anyOf(places.LOCALITY_PREFIXES)} |${STREET_PREFIX} |P\. ?|P(?=\d))(?:so |khu )?[A-Z\d]`,
@@ -72,7 +75,7 @@ const LOCALITY = new RegExp(
     String.raw`^(?:Ward|Hamlet) \d`,
   ].join('|'),
 );
-const NUMBER_AND_NAME = new RegExp(String.raw`${NOT_A_DATE}${NUMBER}((?: [A-Z][A-Za-z]*){2})`);
+const NUMBER_AND_NAME = new RegExp(String.raw`(?<![Tt]op )${NOT_A_DATE}${NUMBER}((?: [A-Z][A-Za-z]*){2})`);
 const HOUSE_NUMBER = new RegExp(String.raw`^${NOT_A_DATE}(?:${NUMBER}|[A-Z]{1,2}\d{0,2}[.-]\d[\d.]{1,5})$`);
 
 const AREA = new RegExp(
@@ -98,8 +101,10 @@ function findSpot(part: string): number {
 const COUNTED_THINGS = /^ [a-z]{4,}s\b/;
 
 function kindOf(part: string, hasSpot: boolean, before: string, after: string): AddressPart['kind'] {
-  if (STREET.test(part) && !/\b(?:an?|the|our) $/.test(before) && !COUNTED_THINGS.test(after))
-    return 'street';
+  if (STREET.test(part) && !/\b(?:an?|the|our) $/.test(before) && !COUNTED_THINGS.test(after)) {
+    // "2019 Coronation Street" may be a dated credit, so it needs a contact or a wider place beside it.
+    return /^20[0-3]\d \D*$/.test(part) && !isBesideContact(before, after) ? 'spot' : 'street';
+  }
   if (POSTCODE.test(part)) return 'postcode';
   const words = wordsOf(part);
   const ordinary = findPhrase(words, NEVER_PLACES);
@@ -110,26 +115,44 @@ function kindOf(part: string, hasSpot: boolean, before: string, after: string): 
   if (hasSpot && (!isLocality || SPOT.test(part))) return 'spot';
   if (isLocality) return 'locality';
   if (isArea) return 'area';
+  const opensSentence = words.length === 1 && /^ [a-z]/.test(after);
+  if (opensSentence && (isAllVietnamese(part) || part.endsWith('ed'))) return 'other';
   if (after.startsWith(',') && HOUSE_NUMBER.test(part)) return 'spot';
   return /\b(?:19|20)\d\d$/.test(part) || !/[A-Z]|^\d{4,6}$/.test(part) ? 'other' : 'name';
 }
 
+const UP_TO_POSTCODE = new RegExp(
+  String.raw`^.*(?:${POSTCODE.source})(?:-\d{4})?(?= (?!${REGION}$)[A-Z][A-Za-z])`,
+);
+const UP_TO_STREET_TYPE = new RegExp(
+  String.raw`^\d\S* (?:\S+ ){1,3}?${STREET_TYPE}(?: [NSEW]{1,2})?(?= [A-Z])`,
+);
+const YEAR = /\b(?:19[89]|20[0-3])\d ?[-)]/;
+
+/** Removes a neighbouring column's words from `part`: "65 Laurier Ave W Santini LLP, 2015-2018". */
+function trimPart(part: string, after: string): string {
+  if (!/\d.* /.test(part)) return part;
+  const street = matched(UP_TO_STREET_TYPE, part);
+  const rest = part.slice(street.length);
+  const isJobEntry = street !== '' && (mentions(rest, JOBS) || YEAR.test(rest + matched(/^.*/, after)));
+  return isJobEntry ? street : matched(UP_TO_POSTCODE, part) || part;
+}
+
+/** A wrapped sentence may break between a keyword and its name, leaving "duong" at the end of a line. */
+const PART_SEPARATOR = new RegExp(String.raw`^(?:\.? ?[,\n-][ \n]?|,? (?=[a-z])${KEYWORD}\n)$`);
+
 /** Runs of parts with only a comma, a dash or a line end between them. */
 export function findPartRuns(text: string): AddressPart[][] {
   const runs: AddressPart[][] = [];
-  for (const { 0: words, index } of text.matchAll(PART)) {
+  for (const { 0: match, index } of text.matchAll(PART)) {
+    const words = trimPart(match, textAfter(text, index + match.length, 16));
     const spot = findSpot(words);
     const start = index + Math.max(spot, 0);
     const end = index + words.length;
-    const kind = kindOf(
-      text.slice(start, end),
-      spot >= 0,
-      textBefore(text, start, 5),
-      textAfter(text, end, 20),
-    );
+    const kind = kindOf(text.slice(start, end), spot >= 0, textBefore(text, start), textAfter(text, end));
     const run = runs.at(-1);
     const gap = text.slice(run?.at(-1)?.end, index);
-    if (run && /^\.? ?[,\n-][ \n]?$/.test(gap)) run.push({ start, end, kind });
+    if (run && PART_SEPARATOR.test(gap)) run.push({ start, end, kind });
     else runs.push([{ start, end, kind }]);
   }
   return runs;

@@ -2,10 +2,12 @@ import { ADDRESS_LABELS, HOME_CUES, PLACE_CUES } from '../../content/masking/pla
 import type { Span } from '../text';
 import type { AddressPart } from './addressParts';
 import { endsCell, isBesideContact, startsCell } from './layout';
-import { anyOf, textAfter, textBefore } from './patterns';
+import { anyOf, matched, textAfter, textBefore } from './patterns';
+import { isAllVietnamese } from './vocabulary';
 
 const AFTER_HOME_CUE = new RegExp(String.raw`\b${anyOf(HOME_CUES)}:?\s$`);
 const AFTER_PLACE_CUE = new RegExp(String.raw`\b${anyOf(PLACE_CUES, ADDRESS_LABELS)}:?\s$`);
+const UNFINISHED_LINE = /(?:,| (?!street|road|floor|ward|district|city|province)[a-z]+)\n$/;
 
 /** How much each kind of part says that a run of them is an address. */
 const WEIGHTS = { street: 3, postcode: 3, spot: 2, locality: 1, area: 1, name: 0.5, other: 0 };
@@ -22,9 +24,9 @@ function opensLine(text: string, { start }: Span): boolean {
   return start === 0 || text[start - 1] === '\n';
 }
 
-/** A line end parts things, unless a comma before it says that the address goes on. */
+/** A line end parts things, unless a comma or a keyword before it says that the address goes on. */
 function startsAfresh(text: string, part: Span): boolean {
-  return opensLine(text, part) && text[part.start - 2] !== ',';
+  return opensLine(text, part) && !UNFINISHED_LINE.test(textBefore(text, part.start, 12));
 }
 
 /** After the city, a new line belongs to the address only if it holds a wider place or the postcode. */
@@ -54,15 +56,29 @@ function weigh(parts: AddressPart[]): number {
   return parts.slice(0, end).reduce((sum, { kind }) => sum + WEIGHTS[kind], 0);
 }
 
+/** Vietnamese capitalises consecutive syllables only in proper names, so these need no list of places. */
+function countVietnameseNames(text: string, parts: AddressPart[]): number {
+  return parts
+    .map(({ start, end }) => matched(/\b[A-Z][a-z]+ [A-Z][a-z]+$/, text.slice(start, end)))
+    .filter((name) => name !== '' && isAllVietnamese(name)).length;
+}
+
+/** A house number followed by unknown places: "at 6 Le Loi", "6 Le Loi, Cam Hai, Cam Lam". */
+function isNumberedAddress(text: string, parts: AddressPart[]): boolean {
+  const [first] = parts;
+  if (first?.kind !== 'spot') return false;
+  const nameCount = countVietnameseNames(text, parts);
+  const isCued = AFTER_PLACE_CUE.test(textBefore(text, first.start, 20));
+  return isCued ? parts.length > 1 || nameCount > 0 : nameCount >= 3;
+}
+
 /** The addresses in a run. A labelled value that ends inside it is one, and may go on below. */
 export function findInRun(text: string, run: AddressPart[], labelledEnds: Set<number>): Span[] {
   return run.flatMap((first, index) => {
     const isLabelled = labelledEnds.has(first.end);
     if (!isLabelled && (isUnknown(first) || first.kind === 'area')) return [];
     const parts = gather(text, run.slice(index, index + MOST_PARTS));
-    const isCued =
-      first.kind === 'spot' && parts.length > 1 && AFTER_PLACE_CUE.test(textBefore(text, first.start, 20));
-    if (!isLabelled && !isCued && weigh(parts) < ENOUGH_WEIGHT) return [];
+    if (!isLabelled && weigh(parts) < ENOUGH_WEIGHT && !isNumberedAddress(text, parts)) return [];
     // With no house number, what comes just before is the town or the name of the house.
     const previous = run[index - 1];
     const hasName =

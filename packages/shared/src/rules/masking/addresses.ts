@@ -7,7 +7,8 @@ import {
   UNITS,
 } from '../../content/masking/places';
 import type { Span } from '../text';
-import { ABBREVIATION, findPartRuns, POSTCODE, REGION } from './addressParts';
+import { findColumnAddresses } from './addressColumns';
+import { ABBREVIATION, findPartRuns, POSTCODE, REGION, SPOT } from './addressParts';
 import { findHomeAreas, findInRun } from './addressRuns';
 import { CELL_EDGES, isBesideContact, labelPattern, readValue, startsCell } from './layout';
 import { isFamiliarName } from './nameShape';
@@ -66,7 +67,11 @@ function isRowOfPlaces(cell: string, before: string, after: string, isCv: boolea
   if (!NAMES_ONLY.test(cell) || mentions(cell.replace(/^\w+ \d+,/, ''), NEVER_PLACES)) return false;
   if (isFamiliarName(matched(/^[^,\d]*(?=,)/, cell))) return false;
   if (isCv && WITH_POSTCODE.test(cell)) return true;
-  const isNumbered = isCv && startsCell(before) && NUMBERED_PLACE.test(cell) && !mentions(cell, NEVER_PLACES);
+  const isNumbered =
+    (isCv || cell.search(SPOT) === 0) &&
+    startsCell(before) &&
+    NUMBERED_PLACE.test(cell) &&
+    !mentions(cell, NEVER_PLACES);
   return (isNumbered || WITH_REGION.test(cell)) && isBesideContact(before, after.replace(/^\n\d{5} .*/, ''));
 }
 
@@ -88,12 +93,22 @@ function findWholeCells(text: string, isCv: boolean): Span[] {
   });
 }
 
+const LOWER_CASE_TAIL = new RegExp(String.raw`^(?:,? [a-z]+){0,6},? (?=[a-z])${REGION}\b`);
+
+/** Extends `span` over trailing places typed in lower case: "45/2 duong so 8 linh trung thu duc". */
+function extendToRegion(text: string, span: Span): Span {
+  const isLowerCase = !/[A-Z]/.test(text.slice(span.start, span.end));
+  return isLowerCase
+    ? { ...span, end: span.end + matched(LOWER_CASE_TAIL, textAfter(text, span.end)).length }
+    : span;
+}
+
 export function findAddresses(text: string, isCv: boolean): Span[] {
   const labelled = findLabelled(text, isCv);
   const labelledEnds = new Set(labelled.map(({ end }) => end));
   const unlabelled = findPartRuns(text).flatMap((run) => [
-    ...findInRun(text, run, labelledEnds),
+    ...findInRun(text, run, labelledEnds).map((span) => extendToRegion(text, span)),
     ...(isCv ? findHomeAreas(text, run) : []),
   ]);
-  return [...labelled, ...unlabelled, ...findWholeCells(text, isCv)];
+  return [...labelled, ...unlabelled, ...findWholeCells(text, isCv), ...findColumnAddresses(text)];
 }

@@ -9,8 +9,11 @@ const HANDLE =
   /(?<=[/@]|: |\/in\/\n|\.com\/\n)(?:live:)?[\w%](?:-\n(?=[a-z\d])|[\w%.-]){0,60}[\w%](?![\w%-]|[.:]?\/\S|\.\w)|(?<![\w%-])[\w%-]{3,60}(?=[./]\w)/g;
 const PERSONAL_PROFILE = /linkedin(?:\.com)?:? ?\/(?:in|pub)\/\n?$/i;
 const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: )@?$`);
-const IN_LINK = new RegExp(String.raw`(?:[/@]\n?|www\.|${SITE}: )$`);
-const BEFORE_ENDING = new RegExp(String.raw`^(?:\.[a-z]+)?\.(?:${anyOf(DOMAIN_ENDINGS)}|[a-z]{4,12})\b|^/`);
+const IN_LINK = new RegExp(
+  String.raw`(?:(?:\.[a-z]{2}\S*|:/|\bin|${SITE}|\s)/\n?|@\n?|www\.|${SITE}: )$`,
+  'i',
+);
+const BEFORE_ENDING = new RegExp(String.raw`^(?:\.[a-z]+)?\.(?:${anyOf(DOMAIN_ENDINGS)}|[a-z]{4,12})\b`);
 const SHORTEST_TRACE = 5;
 const LONGEST_TRACE = 24;
 
@@ -31,7 +34,7 @@ export function findNamesInLinks(text: string, names: string[], isCv: boolean): 
     names.flatMap((name) => [...handlesOf(name), ...wordsOf(name).filter((word) => !isVietnamese(word))]),
   );
   return [...text.matchAll(HANDLE)].flatMap(({ 0: handle, index }) => {
-    const [before, after] = [textBefore(text, index, 24), textAfter(text, index + handle.length, 24)];
+    const [before, after] = [textBefore(text, index, 48), textAfter(text, index + handle.length, 24)];
     const isProfile =
       PERSONAL_PROFILE.test(before) ||
       (isCv && ANY_PROFILE.test(before) && !/^(?:[./]\w| [a-z])/.test(after));

@@ -31,3 +31,8 @@ export function hasContact({ after }: Mention): boolean {
 export function hasJobTitle({ after }: Mention): boolean {
   return mentions(matched(/^(?:,| -| \()(?! (?:and|or|but|then) ) ?([\w& -]{1,40})/, after), JOBS);
 }
+
+/** A name and a job title with a year beside them are a past employer. */
+export function isDated({ before, after }: Mention): boolean {
+  return /\b(?:19|20)\d\d\b/.test(before.slice(before.lastIndexOf('\n') + 1) + matched(/^.*\n?.*/, after));
+}

@@ -18,6 +18,7 @@ export const COMMON_FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES);
 export const GIVEN_NAMES = foldedSet(people.GIVEN_NAMES);
 const FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES, people.OTHER_FAMILY_NAMES);
 const VIETNAMESE_GIVEN_NAMES = foldedSet(people.VIETNAMESE_GIVEN_NAMES);
+const WORDS_BEFORE_THI = foldedSet(people.WORDS_BEFORE_THI);
 const PLACES = foldedSet(REGIONS);
 
 export const TITLE = String.raw`${anyOf(people.TITLES)}(?:\. ?| )`;
@@ -89,6 +90,7 @@ export function isFamiliarName(name: string): boolean {
 /** A Vietnamese name whose family name is rare or left out. */
 export function hasGivenNames(name: string): boolean {
   const words = wordsOf(name);
+  if (words.length > 2 && words[1] === 'thi' && !WORDS_BEFORE_THI.has(words[0] ?? '')) return true;
   return words.slice(words.length > 2 ? 1 : 0).every((word) => VIETNAMESE_GIVEN_NAMES.has(word));
 }
 

@@ -1,52 +1,19 @@
 import type { Span } from '../text';
+import { buildEmailOwnerTest } from './emailOwner';
 import { findNamesInLinks } from './links';
 import { findAlias, findCompanions } from './nameNeighbours';
 import { findRepeats } from './nameRepeats';
 import { findAnnouncedNames, findLabelledNames } from './namesByCue';
 import { findNamesByLayout } from './namesByLayout';
-import {
-  couldBeName,
-  handlesOf,
-  isClosedUpHeading,
-  isFamiliarName,
-  readName,
-  titleLength,
-} from './nameShape';
+import { couldBeName, isClosedUpHeading, isFamiliarName, readName, titleLength } from './nameShape';
+import { findInformalNames } from './namesInformal';
 import { findNamesInProse } from './namesInProse';
-import { isAllVietnamese, isVietnamese, ORDINARY, wordsOf } from './vocabulary';
+import { isAllVietnamese } from './vocabulary';
 
 interface NameClues {
   isCv: boolean;
   likelyName: string;
   emails: string[];
-}
-
-const SHORTEST_END = 6;
-
-/** The beginnings and endings of a mailbox, since "tinpagaduan" is Cristina Pagaduan's. */
-function endsOf(mailbox: string): string[] {
-  return Array.from(mailbox.slice(SHORTEST_END), (_, extra) => [
-    mailbox.slice(0, SHORTEST_END + extra),
-    mailbox.slice(-SHORTEST_END - extra),
-  ]).flat();
-}
-
-/** Tells whether a name is the one that an e-mail address of the document was made from. */
-function emailOwnerTest(emails: string[]): (name: string) => boolean {
-  const mailboxes = new Set(
-    emails.flatMap((email) => {
-      const words = wordsOf(email.replace(/\n|[@[( ][^]*/g, '')).filter((word) => !ORDINARY.has(word));
-      return [words.join(''), ...words];
-    }),
-  );
-  const traces = new Set([...mailboxes].flatMap((mailbox) => [mailbox, ...endsOf(mailbox)]));
-  return (name) => {
-    if (traces.size === 0) return false;
-    const words = wordsOf(name);
-    if (words.length === 1) return name.length > 7 && mailboxes.has(name.toLowerCase());
-    const rareWords = words.filter((word) => word.length > 3 && !isVietnamese(word));
-    return [...handlesOf(name), ...rareWords].some((handle) => traces.has(handle));
-  };
 }
 
 function readLikelyName(largest: string): string {
@@ -59,7 +26,7 @@ function readLikelyName(largest: string): string {
 }
 
 export function findNames(text: string, { isCv, likelyName, emails }: NameClues): Span[] {
-  const ownsEmail = emailOwnerTest(emails);
+  const ownsEmail = buildEmailOwnerTest(emails);
   const textOf = ({ start, end }: Span): string => text.slice(start, end);
   // The largest text of a job ad is its title or its employer.
   const largest = isCv ? readLikelyName(likelyName) : '';
@@ -75,6 +42,7 @@ export function findNames(text: string, { isCv, likelyName, emails }: NameClues)
     ...labelled,
     ...inProse,
     ...findAnnouncedNames(text),
+    ...findInformalNames(text),
     ...findNamesByLayout(text, { isCv, ownsEmail, isOwnerKnown }),
   ].flatMap((span) => [span, ...findAlias(text, span)]);
   const names = [...new Set([largest, ...found.map(textOf)])];

@@ -1,7 +1,7 @@
 import * as people from '../../content/masking/people';
 import type { Span } from '../text';
-import { CONTACT, endsCell, labelPattern, REACHED_AT, readValue, startsCell } from './layout';
-import { hasContact, hasJobTitle, type Mention, readMention } from './mention';
+import { endsCell, labelPattern, REACHED_AT, readValue, startsCell } from './layout';
+import { hasContact, hasJobTitle, isDated, type Mention, readMention } from './mention';
 import {
   couldBeName,
   GIVEN_NAMES,
@@ -57,6 +57,16 @@ function isLikelyPerson(mention: CuedMention): boolean {
   return hasContact(mention) || hasJobTitle(mention) || (isShapedLikeName && isWholeValue);
 }
 
+const REPORTING_LINE = /\b(?:hiring|line|reporting|direct|immediate|thesis|academic|your|nguoi|vien) $/i;
+
+/** With no colon, "Manager" ends a job title, and the name after it is an employer: "Store Manager | Ted Baker". */
+function followsPersonLabel(mention: CuedMention): boolean {
+  const { before, cue } = mention;
+  const isJobTitle = !cue.includes(':') && mentions(cue, JOBS) && !REPORTING_LINE.test(before);
+  const isEmployer = isJobTitle && !hasContact(mention) && (!startsCell(before) || isDated(mention));
+  return !isEmployer && isLikelyPerson(mention);
+}
+
 function fillsCell(mention: Mention): boolean {
   return startsCell(mention.before) && endsCell(mention.after) && isPerson(mention);
 }
@@ -66,10 +76,13 @@ const FALSE_KIN_TITLE = new RegExp(String.raw`\b${anyOf(people.FALSE_KIN_TITLES)
 
 /** With a capital, a kin title may open any sentence or sit inside a name, as in Ho Chi Minh. */
 function followsKinTitle(mention: CuedMention): boolean {
-  const { before, cue, name } = mention;
+  const { before, cue, name, after } = mention;
   if (!isAllVietnamese(name) || FALSE_KIN_TITLE.test(before.slice(-10) + cue) || isPlace(cue + name))
     return false;
   if (KIN_TITLES.has(cue.trim())) return true;
+  // A degree is usually followed by its subject: "Bac si Nhi khoa", "Thac si Luat".
+  const isSubject = !hasGivenNames(name) || (/^ [a-z]/.test(after) && !REACHED_AT.test(after));
+  if (/ s[iu] $/i.test(cue) && isSubject && !isFamiliarName(name)) return false;
   const opensValue = /^(?:Anh|Chi|Ong|Thay) /.test(cue) && /[:(] ?$/.test(before);
   const isBackedUp = !/^[A-Z]{2}/.test(cue) && (opensValue || hasContact(mention) || hasJobTitle(mention));
   const isInsideName = /^[A-Z]/.test(cue) && /\b(?!Zalo|Gap|Goi)[A-Z][a-z]+ $/.test(before);
@@ -92,7 +105,7 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
   [cuePattern([...people.KIN_TITLES, ...people.DOUBTFUL_KIN_TITLES], ' '), followsKinTitle],
   [cuePattern(people.INTRODUCTIONS), isPerson],
   [cuePattern(people.PERSON_CUES), isLikelyPerson],
-  [labelPattern(anyOf(people.PERSON_LABELS)), isLikelyPerson],
+  [labelPattern(anyOf(people.PERSON_LABELS)), followsPersonLabel],
   [/\b(?:I|Toi), /g, (mention) => isPerson(mention) && mention.after.startsWith(',')],
   [
     cuePattern(people.SIGN_OFFS, String.raw`(?:[,.!:)]\s|\n)(?:\([^()\n]{1,40}\)\n){0,2}`),
@@ -107,30 +120,13 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
   [cuePattern(people.FORM_LABELS, ' '), (mention) => fillsCell(mention) && mention.name.includes(' ')],
 ];
 
-const IN_LOWER_CASE = new RegExp(
-  String.raw`\b((?:anh|chi|mr|ms|mrs|gap)\.? )(?!(?:tiet|nhanh|chi|em|qua|goi|lh)\b)([a-z]+(?: [a-z]+)??)` +
-    String.raw`(?: (?:qua|so|sdt|dt|zalo)){0,2}[ :(-]{1,3}${CONTACT}`,
-  'g',
-);
-
-const MY_SOMEONE = /\b(my (?:name is|[a-z]+) )(([a-z]+)(?: (?!will |would |from )[a-z]{4,})?)\b/g;
-
-/** With no capitals, only the words around a name mark it: "lh chi huong 0933 …", "my manager ruth kerr". */
-function findLowerCaseNames(text: string): Span[] {
-  const related = [...text.matchAll(MY_SOMEONE)].filter(({ 3: given = '' }) => GIVEN_NAMES.has(given));
-  return [...text.matchAll(IN_LOWER_CASE), ...related].flatMap(({ 1: title = '', 2: name = '', index }) =>
-    couldBeName(name) ? [spanAt(index + title.length, name)] : [],
-  );
-}
-
 /** Names that a title, a label or a turn of phrase announces. */
 export function findAnnouncedNames(text: string): Span[] {
-  const cued = CUES.flatMap(([pattern, accepts]) =>
+  return CUES.flatMap(([pattern, accepts]) =>
     Array.from(text.matchAll(pattern), ({ 0: cue, index }) => ({
       ...readMention(text, index + cue.length),
       cue,
       before: textBefore(text, index),
     })).filter((mention) => mention.name && accepts(mention)),
   );
-  return [...cued, ...findLowerCaseNames(text)];
 }

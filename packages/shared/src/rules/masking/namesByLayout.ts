@@ -1,7 +1,17 @@
 import type { Span } from '../text';
+import type { EmailOwnerTest } from './emailOwner';
 import { CONTACT, REACHED_AT, startsCell } from './layout';
+import { isDated, readMention } from './mention';
 import { findNameFields, type NameField } from './nameFields';
-import { GIVEN_NAMES, hasGivenNames, isClosedUpHeading, isClosedUpName, isFamiliarName } from './nameShape';
+import {
+  couldBeName,
+  GIVEN_NAMES,
+  hasGivenNames,
+  isClosedUpHeading,
+  isClosedUpName,
+  isFamiliarName,
+  readName,
+} from './nameShape';
 import { MARKS, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, wordsOf } from './vocabulary';
 
@@ -9,6 +19,7 @@ const TOP_LINES = 8;
 const CONTACT_NEXT = new RegExp(String.raw`^[\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\s?)?${CONTACT}`);
 const CONTACT_IN_BLOCK = new RegExp(String.raw`^(?:.*\n){0,3}.*${CONTACT}`);
 const AFTER_PHONE = new RegExp(String.raw`${MARKS.PHONE} ?(?:\(|- )$`);
+const DATE_RANGE = /\b(?:19|20)\d\d ?(?:-|to|den) ?(?:(?:\w{1,9}[ /])?(?:19|20)\d\d|now|present|nay)\b/i;
 const PAGE_FURNITURE = /^[ |,/-]{1,3}(?:cv|resume|curriculum vitae|(?:page|trang|p\.) ?\d+)\b/i;
 
 /** Two or more capitalised words. Vietnamese ones with no known name among them are some other phrase. */
@@ -20,16 +31,16 @@ function precedesJob({ after }: NameField): boolean {
   return mentions(matched(/^\W*[\w &'-]*/, after), JOBS);
 }
 
-/** A name and a job title with a year beside them are a past employer. */
-function isDated({ before, after }: NameField): boolean {
-  return /\b(?:19|20)\d\d\b/.test(before.slice(before.lastIndexOf('\n') + 1) + matched(/^.*\n?.*/, after));
-}
-
 /** A referee or a recruiter: a name, then a job title or contacts. After a job title comes the employer. */
 function isContactPerson(field: NameField): boolean {
   const { name, before, after, section, line } = field;
   if (AFTER_PHONE.test(before) && /^[A-Z][a-z]/.test(name)) {
-    return isFamiliarName(name) || isAllVietnamese(name) || GIVEN_NAMES.has(name.toLowerCase());
+    return (
+      after.startsWith(')') ||
+      isFamiliarName(name) ||
+      isAllVietnamese(name) ||
+      GIVEN_NAMES.has(name.toLowerCase())
+    );
   }
   if (startsCell(before) && CONTACT_NEXT.test(after) && isFamiliarName(name) && hasGivenNames(name))
     return true;
@@ -85,9 +96,16 @@ function isBanner({ name, after, line, section }: NameField): boolean {
   return standsAlone && name.length > 4 && !isAllVietnamese(name) && !isClosedUpHeading(name);
 }
 
+/** A name in the same column and line as a date range is an employer, even before any section heading. */
+function isInJobEntry({ before, after, line }: NameField): boolean {
+  return line > 1 && DATE_RANGE.test(`${matched(/[^\t\n]*$/, before)} ${matched(/^[^\t\n]*/, after)}`);
+}
+
 /** A CV's own name is near the top, unless a sidebar came out first. The surest guess comes first. */
 function findOwner(fields: NameField[], isKnown: boolean): NameField | undefined {
-  const top = fields.filter(({ line, section }) => line < (section === 'top' ? TOP_LINES : 2));
+  const top = fields.filter(
+    (field) => field.line < (field.section === 'top' ? TOP_LINES : 2) && !isInJobEntry(field),
+  );
   const first = top.find(
     ({ name, line }) => isFamiliarName(name) || (line === 0 && !isKnown && isFullName(name)),
   );
@@ -106,10 +124,31 @@ function findOwner(fields: NameField[], isKnown: boolean): NameField | undefined
   );
 }
 
+/** The name at the start of `text`, ending where upper case changes to another column's mixed case. */
+function readLeadingName(text: string): string {
+  return readName(matched(/^[A-Z][A-Z' -]+(?= [A-Z][a-z])/, text) || text);
+}
+
+/** A name wrapped beside another column: "PHAM TRUNG Tel: …" above "KIEN Email: …". */
+function findWrappedOwner(text: string, ownsEmail: EmailOwnerTest): Span[] {
+  const lineStarts = [...text.matchAll(/.+/g)].slice(0, 3);
+  const rows = lineStarts.map(({ index }) => readMention(text, index, readLeadingName));
+  return rows.flatMap((first, index) => {
+    const second = rows[index + 1];
+    if (!second || !first.name || !couldBeName(second.name) || /^(?::| [a-z])/.test(second.after)) return [];
+    const name = `${first.name} ${second.name}`;
+    const isOneName = isAllVietnamese(name)
+      ? isFamiliarName(name) && hasGivenNames(second.name)
+      : name.split(' ').length === 2 && (isFamiliarName(name) || ownsEmail(name));
+    const hasSameCase = /[a-z]/.test(first.name) === /[a-z]/.test(second.name);
+    return isOneName && hasSameCase && !first.after.startsWith('\n') ? [first, second] : [];
+  });
+}
+
 interface LayoutClues {
   isCv: boolean;
   isOwnerKnown: boolean;
-  ownsEmail: (name: string) => boolean;
+  ownsEmail: EmailOwnerTest;
 }
 
 /** Names that are told by where they stand. */
@@ -121,6 +160,7 @@ export function findNamesByLayout(text: string, { isCv, isOwnerKnown, ownsEmail 
   return [
     ...certain,
     ...(owner ? [owner] : []),
+    ...(isCv ? findWrappedOwner(text, ownsEmail) : []),
     ...fields.filter(isCv ? isInFooter : isSignature),
     ...fields.filter(isContactPerson).filter(isNotEmployer),
   ];

@@ -1,4 +1,6 @@
+import { EPONYMOUS_EMPLOYERS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
+import type { EmailOwnerTest } from './emailOwner';
 import { REACHED_AT } from './layout';
 import { hasContact, hasJobTitle, type Mention, readMention } from './mention';
 import {
@@ -8,7 +10,7 @@ import {
   isFamiliarName,
   namesOrganisation,
 } from './nameShape';
-import { matched } from './patterns';
+import { foldedSet, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, ORDINARY, wordsOf } from './vocabulary';
 
 /** A PDF can glue a name to the heading in capitals before it. */
@@ -19,8 +21,10 @@ const LOOSE_JOB_WORD =
   /\b(?:lead|leader|head|senior|junior|staff|partner|specialist|producer|developer|operator)\b/;
 const HUMAN_SEQUEL =
   /^(?:, (?:who|our|my|your|his|her) | (?:suggested|recommended|referred|told|said|can be) )/;
-const RUNS_THE_SEARCH = /^ (?:is (?:handling|managing|leading) th|will (?:interview|answer|call)\b)/;
+const RUNS_THE_SEARCH =
+  /^ (?:is (?:handling|managing|leading) th|will (?:interview|answer|call)\b|(?:wrote|da viet):)/;
 const OFFER_OF_CONTACT = /^ (?:[(<]|can|will|may|would|is happy)/;
+const EMPLOYERS = foldedSet(EPONYMOUS_EMPLOYERS);
 
 function isJob(words: string): boolean {
   return mentions(words, JOBS) && !LOOSE_JOB_WORD.test(words);
@@ -61,6 +65,7 @@ function isDatedEntry({ before, after }: Mention): boolean {
 /** Wording that an employer fits too, so the name itself must be a familiar one. */
 function isProbablyPerson(mention: Mention, lead: string): boolean {
   const { name, before, after } = mention;
+  if (EMPLOYERS.has(name.toLowerCase())) return false;
   if (hasGivenNames(name) && REACHED_AT.test(after) && !after.startsWith('\n') && !/^[a-z]/.test(lead))
     return true;
   return (
@@ -85,7 +90,7 @@ function isInsidePhrase({ name, after }: Mention, lead: string): boolean {
 }
 
 /** Full names inside a sentence, with nothing to announce them. */
-export function findNamesInProse(text: string, ownsEmail: (name: string) => boolean): Span[] {
+export function findNamesInProse(text: string, ownsEmail: EmailOwnerTest): Span[] {
   const spans: Span[] = [];
   let end = 0;
   for (const { index } of text.matchAll(TWO_WORDS)) {

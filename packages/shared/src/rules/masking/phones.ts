@@ -28,6 +28,7 @@ const MONTH = String.raw`(?:0?[1-9]|1[0-2])`;
 const DAY = String.raw`[0-3]?\d`;
 const DATE_OR_TIME = new RegExp(
   String.raw`^\(?(?:${DAY}([./-])${DAY}\1(?:${YEAR}|\d\d(?!\1))|${MONTH}[./-]${YEAR}(?![.-]\d{4}$)|${MONTH}/\d\d` +
+    String.raw`|${DAY}(?:[./]${DAY})? ?- ?${DAY}/${DAY}|${DAY}\.${MONTH}\.? ?- ?${DAY}\.${MONTH}` +
     String.raw`|${YEAR} ?- ?${YEAR}|[0-2]?\d\.?[03]0 ?- ?[0-2]\d\.?[03]0)(?!\d)`,
 );
 
@@ -57,8 +58,13 @@ function isAmount(number: string, before: string, after: string): boolean {
   return /000[. ]?000(?!\d)/.test(number) || CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
 }
 
+const MOBILE = /^(?:0|84)[35789]\d(?:[ .-]?\d){7}\b/;
+const TAX_CODE_LABEL = /\b(?:mst|thue|nghiep|dkkd|gpkd|so) $/i;
+
 /** Codes are written in one piece, so a number grouped like a phone is one even after "Ref:". */
 function isCode(number: string, before: string): boolean {
+  // With no colon, "VAT" or "account" may only be the last word before a mobile number.
+  if (MOBILE.test(number) && /\w $/.test(before) && !TAX_CODE_LABEL.test(before)) return false;
   return (
     /^(?!\d{3,4}-\d{3}-\d{3,4}$)[\d-]+$/.test(number) && /[\w:#.] ?$/.test(before) && CODE_LABEL.test(before)
   );
@@ -124,7 +130,9 @@ function isInsideCode(before: string, rest: string): boolean {
   );
 }
 
-const EXTENSION = /^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
+/** An extension, or a second number with the same area code: "01632 960123 / 960124". */
+const EXTENSION =
+  /^ ?\/ ?\d{5,6}\b(?![ .-]?\d)|^,? ?(?:(?:ext|x|may le|nhanh)[.:]? ?\d{1,5}\b|\((?:ext|may le)[.:]? ?\d{1,5}\))/i;
 
 /** "208 · 555 · 0139": the bullets that part cells can part digits too. */
 const BULLETED = /(?<![\d.,])\d{3,4}( ?\| ?)\d{3}\1\d{3,4}\b/g;
@@ -140,9 +148,10 @@ export function findPhones(typed: string): Span[] {
   const spans = spansOf(text, SPELLED_OUT);
   let end = -Infinity;
   for (const { index } of text.matchAll(START)) {
-    if (index < end) continue;
-    const before = textBefore(text, index, 30);
     const rest = textAfter(text, index);
+    // A reference code that was read as a phone may have consumed the first group of a mobile number.
+    if (index < end && !MOBILE.test(rest)) continue;
+    const before = textBefore(text, index, 30);
     if (index > end + 1 && isInsideCode(before, rest)) continue;
     const phone = readPhone(before, rest);
     if (!phone) continue;
