@@ -1,7 +1,7 @@
 import type { Span } from '../text';
 import { CONTACT } from './layout';
 import { readName, titleLength } from './nameShape';
-import { matched, spanAt, textAfter, textBefore } from './patterns';
+import { matched, textAfter, textBefore } from './patterns';
 import { JOBS, mentions } from './vocabulary';
 
 /** Words that may be a name, with the text around them. */
@@ -20,7 +20,7 @@ export function readMention(text: string, index: number, read = readName): Menti
   const start = index + titleLength(textAfter(text, index));
   const name = read(textAfter(text, start));
   const after = textAfter(text, start + name.length, REACH_AHEAD);
-  return { ...spanAt(start, name), name, before: textBefore(text, index), after };
+  return { start, end: start + name.length, name, before: textBefore(text, index), after };
 }
 
 export function hasContact({ after }: Mention): boolean {

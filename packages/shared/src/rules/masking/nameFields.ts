@@ -67,10 +67,10 @@ export function findNameFields(text: string): NameField[] {
   let section: Section = 'top';
   return [...text.matchAll(/.+/g)].flatMap(({ 0: content, index: lineStart }, line) => {
     section = sectionOpenedBy(content) ?? section;
-    return Array.from(content.matchAll(FIELD_START), ({ 0: edge, index }) => ({
-      ...readMention(text, lineStart + index + edge.length, index === 0 ? readFirstField : readField),
-      line,
-      section,
-    })).filter(({ name, before, after }) => name && !namesOrganisation(before, after));
+    return Array.from(content.matchAll(FIELD_START), ({ 0: edge, index }) =>
+      readMention(text, lineStart + index + edge.length, index === 0 ? readFirstField : readField),
+    )
+      .filter(({ name, before, after }) => name && !namesOrganisation(before, after))
+      .map((mention) => Object.assign(mention, { line, section }));
   });
 }

@@ -18,12 +18,21 @@ const PLACE_CUE_BEFORE = /\b(?:in|at|near|our|of|from|across|tai|o|quan|tiem|sho
 const RECIPIENT_CUE_BEFORE = /\b(?:cho|hoac|hay|voi|cua|minh|tui|la|ten|hoi|tim|dien|sdt|dt) $/;
 
 /** "Give Tane a call", "Sarah is on 021 …", "0912 … gap Thao". */
-function isContactName({ name, before, after }: Mention): boolean {
-  if (!couldBeName(name) || PLACE_CUE_BEFORE.test(before) || namesOrganisation(before, after)) return false;
+function hasContactCue({ name, before, after }: Mention): boolean {
   if (SEND_VERB_BEFORE.test(before) && MESSAGE_AFTER.test(after)) return true;
   if (GIVEN_NAMES.has(name.toLowerCase())) return CONTACT_BEFORE.test(before) || CONTACT_AFTER.test(after);
   const isRecipient = RECIPIENT_CUE_BEFORE.test(before) && REACHED_AT.test(after);
   return hasGivenNames(name) && (isRecipient || /\bgap $/.test(before));
+}
+
+function isContactName(mention: Mention): boolean {
+  const { name, before, after } = mention;
+  return (
+    hasContactCue(mention) &&
+    couldBeName(name) &&
+    !PLACE_CUE_BEFORE.test(before) &&
+    !namesOrganisation(before, after)
+  );
 }
 
 const LOWER_CASE_NAME = String.raw`(?!(?:tiet|nhanh|anh|chi|em|qua|goi|lh|nhe|nha|mail)\b)([a-z]+(?: [a-z]+)??)`;
