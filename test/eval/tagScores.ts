@@ -1,14 +1,5 @@
 import { findTags } from '@desktide/shared/rules/tagging/findTags';
-
-export interface LabelledNote {
-  id: string;
-  text: string;
-  lang?: string;
-  /** The expected tags. */
-  tags?: string[] | null;
-  /** Tags that count neither for nor against. */
-  maybe?: string[] | null;
-}
+import type { LabelledNote } from './tagNotes';
 
 export interface PredictedNote extends LabelledNote {
   predictedTags: string[];
@@ -32,11 +23,10 @@ export function scoreNotes(notes: PredictedNote[]): Score {
   let truePositives = 0;
   let falsePositives = 0;
   let falseNegatives = 0;
-  for (const { predictedTags, tags, maybe } of notes) {
-    const expectedTags = tags ?? [];
+  for (const { predictedTags, tags: expectedTags, maybe } of notes) {
     truePositives += predictedTags.filter((tag) => expectedTags.includes(tag)).length;
     falsePositives += predictedTags.filter(
-      (tag) => !expectedTags.includes(tag) && !maybe?.includes(tag),
+      (tag) => !expectedTags.includes(tag) && !maybe.includes(tag),
     ).length;
     falseNegatives += expectedTags.filter((tag) => !predictedTags.includes(tag)).length;
   }

@@ -6,10 +6,19 @@ import { findTags } from '@desktide/shared/rules/tagging/findTags';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readJsonLines, writeJsonLines } from './files';
-import { predictTags, scoreNotes, type LabelledNote } from './tagScores';
+import { readNotes } from './tagNotes';
+import { predictTags, scoreNotes } from './tagScores';
 
-function readNotes(name: string) {
-  return readJsonLines<LabelledNote>(new URL(`../data/${name}.jsonl`, import.meta.url));
+function readDataset(name: string) {
+  return readNotes(new URL(`../data/${name}.jsonl`, import.meta.url));
+}
+
+function writeInputFile(records: object[]) {
+  const directory = mkdtempSync(join(tmpdir(), 'eval-tags-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const inputPath = join(directory, 'notes.jsonl');
+  writeJsonLines(inputPath, records);
+  return inputPath;
 }
 
 function getTags(text: string) {
@@ -17,17 +26,19 @@ function getTags(text: string) {
 }
 
 test.each([
-  { name: 'notes', language: 'en', minPrecision: 0.95, minF1: 0.93 },
-  { name: 'notes', language: 'vi', minPrecision: 0.95, minF1: 0.93 },
+  { name: 'notes', language: 'en', minPrecision: 0.96, minF1: 0.96 },
+  { name: 'notes', language: 'vi', minPrecision: 0.96, minF1: 0.96 },
+  { name: 'notes-tuning', language: 'en', minPrecision: 0.96, minF1: 0.92 },
+  { name: 'notes-tuning', language: 'vi', minPrecision: 0.96, minF1: 0.94 },
 ])('the score of $name in $language does not regress', ({ name, language, minPrecision, minF1 }) => {
-  const notes = readNotes(name).filter(({ lang }) => lang === language);
+  const notes = readDataset(name).filter(({ lang }) => lang === language);
   const { precision, f1 } = scoreNotes(notes.map(predictTags));
   expect(precision).toBeGreaterThanOrEqual(minPrecision);
   expect(f1).toBeGreaterThanOrEqual(minF1);
 });
 
 describe('properties', () => {
-  const noteArbitrary = fc.constantFrom(...readNotes('notes').map(({ text }) => text));
+  const noteArbitrary = fc.constantFrom(...readDataset('notes').map(({ text }) => text));
   const textArbitrary = fc
     .array(noteArbitrary, { minLength: 1, maxLength: 3 })
     .map((notes) => notes.join('\n'));
@@ -94,7 +105,7 @@ describe('properties', () => {
 });
 
 describe('scoreNotes', () => {
-  const note = { id: 'a', text: '' };
+  const note = { id: 'a', lang: 'en', text: '', tags: [], maybe: [] };
 
   test('micro-averages over notes', () => {
     const score = scoreNotes([
@@ -110,13 +121,25 @@ describe('scoreNotes', () => {
   });
 });
 
+describe('readNotes', () => {
+  test('normalises the case and spacing of lang', () => {
+    expect(readNotes(writeInputFile([{ id: 'a', lang: ' EN ', text: '' }]))).toMatchObject([{ lang: 'en' }]);
+  });
+
+  test('names the record and the field that is invalid', () => {
+    const inputPath = writeInputFile([{ id: 'a', text: '' }, { id: 'b' }]);
+    expect(() => readNotes(inputPath)).toThrow(/Record 2 .*text/s);
+  });
+
+  test('rejects a file with no records', () => {
+    expect(() => readNotes(writeInputFile([]))).toThrow('contains no records');
+  });
+});
+
 describe('eval:tags', () => {
-  function runEvaluation(notes: LabelledNote[]) {
-    const directory = mkdtempSync(join(tmpdir(), 'eval-tags-'));
-    onTestFinished(() => rmSync(directory, { recursive: true }));
-    const inputPath = join(directory, 'notes.jsonl');
-    const outputPath = join(directory, 'predictions.jsonl');
-    writeJsonLines(inputPath, notes);
+  function runEvaluation(records: object[]) {
+    const inputPath = writeInputFile(records);
+    const outputPath = `${inputPath}.out`;
     const stdout = execFileSync('npm', ['run', '-s', 'eval:tags', '--', inputPath, '--out', outputPath], {
       encoding: 'utf8',
     });

@@ -50,6 +50,14 @@ describe('word forms', () => {
     expect(getTags(text)).toEqual([expected]);
   });
 
+  test.each(['Notes', 'Noted'])('"%s" is not an inflection of "not"', (word) => {
+    expect(getTags(`${word} about my overtime`)).toEqual(['after-hours']);
+  });
+
+  test('a time with minutes is read like one without', () => {
+    expect(getTags('9h30 tối mới về')).toEqual(['after-hours']);
+  });
+
   test('letters repeated for emphasis are ignored', () => {
     expect(getTags('mệtttt')).toEqual(['exhaustion']);
   });
@@ -67,6 +75,10 @@ describe('look-alikes', () => {
     'Kẹt xe cả tiếng',
   ])('"%s" has no tags', (text) => {
     expect(getTags(text)).toEqual([]);
+  });
+
+  test('an English word is not read as a Vietnamese one', () => {
+    expect(getTags('The report is due and I run it from my desk')).toEqual([]);
   });
 
   test('the words that they resemble are tagged', () => {
@@ -138,15 +150,25 @@ describe('combinations', () => {
     expect(getTags(text)).toEqual([]);
   });
 
-  test('nearby partial cues add up', () => {
+  test('nearby partial cues combine', () => {
     expect(getTags('The report is due. Panicking')).toEqual(['deadline-pressure']);
   });
 
-  test('distant partial cues do not add up', () => {
+  test('distant partial cues do not combine', () => {
     expect(getTags(`The report is due. ${'The sky was blue. '.repeat(10)} Panicking`)).toEqual([]);
   });
 
-  test('a repeated partial cue scores once', () => {
+  test('a forbidden class cancels a combination', () => {
+    expect(getTags('Emails on Sunday')).toEqual(['after-hours']);
+    expect(getTags('Emails on Sunday, all fine')).toEqual([]);
+  });
+
+  test('a fallback combination applies only when no other tag does', () => {
+    expect(getTags('Ugh, my boss')).toEqual(['manager-friction']);
+    expect(getTags('Ugh, my boss and I are exhausted')).toEqual(['exhaustion']);
+  });
+
+  test('a repeated partial cue is not a combination', () => {
     expect(getTags('Panicking, panicking, panicking')).toEqual([]);
   });
 });

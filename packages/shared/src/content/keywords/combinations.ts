@@ -27,7 +27,7 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'understaffing + strain',
     'extraWork + strain',
     'understaffing + understaffing + !@calm',
-    'volume + volume + !@calm',
+
     'strain + strain',
   ],
   'after-hours': [
@@ -75,7 +75,6 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'abuseOfPower + @boss + !@calm',
   ],
   'colleague-friction': [
-    '@hostile + !@boss + !@client + !@stranger + !@transaction',
     '@conflict + colleague + !@boss + !@client + !@stranger',
     'misconduct + colleague',
     'misconduct + @slight + !@boss + !@client',
@@ -149,15 +148,20 @@ export const COMBINATIONS: Record<Tag, string[]> = {
 export const FALLBACK_COMBINATIONS: Partial<Record<Tag, string[]>> = {
   'after-hours': ['overrun + @work + !@calm'],
   'deadline-pressure': ['dueDate + @upset + !@calm'],
+  overload: ['volume + volume + !@calm'],
   'meeting-overload': ['meeting + @upset + !@calm'],
   interruptions: ['source + repetition + !@calm'],
   'unclear-direction': ['inconsistency + !@calm'],
   blocked: ['standstill + duration + !@calm', 'standstill + provider + !@calm'],
+  'colleague-friction': ['@hostile + !@boss + !@client + !@stranger + !@transaction'],
   'manager-friction': ['@upset + @boss + !@calm'],
   overlooked: ['otherRecipient + @upset', 'noResponse + @upset'],
   mistake: ['damage + !@conflict'],
   recognition: ['gesture + !@conflict'],
   learning: ['ability + @work'],
-  progress: ['completion + deliverable + !@conflict + !@upset', 'improvement + deliverable + !@upset'],
+  progress: [
+    'completion + deliverable + !@calm + !@conflict + !@upset',
+    'improvement + deliverable + !@upset',
+  ],
   support: ['assistance + @person + !@conflict + !@upset'],
 };

@@ -6,7 +6,11 @@ export function filterByList(matches: Match[], listName: string): Match[] {
 }
 
 export function collectTokenIndexes(matches: Match[]): Set<number> {
-  return new Set(matches.flatMap(({ tokenIndexes }) => tokenIndexes));
+  const indexes = new Set<number>();
+  for (const { tokenIndexes } of matches) {
+    for (const index of tokenIndexes) indexes.add(index);
+  }
+  return indexes;
 }
 
 export function collectSentences(matches: Match[]): Set<Sentence> {
@@ -33,27 +37,32 @@ export function removeAmbiguous(matches: Match[]): Match[] {
   });
 }
 
-/** Maps each token index in the scope of a negation to the index of that negation's first token. */
-function findNegationScopes(matches: Match[]): Map<number, number> {
+/**
+ * Removes the matches that have a token in the scope of a negation. Exceptions are kept, and so is a match
+ * that contains a negation itself, such as "not good enough".
+ */
+export function removeNegated(matches: Match[]): Match[] {
   const terminators = filterByList(matches, 'terminators');
   const terminatorIndexes = collectTokenIndexes(terminators);
-  const scopes = new Map<number, number>();
+  const negationIndexes = new Set<number>();
+  const scopeIndexes = new Set<number>();
   for (const { tokenIndexes, endIndex } of removeOverlapping(
     filterByList(matches, 'negations'),
     terminators,
   )) {
-    const negationIndex = tokenIndexes[0]!;
-    for (let index = negationIndex; index < endIndex && !terminatorIndexes.has(index); index++) {
-      scopes.set(index, negationIndex);
+    const startIndex = tokenIndexes[0]!;
+    negationIndexes.add(startIndex);
+    for (let index = startIndex; index < endIndex && !terminatorIndexes.has(index); index++) {
+      scopeIndexes.add(index);
     }
   }
-  return scopes;
-}
 
-/** A match survives if it contains the negation itself ("not good enough"), or is an exception. */
-export function removeNegated(matches: Match[]): Match[] {
-  const scopes = findNegationScopes(matches);
-  const isNegated = ({ tokenIndexes }: Match): boolean =>
-    tokenIndexes.some((index) => scopes.has(index) && !tokenIndexes.includes(scopes.get(index)!));
-  return matches.filter((match) => match.phrase.listName === 'exceptions' || !isNegated(match));
+  return matches.filter(({ phrase, tokenIndexes }) => {
+    const isInScope = tokenIndexes.some((index) => scopeIndexes.has(index));
+    return (
+      !isInScope ||
+      phrase.listName === 'exceptions' ||
+      tokenIndexes.some((index) => negationIndexes.has(index))
+    );
+  });
 }

@@ -21,7 +21,9 @@ export interface TagMatch {
 }
 
 /** In a work journal, a text up to this length is assumed to be about work unless it names leisure. */
-const MAX_SHORT_TEXT_TOKENS = 30;
+const MAX_SHORT_TEXT_TOKENS = 40;
+/** A longer text is too likely to contain a fallback combination by chance. */
+const MAX_FALLBACK_TEXT_TOKENS = 20;
 /** A gap up to this length inside a phrase is highlighted with the phrase. */
 const MAX_HIGHLIGHTED_GAP_TOKENS = 3;
 
@@ -83,5 +85,7 @@ export function findTags(text: string): TagMatch[] {
 
   if (!isAboutWork) return collectTags(() => ['certain']);
   const tags = collectTags((tag) => ['certain', 'likely', ...COMBINATIONS[tag]]);
-  return tags.length === 0 && isShort ? collectTags((tag) => FALLBACK_COMBINATIONS[tag] ?? []) : tags;
+  return tags.length === 0 && tokens.length <= MAX_FALLBACK_TEXT_TOKENS
+    ? collectTags((tag) => FALLBACK_COMBINATIONS[tag] ?? [])
+    : tags;
 }

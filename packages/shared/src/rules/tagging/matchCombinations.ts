@@ -9,6 +9,8 @@ export interface Combination {
 
 /** How far from the start of a combination's first part its other parts may start. */
 const MAX_DISTANCE_TOKENS = 18;
+/** Parts in different sentences are more often unrelated, so they must be closer. */
+const MAX_CROSS_SENTENCE_GAP_TOKENS = 8;
 
 /** The matches of one list, keyed by the index of their first token. */
 type MatchIndex = Map<number, Match>;
@@ -46,6 +48,14 @@ function findNearest(index: MatchIndex | undefined, selected: Match[]): Match | 
   return undefined;
 }
 
+function isInDistantSentence(match: Match, other: Match): boolean {
+  const gapLength = Math.max(
+    match.tokenIndexes[0]! - other.endIndex,
+    other.tokenIndexes[0]! - match.endIndex,
+  );
+  return match.sentence !== other.sentence && gapLength > MAX_CROSS_SENTENCE_GAP_TOKENS;
+}
+
 function completeCombination(
   firstMatch: Match,
   { requiredLists, forbiddenLists }: Combination,
@@ -54,7 +64,7 @@ function completeCombination(
   const selected = [firstMatch];
   for (const listName of requiredLists.slice(1)) {
     const match = findNearest(indexes.get(listName), selected);
-    if (!match) return [];
+    if (!match || isInDistantSentence(match, firstMatch)) return [];
     selected.push(match);
   }
   const hasForbiddenMatch = forbiddenLists.some((listName) => findNearest(indexes.get(listName), selected));

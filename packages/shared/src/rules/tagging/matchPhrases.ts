@@ -1,22 +1,38 @@
 import type { Phrase } from './lexicon';
 import type { Sentence, Token } from './tokenize';
-import { getAccentedChildren, getEdges, type TrieNode } from './trie';
+import { getAccentedChildren, getEdges, type Edges, type TrieNode } from './trie';
 
-/** An occurrence of a phrase in a text. */
-export interface Match {
-  phrase: Phrase;
+/** The part of a phrase that has matched so far. */
+interface PartialMatch {
   /** The indexes of the matched tokens, excluding boundaries and the tokens that gaps skipped. */
   tokenIndexes: number[];
   /** The index after the match, including a trailing gap. */
   endIndex: number;
   /** How many of the phrase's accented words were typed without accents. */
   unaccentedCount: number;
+}
+
+/** An occurrence of a phrase in a text. */
+export interface Match extends PartialMatch {
+  phrase: Phrase;
   /** The sentence of the first matched token. */
   sentence: Sentence;
 }
 
 /** Bounds the `..` and `...` gaps, and with them the work per token, however repetitive the text is. */
 const MAX_LONG_GAP_TOKENS = 14;
+
+function joinMatches(first: PartialMatch, second: PartialMatch): PartialMatch {
+  return {
+    tokenIndexes: first.tokenIndexes.concat(second.tokenIndexes),
+    endIndex: second.endIndex,
+    unaccentedCount: first.unaccentedCount + second.unaccentedCount,
+  };
+}
+
+function skipToIndex({ tokenIndexes, unaccentedCount }: PartialMatch, endIndex: number): PartialMatch {
+  return { tokenIndexes, endIndex, unaccentedCount };
+}
 
 /** Scans from the last token to the first, so that a class is matched before any phrase that refers to it. */
 export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
@@ -30,74 +46,70 @@ export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
     return classMatchesByStart[index]!.some(({ phrase }) => phrase.listName === '@role');
   }
 
-  function skipGap(
-    gap: string,
-    node: TrieNode,
-    gapStart: number,
-    tokenIndexes: number[],
-    unaccentedCount: number,
-  ): void {
-    const isShort = gap[0] === '~';
-    const lastIndex = Math.min(
-      gapStart + (isShort ? Number(gap[1]) : MAX_LONG_GAP_TOKENS),
-      tokens.length - 1,
-    );
-    for (let index = gapStart; index <= lastIndex; index++) {
-      if (isShort) {
-        visitNode(node, index, tokenIndexes, unaccentedCount);
-        if (tokens[index]!.isBoundary) return;
-        continue;
-      }
-      if (index > (lastVisitedIndexes.get(node) ?? 0)) {
-        lastVisitedIndexes.set(node, index);
-        visitNode(node, index, tokenIndexes, unaccentedCount);
-      }
-      if (gap === '..' && isRoleAt(index)) return;
+  function followShortGap(node: TrieNode, partial: PartialMatch, maxLength: number): void {
+    for (let index = partial.endIndex; index <= partial.endIndex + maxLength; index++) {
+      visitNode(node, skipToIndex(partial, index));
+      if (tokens[index]!.isBoundary) return;
     }
   }
 
-  function visitNode(node: TrieNode, index: number, tokenIndexes: number[], unaccentedCount: number): void {
-    const edges = getEdges(node);
-    const firstToken = tokens[tokenIndexes[0] ?? startIndex]!;
-    for (const phrase of edges.phrases) {
-      const match = { phrase, tokenIndexes, endIndex: index, unaccentedCount, sentence: firstToken.sentence };
-      if (tokenIndexes.length > 0) matches.push(match);
-      if (phrase.listName[0] === '@') classMatchesByStart[startIndex]!.push(match);
+  function followLongGap(node: TrieNode, partial: PartialMatch, isEndedByRole: boolean): void {
+    const lastIndex = Math.min(partial.endIndex + MAX_LONG_GAP_TOKENS, tokens.length - 1);
+    for (let index = partial.endIndex; index <= lastIndex; index++) {
+      if (index > (lastVisitedIndexes.get(node) ?? 0)) {
+        lastVisitedIndexes.set(node, index);
+        visitNode(node, skipToIndex(partial, index));
+      }
+      if (isEndedByRole && isRoleAt(index)) return;
     }
+  }
 
-    const token = tokens[index];
-    if (!token || edges.children.size === 0) return;
-    for (const term of token.terms) {
+  function followToken(edges: Edges, partial: PartialMatch): void {
+    const index = partial.endIndex;
+    const { terms, isBoundary } = tokens[index]!;
+    const visitChild = (child: TrieNode, unaccentedCount: number): void => {
+      const tokenIndexes = isBoundary ? [] : [index];
+      visitNode(child, joinMatches(partial, { tokenIndexes, endIndex: index + 1, unaccentedCount }));
+    };
+    for (const term of terms) {
       const child = edges.children.get(term);
-      if (child)
-        visitNode(
-          child,
-          index + 1,
-          token.isBoundary ? tokenIndexes : [...tokenIndexes, index],
-          unaccentedCount,
-        );
+      if (child) visitChild(child, 0);
     }
-    for (const child of getAccentedChildren(edges, token.terms[0]!)) {
-      visitNode(child, index + 1, [...tokenIndexes, index], unaccentedCount + 1);
-    }
+    getAccentedChildren(edges, terms[0]!)?.forEach((child) => visitChild(child, 1));
+  }
+
+  function addMatch(phrase: Phrase, { tokenIndexes, endIndex, unaccentedCount }: PartialMatch): void {
+    const previous = matches.at(-1);
+    // A trailing gap matches at every length, and only the longest is needed.
+    if (previous?.phrase === phrase && previous.tokenIndexes === tokenIndexes) matches.pop();
+
+    const { sentence } = tokens[tokenIndexes[0] ?? startIndex]!;
+    const match = { phrase, tokenIndexes, endIndex, unaccentedCount, sentence };
+    if (tokenIndexes.length > 0) matches.push(match);
+    if (phrase.listName.startsWith('@')) classMatchesByStart[startIndex]!.push(match);
+  }
+
+  function visitNode(node: TrieNode, partial: PartialMatch): void {
+    const edges = getEdges(node);
+    for (const phrase of edges.phrases) addMatch(phrase, partial);
+    if (partial.endIndex === tokens.length || edges.children.size === 0) return;
+
+    followToken(edges, partial);
     // At the root this array grows during iteration, which lets a class start with another class.
-    for (const classMatch of classMatchesByStart[index]!) {
+    for (const classMatch of classMatchesByStart[partial.endIndex]!) {
       const child = edges.children.get(classMatch.phrase.listName);
-      if (!child) continue;
-      visitNode(
-        child,
-        classMatch.endIndex,
-        tokenIndexes.concat(classMatch.tokenIndexes),
-        unaccentedCount + classMatch.unaccentedCount,
-      );
+      if (child) visitNode(child, joinMatches(partial, classMatch));
     }
-    for (const gap of edges.gaps)
-      skipGap(gap, edges.children.get(gap)!, index, tokenIndexes, unaccentedCount);
+    for (const gap of edges.gaps) {
+      const child = edges.children.get(gap)!;
+      if (gap.startsWith('~')) followShortGap(child, partial, Number(gap.slice(1)));
+      else followLongGap(child, partial, gap === '..');
+    }
   }
 
   for (startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
-    lastVisitedIndexes.clear();
-    visitNode(root, startIndex, [], 0);
+    if (lastVisitedIndexes.size > 0) lastVisitedIndexes.clear();
+    visitNode(root, { tokenIndexes: [], endIndex: startIndex, unaccentedCount: 0 });
   }
-  return matches.reverse();
+  return matches;
 }

@@ -31,12 +31,16 @@ const MIN_LARGE_NUMBER = 20;
 
 /** Returns the candidate stems of a regular English inflection. A wrong candidate matches no phrase. */
 function getStems(word: string): string[] {
-  const [, stem, ending] = /^([a-z]{3,}?|[a-z]{2}(?=ie))(s|es|ed|ing|ies|ied)$/.exec(word) ?? [];
+  if (/..ie[sd]$/.test(word)) return [word.slice(0, -1), `${word.slice(0, -3)}y`];
+  if (/..(s|x|z|ch|sh|o)es$/.test(word)) return [word.slice(0, -1), word.slice(0, -2)];
+  if (/..[^s]s$/.test(word)) return [word.slice(0, -1)];
+
+  const [, stem] = /^(.{3,})(ed|ing)$/.exec(word) ?? [];
   if (!stem) return [];
-  if (ending === 's') return [stem];
-  if (ending === 'ies' || ending === 'ied') return [`${stem}y`];
-  const hasDoubledLetter = stem.at(-1) === stem.at(-2);
-  return [stem, hasDoubledLetter ? stem.slice(0, -1) : `${stem}e`];
+  if (stem.at(-1) === stem.at(-2)) return [stem, stem.slice(0, -1)];
+  // A short syllable would have doubled its consonant, so "noted" is from "note" and never from "not".
+  const isShortSyllable = /^[^aeiou]+[aeiou][^aeiouwxy]$/.test(stem);
+  return isShortSyllable ? [`${stem}e`] : [stem, `${stem}e`];
 }
 
 /** Also drops the apostrophe and shortens letters repeated for emphasis: "sooo", "mệtttt". */
@@ -64,6 +68,7 @@ function getNumberTerms(number: string): string[] {
 
 export function tokenizeText(text: string, spellings: Map<string, string>): Token[] {
   const tokens: Token[] = [];
+  const termsByWord = new Map<string, string[]>();
   let sentence: Sentence = { hasAccents: false };
 
   function addToken(start: number, source: string, terms: string[]): void {
@@ -81,7 +86,8 @@ export function tokenizeText(text: string, spellings: Map<string, string>): Toke
     if (word) {
       const normalized = normalizeWord(word);
       sentence.hasAccents ||= /\W/.test(normalized) && normalized !== foldAccents(normalized);
-      addToken(match.index, word, getWordTerms(normalized, spellings));
+      if (!termsByWord.has(normalized)) termsByWord.set(normalized, getWordTerms(normalized, spellings));
+      addToken(match.index, word, termsByWord.get(normalized)!);
     } else if (number) {
       addToken(match.index, number, getNumberTerms(number));
     } else if (emoji) {

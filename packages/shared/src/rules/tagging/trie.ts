@@ -25,7 +25,8 @@ export interface TrieNode {
   edges?: Edges;
 }
 
-const NON_ASCII = /[^ -~]/;
+/** A term with a non-ASCII character that is not marked exact with `=`. */
+const ACCENTED_TERM = /^(?!=).*[^ -~]/;
 
 /** Parses the first term of `pattern` and adds the rest to the child node of that term. */
 function addPattern(edges: Edges, pattern: string, phrase: Phrase, continuation?: Suffix): void {
@@ -68,16 +69,20 @@ export function getEdges(node: TrieNode): Edges {
   return node.edges;
 }
 
-/** Returns the children whose key is `word` with accents added. Keys marked `=` are excluded. */
-export function getAccentedChildren(edges: Edges, word: string): TrieNode[] {
-  if (!edges.unaccentedChildren) {
-    const index = new Map<string, TrieNode[]>();
-    edges.children.forEach((child, term) => {
-      if (term[0] === '=' || !NON_ASCII.test(term)) return;
-      const key = foldAccents(term);
-      index.set(key, [child, ...(index.get(key) ?? [])]);
-    });
-    edges.unaccentedChildren = index;
-  }
-  return edges.unaccentedChildren.get(word) ?? [];
+function indexByUnaccentedTerm(children: Map<string, TrieNode>): Map<string, TrieNode[]> {
+  const index = new Map<string, TrieNode[]>();
+  const accentedTerms = [...children.keys()].filter((term) => ACCENTED_TERM.test(term));
+  // One call for all terms: Unicode normalisation is a costly native call on phones.
+  const unaccentedTerms = foldAccents(accentedTerms.join(' ')).split(' ');
+  accentedTerms.forEach((term, termIndex) => {
+    const key = unaccentedTerms[termIndex]!;
+    index.set(key, [children.get(term)!, ...(index.get(key) ?? [])]);
+  });
+  return index;
+}
+
+/** Returns the children whose key is `word` with accents added. */
+export function getAccentedChildren(edges: Edges, word: string): TrieNode[] | undefined {
+  edges.unaccentedChildren ??= indexByUnaccentedTerm(edges.children);
+  return edges.unaccentedChildren.get(word);
 }

@@ -38,9 +38,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
         so pleased|very happy with|so grateful)
       (@role|student|family|pupil) ~6 (say thank|to thank|as a thank)
       (big|huge|generous|massive|#) [dollar|%] tip
-      (^|i|ive been|i be|got|been|they|being) [just|finally|officially] =made [me|up to] (sous|head|chief|
-        team lead|shift lead|charge|deputy|foreman|associate|principal|director|captain|keyholder|senior|
-        permanent)
+      (^|i|ive been|i be|got|been|they|theyve|being) [just|finally|officially] =made [me|up to] (sous|head|
+        chief|team lead|shift lead|charge|deputy|foreman|associate|principal|director|captain|keyholder|
+        senior|permanent)
       (read|call|mention) [out] my name
       my name (be read|be called|came up|on the board|up on)
       (ask|asked|asks|request|book|wait) (specifically|specially|only|especially) for me
@@ -61,7 +61,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (cake|card|flowers|chocolates) with my name on, (@client|regulars) (ask|request) for me
       (told|tells|telling) ~2 it be (down to|thanks to|because of) (me|how i|my)
       (wrote|rang|called|came|emailed|messaged|popped in|stopped by) to say (my|i|im|how) ~4 (better|best|
-        good|great|lovely|wonderful|much|pleased|happy)`,
+        good|great|lovely|wonderful|much|pleased|happy)
+      singled out for (praise|thanks|a mention)
+      (bonus|raise|voucher) ~4 (nice|lovely|kind|personal) (note|letter|message|card)`,
     concepts: {
       praise: `
         @praise
@@ -71,9 +73,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
           professional|reliable|clearest|neatest|finest|gold standard|top notch|first class|chefs kiss|👏)
         (thank|thanks|grateful|impressed|appreciate|proud|=loved|=loves|adored|delighted|thrilled|pleased|
           congrats|congratulations|bravo|kudos)
-        (nice one|good lad|good girl|not bad|thatll do|keep it up|exactly what|changed @their|saved @their|
-          never felt so|never looked|come a long way|real knack|a gift|safe hands|trust me with|like me $|
-          more like you)
+        (nice one|good lad|good girl|not bad|thatll do|keep it up|exactly what|changed @their life|
+          saved @their life|never felt so|never looked|come a long way|real knack|a gift|safe hands|
+          trust me with|like me $|more like you)
         (five|5|10) (stars|star|out of)
         (smoothest|gentlest|nicest|kindest|friendliest|cleanest|quickest|safest|sharpest|strongest|tidiest|
           calmest)
@@ -95,12 +97,13 @@ export const LIFT: FamilyKeywords<'lift'> = {
         (hug|hugged|high fived|fist bumped|tipped|toasted|singled out|name checked|namechecked) me
         (pat|clap) (me on|on the back)
         (left|sent|gave|brought|made|baked|drew|bought|handed|dropped off|knitted|slipped) [me|us|
-          in] ~3 (card|flowers|chocolates|hamper|bottle|gift|present|picture|tenner|twenty|voucher)
+          in] ~3 (card|flowers|chocolates|hamper|bottle|gift|present|tenner|twenty|voucher)
         (named|mentioned|credited|tagged|quoted) me
         (whole|everyone|room|floor|team) ~2 (clapped|cheered|applauded)
         (chose|picked|trusted|asked) me to (lead|present|run|represent|train|head)
         (dropped off|brought in|sent over|left|came back with|turned up with) [me|us] a (crate|box|case|tin|
-          tray|bag|bunch|bottle) of`,
+          tray|bag|bunch|bottle) of
+        (written|wrote|drew|drawn) (me|us) a (card|letter|picture|poem|note)`,
     },
     exceptions: `
       (i|we|^) [just] (praised|thanked|complimented|congratulated|nominated) (him|her|them|the|my|@name)
@@ -135,7 +138,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       @i @finished ~4 (@task|@unit|job|issue|problem|queue|inbox|list|chapter|article|install|design|module|
         books|leak|fault|=work)
       (@task|job|order|install|app|website|chapter|phase|design) [be|have been] [all|now|officially|finally|
-        fully] (@finished|done|complete|shipped|merged|approved|solved|live|accepted|out the door|in the bag)
+        fully] (@finished|done|complete|shipped|merged|approved|solved|accepted|out the door|in the bag)
       (=went|=were|we are|its|now) live
       (hit|=met|beat|smashed|exceeded|reached|crushed|surpassed|made|achieved|topped) ~3 (target|quota|kpi|
         milestone|my number|our number|sales goal)
@@ -148,12 +151,13 @@ export const LIFT: FamilyKeywords<'lift'> = {
       passed ~2 (inspection|audit|qa|certification)
       (found|traced|tracked down|isolated|squashed|killed) (the|that) ~1 (bug|cause|fault|leak|problem|issue|
         discrepancy)
-      get (a lot|lots|loads|so much|everything|it all|tons) done`,
+      get (a lot|lots|loads|so much|everything|it all|tons) done
+      (@task|app|website) be [now|finally] live`,
     likely: `
       finally ~3 (@finished|fix|solve|ship|done|works|working|pass|balance|tie|reconcile|land|sign|launch|
         live|figure|approved|green|moving|running|compile|match|found the|sent|off my)
-      @i (finished|completed|fixed|submitted|cleared|published|repaired|achieved|accomplished|sold|
-        figured out|figured it out)
+      @i (finished|completed|fixed|submitted|cleared|published|repaired|achieved|accomplished|figured out|
+        figured it out)
       =got ~5 (done|finished|working|sorted|fixed|signed|approved|running|over the line|out the door|
         off my plate)
       managed to (finish|fix|get|close|clear|solve|complete|land|sell|cut|find)
@@ -192,19 +196,23 @@ export const LIFT: FamilyKeywords<'lift'> = {
       all ## *s *ed, ^ done $ @glad
       (got|brought) the last of the ~2 (in|out|done|up|off)
       (conference|shoot|event|festival|season|audit|trial|tour|project|job|harvest) (wrapped|delivered|done) $
-      (weeks|months) of work to get (there|here)`,
+      (weeks|months) of work to get (there|here), (big|real|huge|small|another|good) step forward
+      (#|two|@many) (chapters|modules|rooms|sections|reports|floors|pages|phases|tickets) (down|done|finished)
+      (is|are|now|=were) down to (#|one|two|three|the last) (items|tickets|bugs|snags|pages|boxes|few)
+      (can|could) see the (end|finish line)
+      got all the ~1 (up|in|down|out|fitted|laid|hung) by`,
     concepts: {
       completion: `
         (@finished|done|complete|solved|resolved|signed|written|installed|fitted|built|rebuilt|be poured|
           poured the slab|framed|wired|tiled|painted|plastered|laid|harvested|planted|baled|catalogued|
-          migrated|processed|graded|marked|balanced|reconciled|passed|accepted|approved|sold|won|merged|
-          deployed|shipped|launched|released|labelled|organised|archived|digitised|translated|edited|repaired|
-          restored|mended|commissioned|settled|placed|landed|nailed|emptied|tackled|conquered|squashed|licked|
-          ticked|wrapped up|tied out|topped out|went out|sent to print|gone to print|off my desk|put to bed|
-          figured out|worked out|tracked down|got to the bottom)
-        (=works|working again|running again|=runs|purring|purrs|watertight|=balances|=reconciles|=compiles|
-          =passes|=holds|fired up|started first|is dead|is in $|is up $|is on $|is out $|are in $|are up $|
-          back online|back on the road|=green|be live)`,
+          migrated|processed|graded|all marked|marked all|marked #|balanced|reconciled|passed|accepted|
+          approved|sold|won|merged|deployed|shipped|launched|released|labelled|organised|archived|digitised|
+          translated|edited|repaired|restored|mended|commissioned|settled|placed|landed|nailed|emptied|
+          tackled|conquered|squashed|licked|ticked|wrapped up|tied out|topped out|went out|sent to print|
+          gone to print|off my desk|put to bed|figured out|worked out|tracked down|got to the bottom)
+        (it =works|=works $|=works now|working again|running again|it =runs|purring|purrs|watertight|
+          =balances|=reconciles|=compiles|=passes|=holds|fired up|started first|is dead|is in $|is on $|
+          are in $|are up $|back online|back on the road|=green|be live)`,
       deliverable: `
         (@task|@unit)
         (whole|entire|last of the|the last|the final|all ##|all @many|every single|every last)
@@ -253,7 +261,10 @@ export const LIFT: FamilyKeywords<'lift'> = {
       sold out, to (complete|finish|fix|solve), how the ~2 =works, (after|before) (id|i had|wed) ~1
       (need|want) ~3 (fixed|sorted|signed|printed|moved)
       (finished|done|left|out) (on time|early|at #) (for|today|again|$|and)
-      (after|when|once|until) (ive|i|weve|we) finished`,
+      (after|when|once|until) (ive|i|weve|we) finished, being *ed
+      handed in my (notice|resignation|badge|keys)
+      cleared (my plate|my throat|the table|the tables|up)
+      (has|have) sold tickets, figured out (how|why|what), what (does|do) ~1`,
   },
 
   support: {
@@ -324,7 +335,12 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (noticed|saw|could see|could tell) i be (shaking|crying|upset|flagging|behind|stuck|off|not okay|wobbly|
         close to) ~2 and
       came ~4 to help
-      (@boss|@peer|@name) (shut|sorted|handled|dealt with|fielded|took) (it|him|her|them) [down|out] for me`,
+      (@boss|@peer|@name) (shut|sorted|handled|dealt with|fielded|took) (it|him|her|them) [down|out] for me
+      (chat|talk|coffee|call|walk|lunch|cry|vent) with ~1 (mentor|@boss|@peer|@name) ... (feel better|helped|
+        feel lighter|calmer|less alone)
+      (had|have|got) [some|a lot of|loads of] (help|a hand|support|backup) from
+      (@peer|@boss|everyone) be [@very] (kind|lovely|sweet|gentle|great|amazing|brilliant) (after|when|to me|
+        with me)`,
     concepts: {
       assistance: `
         so [that] i (could|didnt have to|wouldnt have to|got|wasnt)
@@ -345,7 +361,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
         (said|says|told me) ~1 (go get|go home|go and|take five|take a break|take your time|take the|
           leave it with|dont worry|not to worry|it happens|it wasnt my fault|its not your fault|breathe|
           shed handle|hed handle|shed cover|hed cover|call any time)
-        (ive got|ill take|ill cover|ill handle|ill do|leave it to) (them|this|it|you|me|the|your)
+        (ive got|ill take|ill cover|ill handle|ill do|leave it to) (them|you|me|your)
         (told|tell) (him|them|her|the ~1) to (back off|leave me|lay off|stop)
         (slid|slipped|passed|handed) (me|over) (a|the|her|his)
         (whispered|mouthed) (the|what), let me (practise|practice|borrow|shadow|use|copy)
@@ -358,9 +374,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
         love (that|this|my|her|him|them) (man|woman|girl|guy|team|crew|lot|$)
         (what a|best) (team|crew|colleague|boss|guy|woman)`,
       need: `
-        (struggling|drowning|stuck|behind|crying|cried|tears|sick|ill|migraine|hospital|funeral|broke down|
-          panic|panicking|wobble|meltdown|overwhelmed|swamped|shaken|shaking|upset|lost|flat tyre|rough day|
-          bad day|bad call|in the weeds|my face|nervous)
+        (struggling|drowning|stuck|behind|crying|cried|tears|migraine|hospital|funeral|broke down|panic|
+          panicking|wobble|meltdown|overwhelmed|swamped|shaken|shaking|upset|flat tyre|rough day|bad day|
+          bad call|in the weeds|my face|nervous)
         (=froze|blanked|floundering|fumbling|dread)`,
     },
     exceptions: `
@@ -433,20 +449,22 @@ export const LIFT: FamilyKeywords<'lift'> = {
       i can (actually|finally) (read|do|use|write|tell|run|make|see how|follow)
       turns out (you|youre meant|youre supposed|the trick|theres a)
       picked up a ~1 way, (know|knows) how to ~7 now
-      lesson (of the day|of the week|for today|one $|number)`,
+      lesson (of the day|of the week|for today|one $|number)
+      (good|great|solid|useful|brilliant|excellent|interesting) (workshop|course|webinar|seminar|tutorial|
+        masterclass|talk|session) (on|about)
+      (took|take|taking) (away a lot|away loads|a lot away|a lot from|loads from|so much from)`,
     concepts: {
       insight: `
-        (turns out|realised|realise|discovered|noticed|found out|figured out|worked out|dawned on|
-          occurred to me|never knew|who knew|had no idea|didnt know|all these years|all this time|
-          apparently you|now i see|i get it|i see why|understand|understood|makes sense|made sense|clicked|
-          sinking in|sank in|picked up|=learned|=learning|grasp|revelation|epiphany)`,
+        (turns out|realised|realise|discovered|found out|figured out|worked out|dawned on|occurred to me|
+          never knew|who knew|had no idea|didnt know|all these years|all this time|apparently you|now i see|
+          i get it|i see why|understand|understood|makes sense|made sense|clicked|sinking in|sank in|
+          picked up|=learned|=learning|grasp|revelation|epiphany)`,
       source: `
-        (training|course|workshop|webinar|seminar|tutorial|masterclass|cpd|refresher|certification|conference|
-          lecture|talk on|session on|class on|module|manual|docs|documentation|textbook|handbook|guide|
-          podcast|video|youtube|study|studying|study day|drill|sim|simulation|simulator|dummy|mannequin|
-          practice|practise|offcuts|scrap|shadow|rotation|induction|lunch and learn|code review|pairing|
-          paired|source code|read up|reading about|read about|experimenting|trial and error|played with|
-          playing with)
+        (training|course|workshop|webinar|seminar|tutorial|masterclass|cpd|refresher|certification|lecture|
+          talk on|session on|class on|module|manual|docs|documentation|textbook|handbook|podcast|video|
+          youtube|study|studying|study day|skills drill|sim|simulation|simulator|dummy|mannequin|practice|
+          practise|offcuts|scrap|shadow|rotation|induction|lunch and learn|code review|pairing|paired|
+          source code|read up|reading about|read about|experimenting|trial and error|played with|playing with)
         (watched|watching|observed|observing|listening to) (@name|how|her|him|the senior|the @occupation)
         sat in on
         (explained|demonstrated|showed|taught|walked through|drew it)`,
@@ -455,7 +473,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
         (how to|how the|how it|how a|why the|why we|why it|the reason|difference between|the way to|
           better way|right way|the secret|the key|rule of thumb|the order|the angle|principle|theory|logic|
           function|setting|pivot table|macro|regex|manoeuvre|maneuver|stitch|knot|grip)
-        (if you|when you|you can|you have to|you need to|you just|before you|if i|works better|go better|
+        (if you|when you|you can|you have to|you need to|you just|before you|works better|go better|
           goes better|faster|easier|quicker|saves|half the time)`,
       ability: `
         (getting|got|get) (better|faster|quicker|easier|neater|smoother|cleaner|steadier|the idea|my eye in)
@@ -477,6 +495,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (students|kids|pupils|class|they|he|she) [be|have|finally|now] (=learned|=learning|understand)
       (ran|led|gave|delivered|taught|run) ~3 (training|course|workshop|webinar)
       ^ =til (#|@late)
-      (patients|things|it|they|weather|kids|he|she) (get|getting|got) (better|easier)`,
+      (patients|things|it|they|weather|kids|he|she) (get|getting|got) (better|easier)
+      (dog|cat|puppy|baby|toddler|apprentice|intern|trainee|boy|girl|child|pupil|student) ~4 (=learned|learnt|
+        =learning) (to|how)
+      @their ~2 getting ~1`,
   },
 };

@@ -28,7 +28,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (he|she) ~3 (time|track|monitor|rewrite|police|read|check) (my|our) (breaks|lunch|emails|screen|toilet|
         bathroom|every)
       (approve|promise) ~4 (leave|day off|raise|promotion|holiday|shifts) ... (now|never|denies|took it back)
-      (1:1|one to one|one on one|appraisal) .. @hostile`,
+      (1:1|one to one|one on one|appraisal) .. @hostile
+      (@cant do anything right|nothing i do be ~2|never good enough|impossible to please) ~1 (for|
+        with) ~1 @boss
+      promised me (the|more|a) (hours|shifts|raise|promotion|role|job|day off) (and|but|then)`,
     concepts: {
       abuseOfPower: `
         (promised|swore|agreed to) ... (now|but|never|then|instead)
@@ -87,7 +90,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         flatmates|roommates|neighbours|his|her) @boss
       tell me (not to worry|not to stress|not to rush|to stop worrying|to stop apologising|not to come in)
       owner of (the|a)
-      ^ =owner ... (waiting room|xray|vet|dog|cat|puppy|we charge)`,
+      ^ =owner ... (waiting room|xray|vet|dog|cat|puppy|we charge)
+      shout (out|outs), me (rant|vent|swear|scream)`,
   },
 
   'colleague-friction': {
@@ -108,7 +112,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (issue|problem|trouble|difficulty|row|run in) with (a|my|the|one|this) @peer
       @not get (along|on) with ~2 @peer
       (toxic|hostile|bitchy|catty|cutthroat|cut throat) (team|coworker|colleague|people|staff)
-      (mean girls|high school drama|boys club), culture of (gossip|bullying|backstabbing)`,
+      (mean girls|high school drama|boys club), culture of (gossip|bullying|backstabbing)
+      @peer ~1 (go|went) (behind my back|over my head)`,
     likely: `
       @hostile, @quarrel (with|over|between)
       (gossip|bitch|whisper|talk shit|talking|spread rumour|spread lies) ~1 about me
@@ -128,7 +133,13 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (lots of|lot of|much|constant|full of) (gossip|drama|backbiting|bickering)
       @name ~3 (@hostile|@rage)
       @name ... call me (a crybaby|a snitch|a grass|precious)
-      (and|they) (left|leave|leaving) me out`,
+      (and|they) (left|leave|leaving) me out
+      (sick of|tired of|fed up of|always|still|done) carrying (@name|@peer|him|her|them)
+      (thinks|acts like|acting like) (hes|shes|theyre) (my boss|in charge|the boss|my manager|my supervisor)
+      @nobody ~4 (talk|speak|sit) (to|with) me
+      (theyre|they are|they were|everyones|everyone be) [all] (whispering|gossiping|bitching|ignoring me|
+        talking about me)
+      *s being (weird|funny|off|frosty|snippy) with me`,
     concepts: {
       colleague: `
         (@peer|@name)
@@ -137,8 +148,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       misconduct: `
         leave ~5 (for|to) @me, leave @me (to|with|holding|alone|the|all), (clean|clear|tidy|mop|pick) up after
         not @their (job|problem|turn|patient|table|section|area)
-        (gossip|rumour|whisper|bitching|giggle|heard my name|clique|snitch|tattle|stirring|telling everyone|
-          told everyone|telling people|going round saying)
+        (gossip|spreading rumours|whisper|bitching|giggle|heard my name|clique|snitch|tattle|stirring|
+          telling everyone|told everyone about my|told everyone i|telling people|going round saying)
         (lazy|vanish|disappear|skive|slacking|shirk|dodge|on @their phone|smoke break|smoking shelter|
           vape break|sneak off|sneak out|slope off|walk off|wander off|swan|coasting|freeload|does nothing|
           did nothing|do sod all|lift a finger|long lunch|late again|left early again|leaves early)
@@ -169,7 +180,9 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (with|and|to|for|thank) (@name|@peer) ... (good laugh|lovely|fun|nice)
       tell me (not to worry|not to stress|not to rush|to stop worrying)
       (he|she|they|just|and) =laughed (about|together|so|until|with|a lot|all)
-      (keep|kept) (me|us) (sane|going|laughing)`,
+      (keep|kept) (me|us) (sane|going|laughing), shout (out|outs)
+      (pigeons|cats|dogs|birds|seagulls|kids|children|toddlers|pupils|students|residents) ~1 (@quarrel|@rage)
+      me (rant|vent|swear|scream)`,
   },
 
   'client-friction': {
@@ -191,7 +204,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (get|have) me (fired|sacked|struck off), take @their business
       (security|police) ~3 (escort|remove|walk) (him|her|them)
       (had to|have to) call security, (pay|pays) (my|your) (wages|salary), do you know who i am
-      (left|leave|gave|give) [us|me] ~1 (one|1) star, (walked|walk|ran|left) ~1 without paying`,
+      (left|leave|gave|give) [us|me] ~1 (one|1) star, (walked|walk|ran|left) ~1 without paying
+      (@nasty|drunk|difficult|demanding|angry) (table|party of|booking|fare|group of)`,
     concepts: {
       client: `
         (@client|@stranger)
@@ -226,7 +240,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       complain of
       (be|so|very|really|super|more|stay|endlessly|incredibly) =patient
       @client ~2 (@boss|@peer), (@boss|@peer) .. (@rage|@slight), in front of ~1 @client
-      (customer|client) =demand`,
+      (customer|client) =demand, hostile witness, shout (out|outs)`,
   },
 
   criticism: {
@@ -282,7 +296,12 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (example|demonstration|lesson) of (what|how) not to
       feedback be that (my|i|im)
       ^ (told|was told|got told) my ~2 (be|look|sound) ~3 (bit|too|like|not)
-      (said|says|told me) (id|i had|ive|i) (made a mess|made a hash|messed|ruined|botched|let)`,
+      (said|says|told me) (id|i had|ive|i) (made a mess|made a hash|messed|ruined|botched|let)
+      ^ (blamed|criticised|scolded|reprimanded|told off|written up|bollocked|lectured|chewed out|
+        pulled up) (for|over|about|by|on|again)
+      (torn|ripped) a new one, (pick|poke) holes in (my|everything|it|every), @got called out (in|on|by|over)
+      my ~1 (be|got) (graded|rated|marked|scored|judged|deemed|called|labelled|described as) ~1 @faulted
+      (say|reckon) my ~2 be ~2 @faulted`,
     concepts: {
       fault: `
         @faulted
@@ -321,7 +340,9 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (pay|benefits|salary|weather|traffic|coffee|parking|economy|wifi) be ~1 @faulted
       feedback be that ~6 (@praise|great|excellent|good|strong|clear)
       (and|she|he|@boss) took the (flak|blame|heat), told me [all] about
-      (give|gave|got|get|gives) [me] the worst`,
+      (give|gave|got|get|gives) [me] the worst, (a|the|my|their|her|his|new|that) (flat|cold)
+      flat (out|tyre|tire|pack|roof|rate|white), too (cold|hot|early|far), cold (call|room|store|weather)
+      (vague|unclear|confusing) @brief, earful from ~1 (@client|parent)`,
   },
 
   overlooked: {
@@ -394,7 +415,15 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @nobody sees (the work|what i do|what we do|it $|us $|me $)
       not (mentioned|named|credited|thanked) (once|anywhere|at all)
       (names|credits|mentions|thanks|quotes|lists|named|credited|thanked) only (the|him|her|them|@name)
-      (uses|used|copied|took|takes|stole) my ... (gets|got|takes) the credit`,
+      (uses|used|copied|took|takes|stole) my ... (gets|got|takes) the credit
+      ^ no thanks for
+      (^|got|was|been) (left|missed) off the ~1 (announcement|credits|list|thank|invite|email|slide|thread)
+      none of the (thanks|credit|glory|praise|recognition)
+      feel like a (ghost|nobody|number|spare part) (here|at work|in)
+      @not (invited|asked|allowed) to (present|the meeting about|the launch of) my own
+      @not [even] (asked for my|consulted|considered for|shortlisted|acknowledged)
+      as (if|though) (hed|shed|it were his|it were hers|it was his|it was hers|he|she) ~1 (dreamt|thought|
+        done|written|built|come|came|invented|found|own)`,
     concepts: {
       ownEffort: `
         (i|who|^|id|ive) [have|had] (built|wrote|ran|designed|organised|organized|trained|led|directed|
@@ -408,17 +437,16 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         @count (year|month) (of|here|in|at|without|service|acting)
         (it|that|which) be mine, (all|every bit of) the (=work|legwork|prep|graft)
         (@task|@voice) i (spent|wrote|built|made|worked), ive *ed ~4 all (year|term|month|week)
-        i (wrote up|drew up|worked up|mapped out)`,
+        i (wrote up|drew up|worked up|mapped out), spoke up`,
       reward: `
         (thanked|thanks|thank you|praised|praise|congratulated|credit|applause|shoutout|shout out|award|prize|
           trophy|promoted|promotion|byline|authorship|author|glory|bonus|=raise|flowers|voucher|commission|
-          mention|speech|toast|newsletter|acknowledgements|credits|announcement|photo|press release|
-          employee of the|the role|the job|the post|the position|senior role|lead role|conference|the course|
-          the trip|invite|invitation)
-        (chocolates|card|champagne|hamper), (gifts|presents)`,
+          mention|speech|toast|newsletter|acknowledgements|credits|announcement|press release|employee of the|
+          the role|the position|senior role|lead role|conference|the course|the trip|invite|invitation)
+        (chocolates|champagne|hamper), (gifts|presents)`,
       otherRecipient: `
-        (=went|goes|given|gave it|gave|handed|awarded|credited|offered|attributed) ~3 to (someone|the|a|an|
-          his|her|@name|@boss|@peer|him|them)
+        (=went|goes|given|gave it|gave|handed|awarded|credited|offered|attributed) ~3 to (someone|the new|
+          a guy|a man|an external|the @boss|the @occupation|his|her|@name|@boss|@peer|him|them)
         (he|she|they|@name|@peer|@boss|someone else|new guy|new hire|new girl|newbie|guess who|sales|surgeon|
           day shift) ~1 (got|gets|get|took|takes|received|accepted|collected|won|be given) [all] (the|it|
           thanked|praised|promoted|picked|chosen)
@@ -460,6 +488,6 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       i ~2 take ~2 for granted
       (thanked|praised|congratulated|promoted|credited) (me|my)
       @i get ~2 (promoted|promotion|award|shoutout|shout out|praised|thanked)
-      (shout|talk|stand|lean|watch) over me for, (i|^) left (off|out)`,
+      (shout|talk|stand|lean|watch) over me for, i left (off|out)`,
   },
 };

@@ -128,7 +128,9 @@ export const SELF: FamilyKeywords<'self'> = {
       (forgotten|=forgot) (what|where|my place|my last), same error, (smashed|broke|tore|ripped) through
       error (message|log|rate|handling|code), wrong (train|bus|platform|exit|shoes|socks)
       (colour|color|course) correction, =forgot it be, wrong (kind|sort|type) of
-      (said|says|told me|reckons|claims) (id|i had|ive|i) ~4`,
+      (said|says|told me|reckons|claims) (id|i had|ive|i) ~4
+      (karaoke|curry|wine|pint|coffee|burrito|shoes|tequila|nap) be a mistake
+      ^ left off the ~1 (announcement|credits|list|invite)`,
   },
 
   'self-doubt': {
@@ -207,7 +209,9 @@ export const SELF: FamilyKeywords<'self'> = {
         smart)
       a (better|real|proper|good|competent) ~1 (would have|wouldve)
       (@not know|not sure|wonder) (if|whether) i should (be|even|still)
-      (well|good) enough to be (paid|here|trusted|doing), in spite of me, maybe i (was|am) never`,
+      (well|good) enough to be (paid|here|trusted|doing), in spite of me, maybe i (was|am) never
+      (better|faster|quicker) at (this|it|the job|everything) than (me|i am)
+      must regret (hiring|promoting|picking) me`,
     concepts: {
       introspection: `
         (i|keep|start to|^) ~1 (wonder|ask myself|doubt|question|suspect|keep thinking|cant help thinking|
@@ -244,13 +248,14 @@ export const SELF: FamilyKeywords<'self'> = {
         (i|im) [just] (nod|nodding|freeze|lost|struggle|flounder|fumble|stumble)
         (rehearse|triple check|too scared to|afraid to ask|scared to ask|didnt dare|darent|didnt apply|
           talked myself out)
-        mine (look|be|feel|seem), @count years (in|and|of this)`,
+        mine (look|feel|seem), @count years (in|and|of this)`,
     },
     exceptions: `
       (he|she|they|@role) ~2 (question|doubt) my
       confidence (in|interval) (the|management|him|her|them|this|our|leadership)
       @not deserve (this|that|to be) (treat|spoken|shouted|yelled)
-      work cut out, @not think i can ~5 (in time|on time|by), (he|she|guy|it|they) used to be`,
+      work cut out, @not think i can ~5 (in time|on time|by), (he|she|guy|it|they) used to be
+      @not trust myself to (reply|speak|answer|say|stay)`,
   },
 
   'job-insecurity': {
@@ -330,7 +335,12 @@ export const SELF: FamilyKeywords<'self'> = {
       (dropping|ditching|replacing|shedding|binning) (us|freelancers|contractors|the temps)
       (consulting|consultation|vote|talks|proposal|plans) (on|about|to) (closing|close|shutting|cutting|
         merging)
-      (switching|moving) to (remote|machine|automated|self|ai|an app|an agency) ... (contract|us|my|our)`,
+      (switching|moving) to (remote|machine|automated|self|ai|an app|an agency) ... (contract|us|my|our)
+      (half|most|third|#) ~2 (team|department|staff|office|floor) (got|be|have been) (cut|axed|sacked|fired|
+        canned|gone)
+      my (role|job|post|position) [be] being (reviewed|looked at|phased out|deleted|cut|merged|made)
+      @not pass [my] probation
+      (temp|my|fixed term|agency) contract (end|run out|expire|finish) (@soon|next month|soon)`,
     concepts: {
       threat: `
         (contract|funding|grant|visa|cover|lease|placement|secondment|season|money|budget|runway|
@@ -401,7 +411,7 @@ export const SELF: FamilyKeywords<'self'> = {
       (suck|drain) the life
       worn (right|completely|clean|so) (through|out|down|thin)
       (hollow|wring|wrung|wipe|burn|burnt|tire|knock) me out
-      (im|i am|feel like|i be) [just] (a|an) ~1 (husk|shell|wreck|corpse|zombie|ghost|dishrag|rag|puddle)
+      (im|i am|feel like|i be) [just] (a|an) ~1 (husk|shell|wreck|corpse|zombie|dishcloth|dishrag|rag|puddle)
       (cream crackered|bushed|dog tired|dead tired|out on my feet|on my last legs|on my knees $|
         running on nothing|bone weary|half dead|walking dead|out of spoons|no spoons|burning the candle|
         spent force|😴|🥱)
@@ -433,7 +443,8 @@ export const SELF: FamilyKeywords<'self'> = {
       @cant (form|string) (sentences|words|two words), can (barely|hardly) (stand|walk|move|speak) $
       (slept|sleep) in my (clothes|uniform|boots|scrubs)
       (fell asleep|nodded off|dozed off|passed out) (against|over|holding|with a|with my|into my|sitting)
-      (worked|ran|run) myself (ragged|into the ground|flat|so flat|sick)`,
+      (worked|ran|run) myself (ragged|into the ground|flat|so flat|sick)
+      burnt to a crisp`,
     concepts: {
       symptom: `
         (fall asleep|nod off|pass out|doze off|drift off|conk out|crash out|collapse|asleep|face down|

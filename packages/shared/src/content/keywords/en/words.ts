@@ -20,17 +20,17 @@ export const SPELLINGS: Phrases = `
   choose chose chosen, draw drew drawn, ring rang rung, hear heard, hide hid hidden, lend lent, dig dug
   shake shook shaken, wear wore worn, win won, freeze froze, grow grew grown, begin began begun, show shown
   forward fwd, someone somebody, everyone everybody, anyone anybody, department dept, because cause
-  tonight tonite, second sec secs, monday mon, tuesday tue tues, wednesday wed weds, thursday thur thurs
-  friday fri, you u ya, your ur, please pls plz, okay ok, organise organize organized
-  favourite favorite favorites, favour favor favors, neighbour neighbor neighbors, appointment appt appts
-  grind ground`;
+  tonight tonite, second sec secs, tuesday tue tues, wednesday wed weds, thursday thur thurs, friday fri
+  you u ya, your ur, please pls plz, okay ok, organise organize organized, favourite favorite favorites
+  favour favor favors, neighbour neighbor neighbors, appointment appt appts, grind ground, tie tied tying
+  owe owed`;
 
 export const CLASSES: Record<string, Phrases> = {
   /** Words that no Vietnamese syllable spells, with or without accents. */
   english: `
-    (i|and|of|for|was|with|is|at|we|you|he|she|they|that|this|have|had|not|but|are|from|his|her|our|new|up)
-    (met|the) (the|my|a|an|him|them|some|client|team), (today|yesterday|been|were|will|just|all|its|im)
-    (about|after|again|because|by|got|into|our|out|there|what|when|who|dont|didnt|cant|ive|then|their|has|or)`,
+    (i|and|of|for|was|with|is|at|we|you|he|she|they|that|this|have|had|not|but|are|from|his|her|our)
+    (met|the) (the|my|a|an|him|them|some|client|team), (today|yesterday|been|were|will|just|its|im)
+    (about|after|again|because|by|got|into|there|what|when|who|dont|didnt|cant|ive|then|their|has)`,
 
   boss: `
     (boss|manager|supervisor|director|foreman|forewoman|gaffer|superintendent|principal|headteacher|
@@ -56,7 +56,8 @@ export const CLASSES: Record<string, Phrases> = {
       concierge|solicitor)
     (news|night|desk|features|managing) editor, editor in chief
     (branch|section|unit|year|team|group|regional|area) =head
-    the farmer (said|swore|promised|told|says)`,
+    the farmer (said|swore|promised|told|says)
+    (tense|awful|horrible|rough|awkward|bad|todays) (1:1|one to one|one on one)`,
   peer: `
     (colleague|coworker|teammate|workmate|peer|crew|teammember|counterpart)
     co (worker|teacher), team (mate|member), (my|the|our|whole|other|another|^) team
@@ -67,7 +68,7 @@ export const CLASSES: Record<string, Phrases> = {
       people|staff)
     the (girls|guys|lads|others) (in|at|on|from)
     (guy|girl|woman|someone|people|lady) (at work|on my team|in the office)
-    (other|another|fellow) (@staff|stylist|barista|mechanic|waiter|waitress|receptionist|cleaner|guard|
+    (other|another|fellow) (@occupation|stylist|barista|mechanic|waiter|waitress|receptionist|cleaner|guard|
       trainer|operator|lad)
     (staffroom|staff room|break room|breakroom|deskmate|the lads)
     (guy|girl|woman|bloke) (next to|opposite|beside) me
@@ -358,7 +359,13 @@ export const CLASSES: Record<string, Phrases> = {
     (lay|laid|tear|rip|wade) into me
     call me a ~2 and (threw|told|stormed|spat|hung|walked)
     tell me not to (answer back|talk back|question|argue)
-    say not to (answer|talk) back`,
+    say not to (answer|talk) back
+    (weird|funny|off|frosty|odd|distant|arsey|stroppy|sharp|abrupt|huffy|catty|bitchy|icy|harsh|
+      difficult) with me
+    (be|get) on (my back|my case|at me)
+    (dismiss|rubbish|shoot down|contradict|question|veto) (everything|anything|every word) i
+    (ride|riding|hound|hounding|nag|needle|bait|belittling|stonewall) me
+    (give|gave) me (the cold|a mouthful|stick|shit|crap|flak)`,
   quarrel: `
     (argue|argument|clash|fight|quarrel|bicker|squabble|spat|tiff|feud|friction|tension|conflict|
       confrontation|standoff|blowup|beef)
@@ -368,7 +375,8 @@ export const CLASSES: Record<string, Phrases> = {
     (heated|tense|ugly|frosty) (exchange|discussion|conversation|call|words|chat|moment|meeting|1:1)
     (get|turn) (heated|tense|ugly|nasty|personal)
     (at war|have it out|come to blows|at odds|not on speaking terms)
-    and i @not (speaking|talking|get on|get along)`,
+    and i @not (speaking|talking|get on|get along)
+    (disagreement|dust up|blow up|barney|ruck|bust up|altercation|showdown|run in) (with|between|over)`,
   nasty: `
     (rude|nasty|toxic|abusive|horrible|awful|terrible|condescending|arrogant|hostile|aggressive|disrespectful|
       unreasonable|unprofessional|obnoxious|vile|petty|dismissive|impossible|insufferable|manipulative|
@@ -502,7 +510,9 @@ export const CLASSES: Record<string, Phrases> = {
     what not to do, how not to
     (chimp|monkey|child|blind man|anyone|trainee) (would|wouldve|could) [have] (noticed|spotted|seen|done|
       caught)
-    all the (charm|grace|appeal|personality|warmth|subtlety|elegance) of`,
+    all the (charm|grace|appeal|personality|warmth|subtlety|elegance) of
+    (=slipping|gone downhill|not what it was|complacent|coasting)
+    could have done better`,
   handle: `
     (send|give|use|order|put|enter|book|load|ship|deliver|attach|email|cut|pick|print|charge|quote|pay|type|
       key|delete|merge|push|deploy|run|hang|grab|call|write|mark|label|upload|install|drill|pour|serve|ring|
@@ -555,7 +565,8 @@ export const CLASSES: Record<string, Phrases> = {
     (hands|hand) (shaking|trembling), (no pressure $|cold sweat|losing sleep|knot in my)
     (stomach ache|shaky|clammy|palpitations|hyperventilating|flapping|frazzled|^ help $)
     (chew|bite|bit|bitten) ~2 (pen|nails|lip), (maths|math) @not (mathsing|mathing|work|add up)
-    (jaw|teeth) (clenched|grinding), (waking|wake) up at #`,
+    (jaw|teeth) (clenched|grinding), (waking|wake) up at #, bad feeling
+    heart [still] (going|thumping|hammering)`,
   hurt: `
     (ouch|stung|sting|hurt|harsh|brutal|humiliating|humiliated|replaying|cried|crushed|deflated|gutted|
       mortified|smarting|bruised|oof|wince)
@@ -573,12 +584,15 @@ export const CLASSES: Record<string, Phrases> = {
       for a change)
     (uneventful|peaceful|relaxed|relaxing|manageable|comfortable|comfortably|pleasant|leisurely|bliss|
       blissful|chill|chilled|ordinary|routine|steady)
-    (quiet|easy|nice|calm|normal|slow) (one|day|shift|night|morning|afternoon|week|pace)`,
+    (quiet|easy|nice|calm|normal|slow) (one|day|shift|night|morning|afternoon|week|pace)
+    (nobody minded|no hard feelings|was nice about it|which is fine|steady enough|laughed about it|
+      no big deal|no harm)`,
   transaction: `
     (refund|receipt|=bill|=charge|charged|charges|price|prices|quote|invoice|deposit|discount|voucher|coupon|
       warranty|=fee|=fare|=paid|paying|booking|appointment|reservation|=order|parcel|prescription|haircut|
       latte|meal|steak|waiting room|counter|checkout|the =till|reception|queue|salon|shop|store|drive through|
-      his car|her car|his dog|her dog|her cat|his cat|her hair|her nails|his money|her money|their money)`,
+      his dog|her dog|her cat|his cat|her hair|her nails|his money|her money|their money)
+    (a fine|fines|overdue fine|parking ticket|asking price)`,
 };
 
 export const GRAMMAR: Grammar = {
@@ -588,11 +602,12 @@ export const GRAMMAR: Grammar = {
     (hope|hopefully|wish|imagine|pretend|dreamt|dreamed) ~7
     (if|unless|whether) ~5
     (would|will|ill|gonna|should|must|wanna|gotta|might|lets) ~3
-    (want|need|plan|=going|aim|try|intend|about|supposed|meant|like|love|yet|promise|hope|expect|forward|
-      ready|fail|refuse) to ~3
+    (want|need|plan|=going|aim|try|intend|about|supposed|meant|like|love|yet|promise|hope|=expect|=expecting|
+      forward|ready|fail|refuse) to ~3
     (=thought|expect|worried|afraid|feared|sure|assumed) (id|i would|wed|hed|shed|theyd|it would|
       i was going to) ~5
-    (expected|expecting|braced for) ~4, (nearly|almost) ~1
+    (expected|expecting|braced for) (a|an|the|it|to be|to get|chaos|worse|trouble) ~4
+    (nearly|almost) ~1
     (avoid|dodge|rather than|lack of|free of|free from) ~3
     (goal|plan|todo|to do) [for] [@soon|next week] $ ~6
     @outsider (be|get|have|feel|keep|lose|work|say|just|finally|might|start) ~7
@@ -607,8 +622,8 @@ export const GRAMMAR: Grammar = {
       been) ~9
     (episode|show|film|novel|thread|poster|leaflet|quiz|joke|meme) (about|on|where) ~7
     (telling|told|tell) me [all] about @their ...
-    (piece|story|essay|report|policy|survey|lesson|lecture|talk|slides|module|course|training|guidance|
-      chapter|case|display|assembly) (on|about) ~3
+    (piece|story|essay|report|policy|survey|lesson|lecture|a talk|slides|module|course|training|guidance|
+      display|assembly) (on|about) ~3
     (book|film|song|play|show|podcast|beer|cocktail|game|band) (called|titled|named|be about) ~7
     (ask|asked|question|form) about ~1
     (willing|opportunity|chance|option|able) to (work|give|do) ~4
@@ -629,7 +644,13 @@ export const GRAMMAR: Grammar = {
     (@nobody|they|he|she) will (say|tell|confirm|look|own|decide|explain|sign)
     keep trying to, (need|want) to be ccd
     @not have the (brain|brains|hands|head|eye|stomach|talent|knack|temperament|personality|patience|skills|
-      mind|ability|instinct)`,
+      mind|ability|instinct)
+    going to (miss|be late|lose my|be cut|be axed|burn out)
+    (wont|not) pass
+    (lesson|course|training|report|slides) on (a sunday|a saturday|my day off|sunday|saturday|the beach|
+      holiday|time)
+    going to (get|be) (fired|sacked|let go|laid off|made redundant)
+    (he|she|they|@client|@boss|@peer) tried to, # kg`,
   stopPhrases: `
     (tech|it|customer|child|life|technical) support
     support (ticket|queue|bracket|worker|staff|role|agent|desk)
@@ -639,5 +660,6 @@ export const GRAMMAR: Grammar = {
     (overtime|ot|micromanagement|layoffs|politics) be (rare|optional|minimal|nonexistent|unheard of|
       discouraged)
     (overtime|ot) [be] [generally|always] (permitted|available|allowed|offered)
-    (overtime|ot) (opportunities|rate|rates|form|policy)`,
+    (overtime|ot) (opportunities|rate|rates|form|policy)
+    (overtime|ot) (list|sheet|budget)`,
 };

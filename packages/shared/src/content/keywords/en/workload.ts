@@ -44,16 +44,33 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (want|need) ~6 @soon [now] instead of @soon, if we miss the ~1 (they|we|its)
       (doors open|service starts|curtain up|kick off|guests arrive|we open|we go live|
         on air) in @count (minute|hour) and
-      (badly|way|miles|seriously|hopelessly|so far) behind ... (by|due|@soon)`,
+      (badly|way|miles|seriously|hopelessly|so far) behind ... (by|due|@soon)
+      ^ [only|just] @count (day|hour|h) to (write|do|finish|build|prepare|deliver|turn around|get|fix|mark|
+        pull|edit|make)
+      (clock|time) [be] against (us|me), @not (gonna|going to) (hit|make|meet) @soon
+      (overdue|late) (on|with) (@count|my|the) @task
+      (racing|rushing|scrambling|hurrying|sprinting) to get ~3 (out|in|done|ready|finished|over|off)
+      with @count (minute|second) (left|to go) $, want ~3 (today|tonight|tomorrow) now
+      (everything|everythings|all|@many things) [be] due
+      (has|have|got) to (ship|go out|be done|be in|be finished|be ready|be submitted|go live) (today|tonight|
+        tomorrow|by)
+      (sweating|stressing|panicking|fretting|freaking out) (over|about) ~2 (submission|launch|handover|
+        delivery|release|filing|go live)
+      (timeline|schedule|window|turnaround|lead time) ~2 (cut|halved|shortened|squeezed|compressed|slashed)
+      up against it
+      (miss|blow|slip|bust) (the|our|another) (date|launch date|delivery date|milestone|ship date|
+        release date)
+      no (slack|float|buffer|wiggle room) [left] in the (schedule|programme|timeline|plan)
+      (pressed|pushed|strapped) for time, short (on|of) time, time crunch`,
     concepts: {
       dueDate: `
         (deadline|due|cutoff|cut off|overdue|sla|code freeze|countdown|time limit|turnaround)
         (by|before) [the] (@soon|#|@many|close|opening|service|doors|lunch|end of)
         (have|got|give me|give us) until
-        (close|shut|open|leave|launch|ship|start|arrive|land|come|air|expire|lapse|lock|sail|collect|publish|
-          print|begin|visit|doors|pickup|go in|go out|go live|go to print|go to press|run out|sit down|
-          move in|kick off|fly out|be here|be back) [be] [at|on|in|by|this|next] (@soon|#|@count minute|
-          @count hour|@count day)
+        (close|shut|open|=leaves|=leaving|launch|ship|start|arrive|land|come|air|expire|lapse|lock|sail|
+          collect|publish|print|begin|visit|doors|pickup|go in|go out|go live|go to print|go to press|run out|
+          sit down|move in|kick off|fly out|be here|be back) [be] [at|on|in|by|this|next] (@soon|#|
+          @count minute|@count hour|@count day)
         (@task|inspection|inspector|opening|hearing|=trial|wedding|event|exam|show|handover|close|auditors|
           ofsted|court|service|board|viva|conference|premiere|pour|collection|truck|lorry|courier|
           parents evening|moderation) [be|s] [at|on|by|for|this] (@soon|at #)
@@ -64,8 +81,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         t minus, (month|year|quarter) end, last day (to|of the month|of the quarter|for)
         (@task|inspection|opening|hearing|event|handover|show|exam|wedding) [be] in @count (hour|day|week)
         (penalties|penalty clause|late fee|liquidated damages)
-        (collect|pick up|want|need|expect|sail|leave|end|go) ~4 (at #|at @many|in @count minute|
-          in @count hour)
+        (collect|pick up|want|need|expect|sail|=goes) ~4 (at #|at @many|in @count minute|in @count hour)
         (collects|picks up|coming for) ~3 @soon, (have|has|got|need) to (go|be) ~2 @soon
         (sprint|quarter|month|window|offer) (end|close) @soon
         (meant|supposed) to (hand|send|submit|deliver|file|ship|finish|be in|be done) ~4 (yesterday|last week|
@@ -78,7 +94,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           deadlines|demos|handovers|hearings) [be] (at #|@soon|first thing|up in)
         promised (it|them|her|him) (for|by) @soon
         must (drop|go|ship|be in|be out|land|leave|print) [out|on|by] @soon
-        (has|have) to be (with|in|at|on|out|done|ready) ~3 by`,
+        (has|have) to be (with|in|at|on|out|done|ready) ~3 by
+        (theyre|they are|inspectors|auditors) (in|here|coming) @soon`,
       unfinished: `
         (@not|barely|nothing|none|hardly|nowhere near|yet to) ~2 (start|ready|done|finish|write|draw|build|
           touch|print|pack|open|begin|close|in $|dry|work|test|rehearse|halfway|look at|compile|balance)
@@ -117,7 +134,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         running (round|around|about)
         (hammering|bashing|banging|churning|cranking|smashing|firing) (out|through)
         (never|not) ~2 so fast, (so|that) fast, at (top|full|double|breakneck) speed, against the
-        counting (days|hours|the days|the hours)`,
+        counting (days|hours|the days|the hours), no idea how
+        (come what may|no matter what|hell or high water|somehow $)`,
       movedEarlier: `
         (=moved|bring|pull|bump|=dragged|=shifted) ~3 (forward|up by|up a|up to|up two|earlier|in by)
         (want|need|come|arrive|due) ~3 @count (hour|day|week) (early|earlier|sooner)
@@ -170,7 +188,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (responsibilities|duties) ~1 (doubled|tripled|keep growing)
       (crazy|insanely|ridiculously|stupidly|unbelievably) busy
       stretched to ~1 (limit|breaking)
-      juggle (multiple|too many|so many) ~1 (tasks|projects|roles)`,
+      juggle (multiple|too many|so many) ~1 (tasks|projects|roles)
+      too many (balls|irons|fires|priorities|demands|things on|things going)
+      (=work|job|workload) of (a whole|an entire|a full|several|multiple) ~1`,
     likely: `
       (overwhelmed|overloaded|drowning)
       @cant (keep up|keep on top|get through it all|get round|get to them all|fit it all|do it all)
@@ -199,7 +219,19 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         three)
       (added|given|gave me|landed with) ~5 to my (round|route|list|caseload|patch|area|plate|load)
       covering ~2 $ ~2 and
-      (queue|inbox|count|backlog) ~3 (climbs|climbing|grows|growing|rising|breeding|multiplying)`,
+      (queue|inbox|count|backlog) ~3 (climbs|climbing|grows|growing|rising|breeding|multiplying)
+      @cant (get|stay) on top of
+      (inbox|backlog|queue|unread|caseload) [be] [now|back] (at|up to|hit|over) ##
+      (fighting|putting out) fires, ## unread
+      (never ending|endless|bottomless|growing|huge|massive|towering) (pile|stack|list|queue|backlog|stream|
+        mountain) of
+      @cant (breathe|move) for (@task|@unit|=work), (come|coming|arrive) [in] (quicker|faster) than
+      keep (adding|piling on|giving me|handing me|loading me) (more|things|stuff|and|@task|=work)
+      ## (kids|children|patients|residents|beds|tables|rooms) [$] (no|and no|with no|without a|one) (ta|aide|
+        help|support|cover|@occupation)
+      (all|everything) (landed|fallen|falls|lands|dumped|falling) on me
+      (more|so much|too much) on (than|at the moment|right now|this week)
+      (maxed out|at full stretch|no bandwidth|out of bandwidth)`,
     concepts: {
       volume: `
         ## ~2 (@unit|@task|unread|behind|check in|cage|item|thing|people|children|women|dog|car|load|drink|
@@ -233,7 +265,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           doubled|through the roof|exploded|up #)
         @many (emergencies|heads|ramps|pans|screens|phones|tills|counters)
         (#|@many) *s (to|on one|in one|at once)
-        (jobs|calls|orders|tickets|patients|planes|trucks) (stacking|queuing|backing up|banked up|piling)`,
+        (jobs|calls|orders|tickets|patients|planes|trucks) (stacking|queuing|backing up|banked up|piling)
+        back to back (patients|clients|appointments|classes|lessons|jobs|customers|deliveries)`,
       understaffing: `
         (call out|call in sick|call off|ring in sick|off sick|out sick|no show|never replaced|not replaced|
           vacancy|unfilled|maternity|mat leave|no cover|no agency|no relief|no float|no help|no backup)
@@ -263,7 +296,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (doubled|tripled|twice the|double the|triple the), (leave|left) me [with] (#|@many)
         (i|im) [be] (also|now also) the, plus ~4 plus
         (squeeze|cram|shoehorn|fit|slot|book) in (#|another|two|@many|more)
-        plus (#|@many|two), # (extra|more)`,
+        plus (#|@many|two), # (extra|more)
+        (got|been) (handed|given|assigned|landed with|lumbered with)
+        they =added`,
       strain: `
         (nonstop|non stop|relentless|flat out|buried|chaos|mayhem|carnage|bedlam|madness|overwhelming|sinking|
           unmanageable|unsustainable|unsafe|impossible|insane|ridiculous|inhuman|triage my)
@@ -282,7 +317,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (cap|capped|limit|maximum) (at|of|be) #, (and|im|=were) losing $
         (running|bouncing|sprinting|ping ponging) between, (sliding|falling|dropping) off
         (way|far|well) (past|beyond|over|more than) what, (hectic|manic|mental $), @cant be done
-        @cant keep up`,
+        @cant keep up, (breaking point|no gaps)`,
     },
     exceptions: `
       (overwhelmed|overloaded) (by|with) ~2 (kindness|gratitude|joy|love|support|thanks)
@@ -292,7 +327,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (cleared|closed|finished|marked|graded|sold|all) ~1 ##
       so much for
       (learned|learnt|thanks|thank you|love|enjoyed|laughed|helped|meant) ~2 so much
-      could work round the clock, # ~1 instead of # ~1`,
+      could work round the clock, # ~1 instead of # ~1
+      # (days|hours|weeks|minutes|mins|hrs|years|months|times|seconds)`,
   },
 
   'after-hours': {
@@ -358,7 +394,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (@meeting|=emails|slack|work call) from (the|a|my) (ski|beach|pool|tent|hospital|maternity|delivery|
         ferry|mountain|campsite|sickbed)
       (dinner|breakfast|pizza|takeaway) ~2 (to|in|at) the office ... (due|again|midnight)
-      (slept|sleep|sleeping) (in|at|under) (the office|my desk|work)
+      (^|i|we|and) (slept|sleep|sleeping) (in|at|under) (the office|my desk|work)
       spent my [one|only|whole] (day off|weekend|evening|holiday|sunday|saturday) *ing ~4 (@client|@task|
         @boss|office|work)
       (come|came|get) [in] early and (leave|stay) late
@@ -366,7 +402,14 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (off|finished|out|left|home) @count (hour|h) late
       (long|hours|well) after (ive|i|id|my shift) ~1 (finished|ended|clocked|logged|left|gone home)
       @count (hour|h) past (clocking|knocking|logging|signing) (off|out)
-      late (job|call|admission|table|delivery) ~5 before (finish|the end|closing|close|handover)`,
+      late (job|call|admission|table|delivery) ~5 before (finish|the end|closing|close|handover)
+      (got in|in|started|arrived) at (5|6|7|five|six|seven) ~1 [$] [and] (=left|out|finished|home) at (7|8|9|
+        10|11|seven|eight|nine|ten)
+      miss ~2 (bedtime|dinner|bath time|pickup) ~2 (because of|for|thanks to) work
+      (dinner|supper) at (my desk|the office|work), unpaid (hour|time|extra|half hour)
+      (was|im|i be) (meant|supposed) to be (off|on leave|on holiday)
+      @timeOff (gone|lost|eaten|wasted|spent|sacrificed) (on|to|by) ~1 (@task|=work)
+      (worked|work|did|doing) a double, not to wait up`,
     concepts: {
       offHours: `
         @late, @timeOff, (sat|sun) (morning|night|afternoon)
@@ -387,8 +430,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         @not on call`,
       activity: `
         (laptop|slack|=emails|inbox|work phone|work call|dial in|log on|log in|logged|marking|grading|
-          charting|invoices|invoicing|quotes|paperwork|admin|planning|prepping|laminating|spreadsheet|hotfix|
-          deploy|debugging|coding|drafting|editing|proofreading|reconciling|stocktake|on site|callout|
+          charting|invoices|invoicing|quotes|paperwork|admin|lesson planning|prepping|laminating|spreadsheet|
+          hotfix|deploy|debugging|coding|drafting|editing|proofreading|reconciling|stocktake|on site|callout|
           call out|paged|=working|=worked)
         (do|finish|write|fix|sort|answer|reply to|send|check|review|prep|prepare|update|push|edit|redo|
           rewrite|catch up on|type|read|build|run|file|tweak|polish|make|deal with|join|take) ~3 (@task|
@@ -402,8 +445,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (in|at|into|to) the (office|lab|yard|depot|warehouse|studio|clinic)
         (go|come|back|called) (in|into work) (to|for|on|$|anyway|again)
         on the phone (sorting|to work|with work|about|to the)
-        (=marked|=graded|=charted|=edited|=planned|=prepped|=drafted|=coded|=debugged|redrew|rewrote|redid|
-          rebuilding|reworking)
+        (=marked|=graded|=charted|=edited|=prepped|=drafted|=coded|=debugged|redrew|rewrote|redid|rebuilding|
+          reworking)
         (billing|=rota|reports|in theatre|in surgery|on the tools|on a job|under a car|at the bench)
         ended up (in|at|back|working|doing)
         ^ *ing (from|at|on|in|during|through) (my|the|a) ~2 (lesson|party|wedding|match|table|bed|holiday)
@@ -422,8 +465,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         off at (#|@many), @count minute before (the end|close|closing|end|i), (paid for|part time|half day)`,
       overrun: `
         (until|past|gone) [half|nearly|almost|about|after|gone] (@lateHour|12|1|2)
-        (get|got|walk) (home|out|away|off|back|in) (at|after|around|gone|past|just before) ~2 (@lateHour|12|1|
-          2)
+        (get|got|walk) (home|out|away|off|back) (at|after|around|gone|past|just before) ~2 (@lateHour|12|1|2)
         (=left|=finished|locked up|clocked out|clocked off|logged off) [work] (at|after|around|
           gone) ~2 (@lateHour|12)
         still ~5 at ~1 (@lateHour|6|12), (at|its) @late, @count (hour|h) (late|later|over|extra)
@@ -452,7 +494,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (be|running|arrive|turn up|come in|start|minute|day|week|too|bit) =late
       (rostered|scheduled|usual|normal|regular) ~2 (@timeOff|@late|night)
       (book|approve|request|ask for|plan|before|after|back from|for|next|until|nice|lovely|quiet) ~1 @timeOff
-      (laptop|phone|emails|slack) ~2 (off|shut|closed|in a drawer|at work|at the office|muted)`,
+      (laptop|phone|emails|slack) ~2 (off|shut|closed|in a drawer|at work|at the office|muted)
+      (drinks|pub|party|karaoke|cinema) ... (home at|back at) @late
+      (dog|cat) ... slept, (@name|@peer|@boss|he|she) stayed (late|behind|on), stayed after @their shift`,
   },
 
   'meeting-overload': {
@@ -475,7 +519,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       pre meeting
       (day|morning|afternoon|week|calendar|diary) ~3 (packed with|eaten by|lost to|filled with|all|solid|
         of) (meetings|calls|zooms|mtgs)
-      meeting heavy`,
+      meeting heavy
+      (meetings|calls|zooms) (8|9|10|eight|nine|ten) [=am] (to|until) (#|@many)
+      (=call|=meeting|zoom) after (=call|=meeting|zoom)`,
     likely: `
       (calendar|diary|outlook) ~6 (solid|wall|tetris|rammed|jammed|brick|white space|no gap|barcode|
         back to back)
@@ -485,7 +531,11 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (a|another) call (to plan|to prepare for|to schedule|about) (the|a|another|tomorrows) call
       (sit|sat) through ~2 (slides|hours|presentations|updates)
       (runs|run|live|lives) (on|in) meetings, hour of ~2 meetings
-      (review|session|workshop|committee|presentation) (overran|ran over|dragged on|went on for)`,
+      (review|session|workshop|committee|presentation) (overran|ran over|dragged on|went on for)
+      (minute|hour|gap|time|pee|lunch|breathe) between (meetings|calls|zooms)
+      (spent|lost|wasted) the [whole|entire] (day|morning|afternoon) in (a conference room|a meeting room|
+        the boardroom|a workshop|a meeting)
+      @meeting (ran|went on|lasted) until`,
     concepts: {
       meeting: `
         @meeting
@@ -531,7 +581,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           debating|arguing about|wording|font|colour of|color of)
         (actual|real|any|no|zero) =work, (sit|sat) through, read ~4 (aloud|to us|at us|out loud)
         when (do|am) i, (an|one) email, (agreed|set|fixed|pick|picked) a date for
-        (needed|spoke|relevant) in none, not one ~1 anything`,
+        (needed|spoke|relevant) in none, not one ~1 anything, (got|get) nothing done, for no reason`,
     },
     exceptions: `
       (useful|productive|great|good|helpful|quick|short|nice) ~4 (@meeting|call)
@@ -539,7 +589,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (book|land|secure) @many ~1 @meeting, (at|room|floor|year) # @meeting, ^ =meeting (@name|my|up)
       @many ~1 (sales|cold|support|customer|service|emergency) calls
       (took|answered|handled|made|taking|answering) ~2 =calls
-      call (me|him|her|it|my|them|in|out)`,
+      call (me|him|her|it|my|them|in|out), =teams (notification|message|ping|chat)`,
   },
 
   interruptions: {
@@ -580,7 +630,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       every (#|two|three|five|ten|few|couple of) (minute|second) [$] (someone|a customer|the phone|the door|
         theres|another)
       (people|they|everyone|customers|staff) (keep|kept) (talking|chatting|coming up) to me
-      (help|question|questions|someone|customer|knock|ping|request) ~2 every (#|two|five|ten|few) minute`,
+      (help|question|questions|someone|customer|knock|ping|request) ~2 every (#|two|five|ten|few) minute
+      (got|get|being|been) (pulled|dragged|roped) (onto|into) (@many|two) ~1 things
+      (@cant|@not|no) [get] [a] clear run, (drop|stop|leave) what (i be|im) doing
+      stop start (all|day|morning|afternoon)
+      (walk ins|drop ins|phone calls|questions|pings|visitors|notifications) (wrecked|ruined|ate|killed|
+        derailed|shredded|hijacked) (my|the)
+      (pestered|pinged|bothered|badgered|hassled|disturbed) (all|every|constantly|nonstop)`,
     concepts: {
       source: `
         @alert
@@ -602,7 +658,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (hover|pester|badger|heckle|bug me|at my shoulder|popping in)
         (in and out|answering the door|answering the phone|sent out for|sent for)
         (cheering|shouting|laughing|screaming|arguing|coughing|hoovering|vacuuming|grinding|revving)
-        (phone|bell|buzzer|door) (ring|go), (comes|come|came|coming) by`,
+        (phone|bell|buzzer|door) (ring|go), (comes|come|came|coming) by, (#|@many) (questions|pings|knocks)`,
       repetition: `
         every (#|two|three|five|ten|twenty|thirty|few|couple of|other) (minute|second)
         (every|each) time
@@ -626,11 +682,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         forget (what|where) i, (minute|hour) (job|task) ~1 take
         take ~1 (@ages) to (write|do|finish|count|read), never (get going|get back|got back|finish)
         (focus|concentration|flow|thought) ~1 (gone|shot|ruined|dead)
-        (tea|coffee) ~2 cold, no ~1 (written|done|typed|finished)
+        (tea|coffee) ~2 cold
+        no (code|work|words|notes|marking) (written|done|typed|finished)
         never got (typed|done|written|finished|started), @cant ~1 with (the|all|this|that|people)
         lose my (sections|numbers|total|measurements|stitch|line|spot|train|step)
         (gloves|headphones|mask|apron) off
-        keep (rescoring|rereading|recounting|redoing|restarting|retyping|losing)`,
+        keep (rescoring|rereading|recounting|redoing|restarting|retyping|losing)
+        @cant string two thoughts`,
       focusedWork: `
         (halfway through|in the middle of|midway through|mid|in the zone|deep work|focus time|focus block|
           headphones on|do not disturb)
@@ -648,7 +706,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (phone|slack|notification|radio|=teams) ~2 (off|silent|quiet|muted|away|on silent)
       (mute|silence|turn off) ~1 @alert, (steering|working|focus|tour|age|year) group
       (waiting|wait) (to be|for the) tap ~3 shoulder, @alert @not (ring|go|buzz|ping) ~1, (ask|asks) for me
-      ## =calls`,
+      ## =calls, @alert ~1 (once|twice) all`,
   },
 
   'unclear-direction': {
@@ -705,7 +763,14 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (on|with|down to) (us|me) or (the|them|@name) ~3 $, @nobody ~2 (decided|defined|explained|clarified) $
       =says (the|one) ~3 ... =says the other, (says|say|said) one ~1 $ ~3 another
       no more (detail|information|guidance|context) than that
-      (told|asked|meant|supposed) to ~5 (and|but) also ~4 (and|but) also`,
+      (told|asked|meant|supposed) to ~5 (and|but) also ~4 (and|but) also
+      told one thing by
+      @not (say|explain|tell me) (how|what|why its wrong|whats wrong) $
+      (how|what) $ (he|she|they) @not say
+      @brief (make no sense|@not make sense|be anyones guess|be a mess|be nonexistent|be missing)
+      (not clear|unclear|no clarity on) (who|whos|what|whats|which) ~2 (meant|supposed|doing|owns|want|
+        expected|responsible|priority|in charge)
+      what (does|do) ~2 even mean`,
     concepts: {
       instruction: `
         @brief
@@ -762,8 +827,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         which ~2 (win|is right|is it|do i|am i|to follow|to use|count|come first|applies)
         what (do|does|did) ~2 [even] mean
         what (am i|are we|im|=were|we be|i be) ~1 (supposed|meant|doing|building|for)
-        (^|so) (are we|do we|do i|am i) ~6 or, ^ (which|whose) ~3 $
-        @nobody ~2 (know|sure|say|tell|explain|decide|own), my (guess|best guess), ^ ~1 what $`,
+        (^|so) (are we|do we|do i|am i) ~6 or, @nobody ~2 (know|sure|say|tell|explain|decide|own)
+        my (guess|best guess), ^ ~1 what $`,
     },
     exceptions: `
       what ~5 (with my life|with my career), (career|life) (direction|goal|plan)
@@ -808,7 +873,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       take (forever|ages|weeks|months) to (get approved|approve|get approval|get access|get signed)
       so nothing (moves|ships|goes out|can move|gets done|happens)
       no ~2 [$] so (we|i) (cant|cannot|couldnt|sit|wait|stand|just sit|just wait)
-      still @not ~4 [$] so (we|i) (cant|cannot|couldnt)`,
+      still @not ~4 [$] so (we|i) (cant|cannot|couldnt)
+      no @goAhead $ no (=work|job|progress|build|pour|launch)
+      @cant do (a thing|anything|any work) (until|without|all|today|$)`,
     concepts: {
       standstill: `
         @cant ~1 (do|work|start|finish|run|test|ship|send|submit|file|close|book|order|print|cook|serve|pour|
@@ -866,6 +933,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @cant (wait|sleep|have|live|go home|go a|get a|get through|finish a|do a) ~5 (until|without|on|for)
       @cant wait, waiting (room|list|area|staff|tables)
       (customers|patients|people|queue|guests) ~1 waiting
-      so no (hurry|rush|stress|pressure|problem|worries|need)`,
+      so no (hurry|rush|stress|pressure|problem|worries|need)
+      ^ on (holiday|leave) and, @cant work out, until it stopped
+      (sat|sitting) on (the edge|the floor|the step|the stairs|the sofa|the bed|the bus|the train|a wall|
+        a bench)`,
   },
 };

@@ -37,7 +37,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (ký tiếp|quay lại|gia hạn|mua|ở lại) [là] vì (mình|em)
       (nói|bảo) [mình|em] xứng đáng, được ~3 =thưởng vì
       (nói|bảo|khen) (con|cháu|em|mình) ~3 (kỹ|khéo|giỏi|tốt|ngon|hay) hơn
-      (trưởng bản|bà con|người dân|chủ nhà) ~4 cảm ơn`,
+      (trưởng bản|bà con|người dân|chủ nhà) ~4 cảm ơn, được (nêu|nhắc|xướng|đọc) tên`,
     concepts: {
       praise: `
         (=đẹp|giỏi|tốt|=ngon|khéo|chuẩn|=ưng|thích|=mê|=đỉnh|=xịn|siêu|=cừ|nhất|dễ hiểu|được đấy|được đó|
@@ -75,7 +75,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (thứ|duy|thống|ít|tệ|chậm|kém|thấp|dở) nhất
       (cho|phải|sao cho|chưa|cần) ~1 (đẹp|tốt|ngon|chuẩn|chuyên nghiệp|cẩn thận|nhiệt tình)
       (hứa|xin|đòi|đề nghị) ~2 (tăng|thưởng|nâng), giải thích
-      (bác sĩ|người ta|người khác|@peer|@name) được ~2, (trừ|cắt|mất|giảm|không có) =thưởng`,
+      (bác sĩ|người ta|người khác|@peer|@name) được ~2, (trừ|cắt|mất|giảm|không có) =thưởng
+      (ngủ|ăn|trời|nắng|quán|cơm|bún|phở|chè) ~2 (ngon|đẹp)
+      =bảo (vệ|hành|trì|hiểm), =nói chuyện`,
   },
 
   progress: {
@@ -122,7 +124,10 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (bắt|đoán) (được|ra|đúng) (bệnh|pan), đủ số (tháng|quý|rồi), thắng (vụ|kiện|pitch)
       xong # (cont|bộ|căn|lô|chiếc|bài|hồ sơ|đơn|xe|máy)
       (đơn|lô|chuyến|thùng) cuối [cùng] [cũng|đã] (lên xe|xong|đi)
-      (cán|chạm|vượt|đạt) mốc, (đã|cũng) tự (đi|đứng|ăn|đọc|viết|ngồi) được`,
+      (cán|chạm|vượt|đạt) mốc, (đã|cũng) tự (đi|đứng|ăn|đọc|viết|ngồi) được
+      chốt (#|hai|ba) (deal|đơn|hợp đồng|căn|khách)
+      (release|deploy|merge|launch|go live|lên prod) (rồi|xong)
+      (xử|dứt|giải|thanh toán|dẹp) xong [cái|đống] @task, bàn giao ... (đúng hẹn|đúng hạn|trước hẹn)`,
     concepts: {
       completion: `
         (đã|cũng|vừa|^) xong, xong (hết|cả|rồi|xuôi|toàn bộ|sạch|được|nốt|#|$)
@@ -199,7 +204,11 @@ export const LIFT: FamilyKeywords<'lift'> = {
       hỏi [mình] [có] ổn không
       (qua|sang|vào|vô|xuống|ra) ~7 (giúp|giùm|=phụ|=thay mình) ($|cả|một|luôn)
       giành phần (đỡ|nâng|bế|làm|trực|nặng), (đứng|ra) (chắn|che|đỡ|chặn) cho @self
-      (xếp|đổi|sắp) lại (lịch|ca|việc) cho @self, nghe (hết|mình nói) rồi, đỡ cho mình $`,
+      (xếp|đổi|sắp) lại (lịch|ca|việc) cho @self, nghe (hết|mình nói) rồi, đỡ cho mình $
+      (nói chuyện|tâm sự|kể|than|cà phê) với (mentor|@boss|@peer|@name) ... (nhẹ hẳn|nhẹ lòng|nhẹ nhõm|đỡ hẳn|
+        đỡ hơn|nhẹ cả)
+      (@name|@peer|@boss) (ở|ngồi) lại ~3 (cùng|chung) $
+      (nghe máy|nghe điện|trả lời|tiếp khách|đứng quầy|trông lớp) (=thay|giùm|hộ) mình`,
     concepts: {
       assistance: `
         để @self (đi|về|nghỉ|kịp|ăn|ngủ|chợp mắt|đón con|lo việc)
@@ -207,7 +216,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
           đừng lo|không sao|từ từ)
         (ngồi nghe|nghe mình|giúp|=phụ|hỗ trợ|xắn tay|chạy tới|chạy qua|chạy ra|chia đơn|cho mượn|nhường|
           động viên|an ủi|lời khuyên|hỏi thăm|vỗ về|=dỗ|gỡ rối|nói đỡ|đỡ lời|xin giùm|nhận thay|nhận bớt|
-          làm thay|trực thay|đứng thay|làm nốt cho|can thiệp|che cho|bao che|góp tiền|chở mình|pha cho|
+          làm thay|trực thay|đứng thay|làm nốt cho|can thiệp|che cho|bao che|góp tiền|=chở mình|pha cho|
           mua cho|nấu cho|gửi cho mình|share cho|soát lại cho|xem lại cho|sửa cho mình|dò cùng|nhắc nhỏ|
           nhắc khéo|chỉ từng)`,
       gratitude: `
@@ -228,7 +237,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (giúp|phụ|hỗ trợ|động viên|an ủi) (khách|bệnh nhân|học sinh|bé mới|bạn mới|em mới|nó|họ|dân|người ta)
       (sản|thai|bếp|thợ) =phụ, =phụ (bếp|hồ|xe), cho nó, (bệnh|đau|ho|cô|bác|chú) đỡ (hẳn|nhiều|rồi)
       (giùm|dùm|giúp|hộ) (bà cụ|ông cụ|khách|bé|nó|sếp|chị ấy|anh ấy|đồng nghiệp|người ta|bạn)
-      sản phụ`,
+      sản phụ, @client (bảo|nói|kêu) ~3, =kèm (lời|theo|file|ảnh|hình)`,
   },
 
   learning: {
@@ -275,7 +284,12 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (coi|xem|để ý|quan sát) cách (anh|chị|cô|chú|thầy|bác|sếp|người ta)
       bài học nhớ, thêm được (một|1) (nghề|ngón|chiêu)
       ^ biết (nhìn|đọc|nghe|dùng|xài|chạy|chỉnh|canh|pha|đoán) ~6 rồi
-      mò ra cách`,
+      mò ra cách
+      (workshop|khóa học|training|seminar|webinar|buổi tập huấn) [rất|khá] (hay $|bổ ích)
+      vỡ ra (nhiều|được|bao)
+      ^ biết (đặt|làm|viết|hàn|may|cắt|lái|tính|khâu|sửa|lập|vẽ|dựng) ~5 rồi
+      thông được (vụ|cái|phần), (bắt đầu|dần) (hiểu|nắm)
+      ^ tập (khâu|tiêm|đánh|gõ|xây|tô|uốn|nhuộm|nấu|tư vấn|quay|dựng|chụp)`,
     concepts: {
       insight: `
         (thì ra|hóa ra|té ra|mới biết|giờ biết|mới hiểu|mới thấm|nhận ra|để ý thấy|phát hiện ra|=hiểu|

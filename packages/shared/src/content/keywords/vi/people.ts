@@ -20,7 +20,11 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (ghét|bực|tức|ức|chán|cay|ngán|bất mãn|ức chế|nản|điên|=bật|bật lại|cãi lại|cãi) [với|vì|ông|bà|
         lão] @boss
       @boss (kiểu gì|gì mà|gì đâu|gì kỳ)`,
-    likely: '(không làm|không thích|không chịu được|làm không được) thì nghỉ',
+    likely: `
+      (không làm|không thích|không chịu được|làm không được) thì nghỉ
+      bị @boss (dập|vùi|quay|bơ|lơ|bắt bẻ|làm khó|gạt|chặn) (trước|tơi|hoài|suốt|cả|ra mặt)
+      không (vừa|vừa lòng|được lòng) [ý] @boss
+      @boss (bám|kèm sát|canh|theo sát|để ý|nhắm vào) @self (cả|suốt|hoài|từng)`,
     concepts: {
       abuseOfPower: `
         (hứa|chưa từng nói|như chưa|nuốt lời|đâu có hứa|có nói đâu|không nhớ đã)
@@ -77,7 +81,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       không phải việc của (tôi|ông|chị|anh|nó|bả|ổng|họ), (nhóm|group) [chat] riêng, (im bặt|cho ra rìa)
       (đi|rêu rao|tung tin) (đồn|kể|nói) ~1 @self, (bước|đi) (vô|vào) ~5 (im bặt|im re|ngưng nói)
       (cả phòng|cả team|cả tổ|mọi người) đi (ăn|nhậu|chơi|cà phê) ... (story|facebook|không rủ|mới biết)
-      đi (nói|kể|đồn) (với|khắp) (cả|mọi)`,
+      đi (nói|kể|đồn) (với|khắp) (cả|mọi), gánh (tạ|còng lưng) cho, @noOne (nói chuyện|chơi|ăn|ngồi) với @self
+      làm như [là] (sếp|má|mẹ|bố) (mình|người ta|thiên hạ)`,
     concepts: {
       colleague: `
         (@peer|@name), (hai đứa|hai bên|=mụ)
@@ -87,7 +92,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (lặn mất|mất tăm|mất hút|biến mất|trốn ra|trốn đi|bấm điện thoại|lướt điện thoại|lướt tiktok|
           chơi game|bỏ về trước|về sớm|đi trễ|tới trễ|vô trễ|đi cà phê|đi hút thuốc|ngồi chơi|không đụng tay|
           không động tay|không phụ|không dọn|không trả|không bàn giao|không chịu làm|không hợp tác)
-        (để|chừa|bỏ|đẩy|dồn|chỉ|đá|=quăng) [lại|nguyên|hết] ~5 (cho|sang|qua) [ca|quầy|bàn] @self
+        (=để|=chừa|=bỏ|đẩy|=dồn|=đá|=quăng|chỉ hết) [lại|nguyên|hết] ~5 (cho|sang|qua) [ca|quầy|bàn] @self
         (=trốn|lười|=né|đùn|méc|=mách|chôm|=giấu|nịnh|=xén|hớt tay trên|nhận vơ|cướp công|ăn cắp|lấy trộm|
           xài ké|tự tiện|tự ý)
         (lựa|chọn|giành|lấy|xí|ôm) [hết|toàn] ~1 (dễ|ngon|nhẹ|gần|đẹp|sộp)
@@ -96,7 +101,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (đổ|đá) [hết] (cho|qua|sang) (@occupation|bên mình|team mình|phòng mình)
         hứa (bừa|đại|lèo), (chèo kéo|dụ|câu|lôi kéo) khách, nhận công
         giành (rổ|phần|chỗ|máy|bàn|ca|cuốc) ~1 (to|ngon|dễ|đẹp|của)
-        (lập|chơi) (hội|phe) riêng, (chừa|để|bắt) mình (rửa|dọn|khiêng|lau|làm hết|đổ)`,
+        (lập|chơi) (hội|phe) riêng, (chừa|để|bắt) mình (rửa|dọn|khiêng|lau|làm hết|đổ), bỏ mình ~3 một mình`,
     },
     exceptions: `
       (@boss|@client|@outsider) .. (@harsh|@quarrel), @quarrel ~2 [với] ~1 (@boss|@client|@outsider)
@@ -122,7 +127,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       client: `
         @client
         (ông|bà|cô|chú|bác|anh|chị) (chú|thím|cô|bác|kia|nọ|say|xỉn|đó)
-        có (ông|bà|anh|chị|người), bên kia`,
+        có (ông|bà|anh|chị|người), bên kia, ^ (một|1) (ông|bà)`,
       complaint: `
         (=say|=xỉn|=đạp|nằng nặc|khăng khăng|một mực|một tràng|dọa lên|dọa kiện|dọa đăng|dọa báo|đánh giá xấu|
           lên mạng|lên phây|lên facebook|quay clip|quay phim|livestream|gọi đường dây nóng|gọi tổng đài|
@@ -139,7 +144,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
     },
     exceptions: `
       @client ~1 (@boss|@peer), trước mặt @client, (giật|cướp|giành) @client, người nhà mình
-      (@boss|@peer) .. (@slight|@harsh), bắt (tay|đầu|xe|máy)`,
+      (@boss|@peer) .. (@slight|@harsh), bắt (tay|đầu|xe|máy), say (xe|sóng|nắng)`,
   },
 
   criticism: {
@@ -168,16 +173,19 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (kcs|qc|@boss) ~1 (trả|gạch|xé|=quăng|bác|đổ bỏ) (nguyên|hết|cả|lại|về|bài|bản)
       bắt (làm|viết|may|tháo|lau|vẽ|sửa|soạn) lại (hết|toàn bộ|từ đầu|cả)
       (qa|qc|kcs|@boss) chấm (rớt|trượt|thấp|lỗi), gạch (chéo|hết|nguyên|bỏ hết)
-      (khoanh|bôi|tô) đỏ ~3 (tên|cả|hết), tên mình ~3 (cuối bảng|chót bảng|bôi đỏ|khoanh đỏ)
+      (khoanh|bôi|=tô) đỏ ~3 (tên|cả|hết), tên mình ~3 (cuối bảng|chót bảng|bôi đỏ|khoanh đỏ)
       bị (gọi|kêu|mời) (lên|vô|vào) ~6 (thái độ|nghe giảng|uống trà|uống nước chè|giải trình)
       (nói|bảo|kêu) ~6 là (tại|do|lỗi) [của] @self
-      bị ~3 (sạc|dũa|quạt|sấy|cạo|mắng|la|chửi) (te tua|tơi tả|một trận|cho)`,
+      bị ~3 (sạc|dũa|quạt|sấy|cạo|mắng|la|chửi) (te tua|tơi tả|một trận|cho)
+      bị (khiếu nại|report|complain|rate 1 sao|đánh giá 1 sao)
+      (feedback|nhận xét|góp ý|comment|review) ~3 (gắt|nặng|phũ|thẳng mặt|rát)
+      @boss (bắt|vạch|bới|moi) lỗi, bị xếp loại (trung bình|yếu|kém|c|d|không)`,
     concepts: {
       fault: `
         @poorly, (=sai|=lỗi|nguyên nhân|tại mình|do mình)
         (làm|nấu|viết|may|dạy|lái|bán|vẽ|code) (vậy|thế|kiểu này|thế này|kiểu gì)`,
       assessment: `
-        (nhận xét|đánh giá|góp ý|dự giờ|chấm điểm|comment|feedback|biên bản|xếp loại|review|=phê|=phán|=chê)
+        (nhận xét|đánh giá|góp ý|dự giờ|chấm điểm|comment|feedback|biên bản|xếp loại|=phê|=phán|=chê)
         (@boss|@client|kcs|qc|thanh tra|kiểm toán|đoàn kiểm tra|giám khảo|biên tập|bác sĩ|senior) ~7 [$] (nói|
           bảo|kêu|ghi|hỏi|nhắn|lắc đầu)
         (trả về|trả lại|gọi lên|gọi vào|kêu lên|kêu vô|trừ điểm|bị nói|bị bảo|bị kêu)
@@ -189,7 +197,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       tự (trách|kiểm điểm|phê bình|chê) ~1, (@peer|nó|học sinh|bé|thực tập) bị ~5, bị phạt (nguội|giao thông)
       nói xấu
       (mình|^) (góp ý|nhận xét|đánh giá|review|feedback) (cho|thì|bài)
-      (nhận xét|đánh giá|feedback) (tốt|cao|tích cực)`,
+      (nhận xét|đánh giá|feedback) (tốt|cao|tích cực), (làm|bỏ|đang|còn) =dở (dang|tay|thì|$)
+      (về|ở|dưới|cùng) =quê`,
   },
 
   overlooked: {
@@ -226,7 +235,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @noOne [thèm|buồn] (để ý|quan tâm|nghe mình|lắng nghe|đọc|biết tới|biết đến|=thấy $)
       không được (mời|gọi|hỏi|nhắc|khen), (làm ngơ|ngó lơ|phớt lờ|lờ đi|bỏ ngoài tai)
       nói với (bức tường|tường|đầu gối|không khí), nước đổ (lá khoai|đầu vịt)
-      tính (công|doanh số|thành tích) cho, @noOne (nhớ|nhắc|hỏi|cho nói|gọi tên|đả động tới)
+      tính (công|doanh số|thành tích) cho
+      @noOne (nhớ|nhắc|hỏi tới|hỏi đến|hỏi mình|cho nói|gọi tên|đả động tới)
       (vắng|thiếu|không có) [tên] @self $
       (nói|nhận|khoe|bảo) ~3 (là|như) (của nó|của ảnh|của chị|của anh|của bả|của ổng|ảnh tự|chị tự|tự nghĩ)
       (mang|đứng|ghi|đề) tên (nó|sếp|người khác|ảnh|chị|anh)
@@ -238,7 +248,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (trình bày|báo cáo|nộp|dùng) ~2 của @self ... (nói là|bảo là|như của|không nhắc)
       (@name|@peer|@boss|nó|ảnh) nhận công, ghi công (cho|@boss|người khác|@name)
       chỉ (thấy|có|ghi|đề|nhắc) tên (anh|chị|ông|bà|@boss)
-      không có tên (người dịch|tác giả|người chụp|người viết|người làm)`,
+      không có tên (người dịch|tác giả|người chụp|người viết|người làm)
+      của mình $ công [thì] của
+      (nó|người ta|@peer|@boss) [lại] (được tiếng|được công|được thơm)
+      mình làm hết mà không được`,
     concepts: {
       ownEffort: `
         (góp ý|đề xuất|kiến nghị|ý tưởng|sáng kiến|giơ tay|công sức|cống hiến|phát biểu|ý kiến)
@@ -252,7 +265,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       reward: `
         (danh sách|tổng kết|bình xét|khen thưởng|tuyên dương|vinh danh|thi đua|lên chức|thăng chức|giấy khen|
           bằng khen|trao giải|lên báo|lên sân khấu|=thưởng|=khen|cảm ơn|cám ơn|thành tích|hoa hồng|doanh số|
-          =suất|=ghế|đề bạt|bổ nhiệm|tăng lương|=công|credit|đi học|đi nước ngoài)`,
+          =suất|đề bạt|bổ nhiệm|tăng lương|công lao|credit|đi học|đi nước ngoài)`,
       otherRecipient: `
         (cho|là|chọn|dẫn|cử|khen|về|tay|tên|gọi) (người|cô|đứa|anh|chị|thầy|bạn|team|phòng|tổ|ca) (khác|mới|
           kia)
@@ -261,11 +274,13 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (@boss|nó|ảnh|ổng|bả|@name|@peer|cháu sếp) ~1 (được khen|được thưởng|được lên|lên nhận|nhận thưởng|
           nhận giải|nhận công|được chọn|được cử|ký tên)
         (chỉ|toàn) (khen|cảm ơn|nhắc|nhớ|thưởng), (đứa|người|bé) (mới vào|vào sau|mình kèm|mình dạy)
-        (ghi|đề|đăng|giới thiệu) ~3 của (@boss|nó|người khác)`,
+        (ghi|đề|đăng|giới thiệu) ~3 của (@boss|nó|người khác)
+        (trao|dành|giao|chia) cho (@boss|người khác|nó|@name)
+        như [thể] (nó|ảnh|ổng|bả) [tự] (nghĩ ra|làm|viết)`,
       omission: `
-        (mình|còn mình) [thì] (không|chưa|vẫn) (có|được|$|vậy|thế|là|dậm)
+        (mình|còn mình) [thì] (không|chưa|vẫn) (có gì $|được gì|$|vậy|thế|dậm)
         (trừ|sót|quên|thiếu|vắng|chừa) [mỗi|mất|đúng] [tên] @self
-        không (tới|đến) (lượt|phần), không có (phần|tên|mặt)
+        không (tới|đến) (lượt|phần), không có (phần|tên)
         (ra rìa|đứng ngoài|đứng dưới|ngồi dưới|cầm máy chụp|chầu rìa|tay trắng|trắng tay)
         (không|chưa) [được|ai] (nhắc|mời|gọi|xét|nêu), (xếp|để|ghi) tên (cuối|sau cùng|chót)`,
       noResponse: `

@@ -38,7 +38,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (tay nhanh hơn não|nhanh nhảu đoảng|bút sa gà chết)
       muốn độn thổ, (cắt|cưa|đo|khoan) ~3 (hụt|lố|lệch|thiếu) #
       gửi (bảng lương|tin nhắn riêng|ảnh riêng|giá vốn|bản nháp) ~2 (toàn|cả|nhóm|khách)
-      (set|gõ|nhập|ghi|bấm|đánh|báo|in|để|đăng|chuyển) ~1 # [k|tr|triệu] thành #`,
+      (set|gõ|nhập|ghi|bấm|đánh|báo|in|để|đăng|chuyển) ~1 # [k|tr|triệu] thành #
+      =sót (một|1|mất|#|nguyên)`,
     concepts: {
       ownAction: `
         (^|mình|lỡ|lại|tự tay) [đã|vừa|lại|lỡ] (gửi|nhập|ghi|tính|gõ|đánh|giao|lấy|đưa|cắt|in|xuất|chuyển|đặt|
@@ -59,7 +60,7 @@ export const SELF: FamilyKeywords<'self'> = {
       remorse: `
         (=ẩu|hậu đậu|lơ đãng|lơ đễnh|đoảng|hú hồn|hú vía|tái mặt|xanh mặt|điếng|tá hỏa|giật mình|toát mồ hôi|
           quê quá|quê xỉu|ngại quá|xấu hổ|áy náy|ân hận|tự trách|ngu ghê|ngu thật|ngu quá|đầu óc|mắt mũi|
-          muốn chui|chừa|🙈)
+          muốn chui|🙈)
         (tức|giận|bực) (mình ghê|bản thân|chính mình)`,
       repair: `
         phải (làm lại|in lại|tháo|xin lỗi|đền|thu hồi|gọi lại|gửi lại|chạy lại|quay lại|đập|bù|hủy|đổ|bỏ|
@@ -76,7 +77,8 @@ export const SELF: FamilyKeywords<'self'> = {
       mình sai (nó|em|người)
       (tìm|phát hiện|bắt|soi|dò|sửa|mò) [ra|được|thấy] ~2 (sai|nhầm|lệch|sót|trùng)
       (như|bị|toàn|hay|cứ) =sai (con|osin|đi|mình|việc), (nói|bảo|kêu) ~7 (tại|do) mình
-      chọn (sai|nhầm) (nghề|ngành), tim ~1 (rớt|rơi), quên ~2 đang, (nói|bảo|kêu) ... (là do|là tại) mình`,
+      chọn (sai|nhầm) (nghề|ngành), tim ~1 (rớt|rơi), quên ~2 đang, (nói|bảo|kêu) ... (là do|là tại) mình
+      quên [cái|chiếc] (dù|ô|áo mưa|nón|mũ|bình nước|tai nghe|sạc|hộp cơm)`,
   },
 
   'self-doubt': {
@@ -130,7 +132,10 @@ export const SELF: FamilyKeywords<'self'> = {
       mình có biết (viết|làm|dạy|code|vẽ|nấu|bán) ~1 không
       (chắc|có khi|có lẽ) (tay|đầu|số) mình không [có]
       thấy mình như (đồ giả|kẻ lừa|kẻ giả|đứa lừa|con vẹt|trò hề|đồ bỏ)
-      mình [cũng] không hơn gì, (hay|chắc) (tại|do) ~2 mình (kém|dở|yếu|non|tệ)`,
+      mình [cũng] không hơn gì, (hay|chắc) (tại|do) ~2 mình (kém|dở|yếu|non|tệ)
+      hối hận [vì|khi] [đã] (tuyển|chọn|nhận) mình, mình có (giỏi|làm được|đủ giỏi|khá) ~1 không
+      mình [là] [đứa|người] (yếu|kém|dở|chậm|tệ|dốt|gà) nhất
+      sao (ai cũng|người ta) ~3 mà mình, mình (có|không) thuộc về (chỗ|nơi|nghề|đây)`,
     concepts: {
       introspection: `
         (tự hỏi|cứ nghĩ|trong đầu|hay là mình|hay mình|chắc mình|có lẽ mình|có khi mình|=liệu mình|thấy mình|
@@ -195,7 +200,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (sắp|sẽ|tính) (cắt|dẹp|giải tán|bỏ) (team|tổ|phòng|bộ phận|một ca|bớt ca|người)
       (hết|cuối) (tháng|năm|vụ|mùa) [là|này] cho nghỉ, dôi dư (#|hai|ba|mấy) người
       (lớp|ca|tiết|giờ|cuốc|tuyến) [của] mình bị cắt, (chưa|không) biết có được (nhận lại|giữ|ở lại|ký)
-      (chắc|sẽ|là người) (đi|bị cắt|ra đi) (trước|đầu tiên)`,
+      (chắc|sẽ|là người) (đi|bị cắt|ra đi) (trước|đầu tiên)
+      (vị trí|ghế|chỗ) [của] mình [đang] (bị xem xét|lung lay|bị cắt|bị bỏ|sắp mất)`,
     concepts: {
       threat: `
         (sáp nhập|sát nhập|tái cơ cấu|tái cấu trúc|cơ cấu lại|sắp xếp lại|cắt giảm|bay màu|dôi dư|tinh gọn|
@@ -263,7 +269,8 @@ export const SELF: FamilyKeywords<'self'> = {
       sống (bằng|nhờ) (cà phê|cafe|cf|bò húc|nước tăng lực)
       (tay|chân) (giơ|nhấc|bước|lê) không (nổi|lên), nằm (úp mặt|sấp|vật|ườn) (xuống|ra)
       ngủ (quên|gục) (trong|ở|ngay|trên) (nhà xe|kho|bàn|toilet|phòng thay|cabin|ghế)
-      (đứng|đi) không vững, không nhúc nhích nổi, (thì|là) (gục|ngủ gục|thiếp|lăn ra ngủ|sập) $`,
+      (đứng|đi) không vững, không nhúc nhích nổi, (thì|là) (gục|ngủ gục|thiếp|lăn ra ngủ|sập) $
+      sức đâu [nữa] (mà|để), (bào|vắt|hút máu) mình, muốn ngủ (cả|một|nguyên) (tuần|tháng|mạch)`,
     concepts: {
       symptom: `
         (ngủ quên|thiếp đi|gục|=lết|=bò về|ngồi bệt|ngồi thừ|ngồi đờ|ngồi thẫn|nằm dài|nằm sõng soài|

@@ -96,7 +96,8 @@ export const CLASSES: Record<string, Phrases> = {
       tổng đài|tòa soạn|=tour|=két|chấm công|phép|=ship|bưu kiện|=spa|=salon|chỉ tiêu|biên chế|môi trường|
       phúc lợi|đãi ngộ)
     (=vp|render|backdrop|=po|chuyến bay|=chặng|tiếp viên|=chốt|=gác|=trại|=vườn|thu mua|đóng hàng|sân khấu|
-      live|livestream|shop|lịch trình|=đoàn|sự cố|ngân sách|trung tâm|thư viện|xưởng in|bản in)`,
+      live|livestream|shop|lịch trình|=đoàn|sự cố|ngân sách|trung tâm|thư viện|xưởng in|bản in)
+    (trình bày|đối chiếu|phân tích|thí nghiệm|dự toán)`,
   leisure: `
     (đá banh|đá bóng|cầu lông|chạy bộ|leo núi|du lịch|xem phim|cày phim|bộ phim|đi chơi|đi nhậu|đi phượt|
       đám cưới|dọn nhà|chuyển nhà|đi bơi|đạp xe|pickleball|đọc truyện|trông con|thể dục|xem bóng)
@@ -113,7 +114,8 @@ export const CLASSES: Record<string, Phrases> = {
   meeting: `
     (họp|giao ban|daily $|họp hành)
     (hội nghị|hội ý|hội đồng sư phạm|sinh hoạt chuyên môn|sinh hoạt chi bộ)
-    (hội trường|họp giao ban|chào cờ|planning|retro|sinh hoạt tổ|sinh hoạt khoa|sơ kết|quán triệt|trực tuyến)`,
+    (hội trường|họp giao ban|chào cờ|buổi planning|planning #|retro|sinh hoạt tổ|sinh hoạt khoa|sơ kết|
+      quán triệt|trực tuyến)`,
   system: `
     (hệ thống|phần mềm|máy|mạng|chuyền|cổng|web|app)
     (server|wifi|điện|=lò|xe nâng|cẩu|máy in|máy chủ|tài khoản|đường truyền|=gas|thang máy|băng chuyền|vpn|
@@ -139,21 +141,22 @@ export const CLASSES: Record<string, Phrases> = {
     (mãi|hoài|từ sáng|mòn mỏi|dài cổ|mỏi mòn)`,
   often: `
     (liên tục|liên tiếp|suốt|hoài|miết|liên miên|không ngừng|không ngớt|tới tấp|dồn dập|liên hồi|liền tù tì|
-      inh ỏi|ầm ĩ|ầm ầm)`,
+      inh ỏi|=ầm ĩ|ầm ầm)`,
   night: `
     (khuya|nửa đêm|đêm|tối mịt|tối muộn|gần sáng|rạng sáng)
     (7|8|9|10|11|12|bảy|tám|chín|mười) [giờ] [#|rưỡi] (tối|đêm|khuya|pm)
     (1|2|3|4|một|hai|ba) [giờ] [#|rưỡi] (sáng|đêm), (19|20|21|22|23) giờ
     (gần|hơn|tận) (7|8|9|10|11|12|bảy|tám|chín|mười) giờ (tối|đêm|mới)
     (mười một|mười hai) giờ, (tới|đến) =tối
-    (tối thui|tối om|đêm hôm|đêm khuya|tờ mờ sáng|0 giờ)`,
+    (tối thui|tối om|đêm hôm|đêm khuya|tờ mờ sáng|0 giờ)
+    (tám|chín|mười) giờ mới`,
   dayOff: `
     (cuối tuần|chủ nhật|=cn|t7|thứ 7|thứ bảy|ngày nghỉ|ngày lễ|nghỉ lễ|nghỉ phép|ngày phép|nghỉ ốm|ngày off|
       mùng #)`,
 
   /** Whoever was named last did it. */
   harsh: `
-    (chửi|quát|=mắng|=nạt|=gắt|=cáu|=đì|=sỉ|khịa|=lườm|dọa|=hét|=gào)
+    (chửi|=quát|bị quát|quát mình|quát lại|quát lên|=mắng|=nạt|=gắt|=cáu|=đì|=sỉ|khịa|=lườm|dọa|=hét|=gào)
     (la mắng|la hét|to tiếng|lớn tiếng|nặng lời|gắt gỏng|cáu gắt|nổi nóng|nổi cáu|nổi điên|nổi khùng|nổi giận|
       đập bàn|xúc phạm|sỉ nhục|lăng mạ|mạt sát|miệt thị|đe dọa|hăm dọa|trút giận|giận cá)
     (mỉa mai|móc mỉa|đá xéo|đá đểu|cà khịa|xỉa xói|châm chọc|=chì chiết|cạnh khóe|hạch sách|hoạnh họe|bắt bẻ|
@@ -174,7 +177,10 @@ export const CLASSES: Record<string, Phrases> = {
     (dè bỉu|sửng cồ|huých|=hích|giẫm lên|chửi xéo|chửi đổng|xóc xỉa|nói kháy|=miệt|nhục mạ|đuổi ra khỏi|
       đuổi mình ra|hăm he|ra oai|thị uy)
     (vò|xé) (bản vẽ|bài|giấy|báo cáo) ~1 (ném|vứt|quăng)
-    gào lên`,
+    gào lên
+    (bán đứng|nói ra nói vào|mặt lạnh|chơi đểu|đâm thọt|gài bẫy|gài mình|hắt hủi|khinh ra mặt|soi mói|bới móc|
+      bới lông|lôi đình|tam bành|làm mình khóc|gạt hết ý)
+    (nói chuyện|đối xử|coi) [với] @self như (con nít|trẻ con|người ở|osin|con ở|rác|đầy tớ|tội phạm)`,
   quarrel: `
     (cãi nhau|cãi lộn|cãi vã|=cự cãi|tranh cãi|gây lộn|gây gổ|đôi co|xích mích|mâu thuẫn|bất đồng|xung đột|
       va chạm|lục đục|khẩu chiến|hục hặc|bất hòa|đấu đá|=cãi)
@@ -204,7 +210,9 @@ export const CLASSES: Record<string, Phrases> = {
     thiếu (chuyên môn|hiểu biết|ý thức|nghiêm túc)
     không có (đóng góp|gì mới|ý tưởng|điểm nhấn|trọng tâm)
     thua (thằng|đứa|con|cả|xa), (cuối|chót|bét) bảng, thiếu (đồng cảm|tôn trọng|kiên nhẫn)
-    (bản nháp|ăn hại|nhìn như|nghe như|đọc như), (vô duyên|rỗng tuếch|nhạt nhẽo|thiếu lửa|đơ như)`,
+    (bản nháp|ăn hại|nhìn như|nghe như|đọc như), (vô duyên|rỗng tuếch|nhạt nhẽo|thiếu lửa|đơ như)
+    (làm xuống|sa sút|xuống phong độ|chểnh mảng|lơ là|quá thấp|quá chậm|quá kém)
+    (lung tung|mờ nhạt|còn hơn $)`,
   upset: `
     (bực|=tức|=ức|=cay|=chán|=nản|ức chế|điên|phát điên|khóc|tủi|=buồn|ấm ức|trời ơi|haizz|haiz|huhu|toang|
       stress|chịu luôn|bó tay|hết nói|khổ|ngán|😩|😤|😡|🙂|😭)`,
@@ -224,7 +232,7 @@ export const CLASSES: Record<string, Phrases> = {
   slight: `
     (=mỉa|=thách|=rủa|liếc xéo|nguýt|khinh|=hỗn|còn chối|thì chối|bĩu môi|cười khẩy|cười nhạt|thở dài|tỉnh bơ|
       làm lơ|lạnh tanh|sầm mặt|xị mặt|nhăn nhó|khó chịu|hậm hực|vùng vằng|mày tao|=chỉ mặt|la làng|gạt đi|
-      gạt phắt|bóng gió|lên giọng|biết phận|so đo|không =thèm|không chịu|nói hoài không|nhắc hoài|nhắc thì|
+      gạt phắt|bóng gió|lên giọng|biết phận|so =đo|không =thèm|không chịu|nói hoài không|nhắc hoài|nhắc thì|
       góp ý thì|hỏi thì)
     (=đồn|=lườm|=bơ|=gắt|=cáu|quạu|=cọc cằn|=dỗi|=giận|=hằm hằm|=lơ|=nhại|=chọc|ghẹo|=vặc|=sẵng|=cự|=gây $|
       nguýt dài|lườm nguýt|cười đểu|cười mỉa|cười vào mặt|nhếch mép|trề môi|chép miệng|quay ngoắt|quay lưng|
@@ -254,7 +262,8 @@ export const CLASSES: Record<string, Phrases> = {
       không ngủ được|áp lực|stress|toang|chết chắc|chết rồi|chết mất|tiêu rồi|xong đời|cứu $|cứu với|
       muốn khóc|rối bời|😰|😱)
     (quýnh quáng|luống cuống|cuống quýt|bủn rủn|run tay|đổ mồ hôi)
-    (cuống lắm|cuống quá|lo tới|lo đến|lo muốn|lo phát|nuốt không trôi)`,
+    (cuống lắm|cuống quá|lo tới|lo đến|lo muốn|lo phát|nuốt không trôi)
+    linh cảm (xấu|không lành)`,
   hurt: `
     (=nhục|=quê|xấu hổ|ê mặt|ê chề|muối mặt|=đau|=buồn|=tủi|=cay|=ức|nóng mặt|đỏ mặt|cúi mặt|cứng họng|
       chết lặng|nghẹn|khóc|độn thổ)
@@ -262,10 +271,11 @@ export const CLASSES: Record<string, Phrases> = {
   calm: `
     (bình thường|bình yên|yên ả|êm ru|nhẹ nhàng|thong thả|thoải mái|vừa sức|vừa phải|đều đều|thảnh thơi|
       dễ chịu|như thường|theo lịch|đúng lịch|không sao $|không có gì đặc biệt|cũng ổn|cũng vui|ổn cả|vui phết|
-      nhàn)`,
+      nhàn)
+    (lai rai|cũng vui vẻ|không có gì để kể|yên tĩnh|trời mát)`,
   transaction: `
     (hóa đơn|tiền cọc|bảo hành|đổi trả|tính tiền|trả tiền|viện phí|học phí|tiền ship|phí ship|đặt bàn|
-      đặt phòng|phòng chờ|giao tới|giao hàng|lấy số)`,
+      đặt phòng|phòng chờ|giao tới|lấy số)`,
 };
 
 export const GRAMMAR: Grammar = {
@@ -283,7 +293,7 @@ export const GRAMMAR: Grammar = {
     ^ [đứa|thằng|nhỏ|con|ông|bà|anh|chị] @outsider [mình] (bị|được|than|kể|dạo này|làm) ~9
     (chi nhánh|công ty|cty|xưởng|trường|quán|tiệm|viện) (khác|bên cạnh|đối diện|kế bên|người ta|nó|bạn) ~8
     (phim|truyện|clip|podcast|bài báo|bài viết|cuốn sách) (về|nói về|kể) ~8
-    (có nên|phân vân|đang tính) ~4, (ít khi|hiếm khi|hiếm có|chưa từng) ~3
+    (có nên|phân vân) ~4, (ít khi|hiếm khi|hiếm có|chưa từng) ~3
     (bài|phóng sự|tin|khảo sát|tập huấn|nghiên cứu|luận văn|tiểu luận|chuyên đề|slide|quy định|tiết) về ~5
     @client ~6 (=kể|tâm sự|than thở) [chuyện] ..., không để [ai] ~2, (nhân vật|tiểu thuyết|kịch bản phim) ...
     (cuốn|sách) [nói|viết] về ~5`,
@@ -294,7 +304,9 @@ export const GRAMMAR: Grammar = {
     (quyết|quy|nhất|khẳng|ổn|xác|chỉ|kiểm) định, (ý|tin) tưởng, muốn (xỉu|chết|khóc|gục|điên|nổ|đứt)
     (đổ|làm|gần|xong|ôm|gánh|dồn|đẩy|mất|nhận|cướp|giành|mệt|sai) hết
     con (trai|gái|dâu) cụ
-    (sẽ|sắp) (dôi dư|cắt|giải thể|đóng cửa|sáp nhập|cho nghỉ|bị cắt|dư)`,
+    (sẽ|sắp) (dôi dư|cắt|giải thể|đóng cửa|sáp nhập|cho nghỉ|bị cắt|dư)
+    (báo cáo|cần thơ|hết hạn|hết thử việc|hết thời hạn|sắp hết|hết cả|muốn độn thổ|muốn gì)
+    cần (trước|gấp), (bún|giò|bánh|nem|cơm) chả, chả (cá|giò|lụa|mực)`,
   stopPhrases: `
     khách (sạn|quan), (xe|phòng) khách, (phần mềm|hệ thống|kỹ năng) quản lý
     (bộ phận|tổng đài|nhân viên|tiền|phí) hỗ trợ, sản =phụ khoa, từ chối khéo, (như|tưởng) mình là sếp

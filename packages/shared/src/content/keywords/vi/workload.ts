@@ -32,7 +32,12 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       phạt (trễ|chậm|tiến độ)
       (kịp|nộp|gửi|xong) ~2 (phút chót|phút cuối|phút 89|phút 90|trong gang tấc)
       đếm ngược, (dự án|task|việc|đơn) ~3 (cũng|rất|khá|toàn) gấp
-      (estimate|timeline|thời gian làm) (quá|rất) (ngắn|sát|gấp|ít)`,
+      (estimate|timeline|thời gian làm) (quá|rất) (ngắn|sát|gấp|ít)
+      ^ [có|chỉ|cho] (#|một|hai|ba) (ngày|tiếng|đêm) [để|mà|phải] (viết|làm|dựng|dịch|vẽ|may|soạn) ##
+      (@boss|@client) đòi ~2 (tối nay|chiều nay|sáng mai|trong ngày|ngay trong)
+      trễ (#|hai|ba|mấy) [cái] @task, (gì|nào) cũng (tới|đến) hạn, (lịch|ngày|hạn) ~2 bị (đẩy|dời|kéo|đôn) lên
+      (timeline|thời gian|tiến độ|thời hạn) bị (cắt|rút|ép|bóp)
+      (bằng giá nào|bằng mọi giá|kiểu gì|sống chết) [cũng] phải (giao|nộp|xong|gửi)`,
     concepts: {
       dueDate: `
         (=hạn|hạn chót|hạn nộp|hạn cuối|đến hạn|tới hạn|hết hạn|thời hạn|tiến độ|cuối tháng|cuối quý|
@@ -66,7 +71,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (vẫn|còn|mà) ~4 chưa, còn ## ~2 (nữa|chưa|$), (thiếu|còn) (#|hai|ba|mấy) ~2 (nữa|$)
         (vẫn|mới) [còn|chỉ] (là|có) ~3 (gạch đầu dòng|dàn ý|cái khung|tiêu đề|trang bìa|bản nháp)
         còn (một|1|cả) (nùi|mớ|đống|núi|rổ|xấp), chưa ~1 xong, (rã tung|tanh bành|vẫn đang ngồi)
-        mới có (cái|mỗi|được), còn nằm (dưới|trên|ngoài|nguyên)`,
+        mới có (cái|mỗi|được), còn nằm (dưới|trên|ngoài|nguyên), (còn chậm|còn trễ|test đỏ|còn bug|đầy bug)`,
       haste: `
         (=gấp|=vội|giục|=hối|=dí|=thúc|gấp rút|hỏa tốc|cuống cuồng|cuống lên|nháo nhào|cắm đầu|cắm mặt|
           hộc tốc|tức tốc|ba chân bốn cẳng|hết tốc lực|hết công suất|tăng tốc|chạy đua|chạy sấp mặt|chạy muốn|
@@ -75,7 +80,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (liếc|nhìn|canh|ngó) đồng hồ
         (xất bất xang bang|chạy tóe khói|chạy vắt|chạy hộc|chạy sml|trễ ngày nào|trễ là)
         (muốn gãy tay|muốn khùng|bốc khói|cháy phím), (ngó|nhìn|canh) (ra cổng|ra cửa|giờ)
-        vừa ~2 vừa (run|ngó|canh|khóc)`,
+        vừa ~2 vừa (run|ngó|canh|khóc), không biết (làm|xoay|tính) sao`,
       movedEarlier: `
         (kéo|đẩy|dời|đôn|rút) (ngày|lịch|hạn|giờ) ~3 (lên|xuống|còn)
         (đòi|bắt|muốn|báo|yêu cầu|đổi|xin) ~4 sớm (#|hơn|một|hai|ba|nửa|cả)
@@ -85,7 +90,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (deadline|hạn) ~3 (được dời|được lùi|được gia hạn|lùi lại|lùi|còn xa|còn lâu|giãn|dời sang)
       (deadline|hạn) ... (thong thả|thoải mái|dư dả|từ từ|dễ thở|không vội)
       (hàng|thuốc|sữa|thẻ|bằng|nợ|hộ chiếu|đồ) ~2 (quá hạn|cận hạn|hết hạn)
-      gấp (đôi|ba|#|mấy|quần|đồ), (hợp đồng|hđ) ~2 hết hạn, (giới|hạn) (hạn|chế), cho kịp (xe|chuyến|giờ)
+      gấp (đôi|ba|rưỡi|# lần|mấy|quần|đồ), (hợp đồng|hđ) ~2 hết hạn, (giới|hạn) (hạn|chế)
+      cho kịp (xe|chuyến|giờ)
       (xong|nộp|giao|gửi) ~3 (trước|đúng|sớm) (hạn|deadline|tiến độ)`,
   },
 
@@ -131,7 +137,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         hết nổi)
       (giao|làm|chấm|dọn|khám) (kiểu gì|sao|chừng nào|bao giờ) (cho|mới) hết
       (đóng|xong|gạch) (1|một) ~2 (mọc|đẻ|lòi|thêm) [ra|thêm] (#|hai|ba)
-      việc của ~2 thành việc của @self, không [còn] thấy mặt bàn, (list|việc|danh sách việc) dài (hơn|như)`,
+      việc của ~2 thành việc của @self, không [còn] thấy mặt bàn, (list|việc|danh sách việc) dài (hơn|như)
+      ## (mail|email|tin nhắn|ticket|tin) chưa (đọc|trả lời|rep|xử lý)
+      (làm|ôm|gánh|nhận) (luôn|cả|thêm) phần [của] (@name|@peer|chị|anh|người|bạn)
+      không hết việc, thiếu (#|hai|ba|một|mấy) (người|bạn|@occupation)
+      (mọi thứ|mọi việc|tất cả|việc) [đều|cứ] (dồn|đổ) [hết] (lên|vào|về|cho)
+      việc cứ (thêm|tới|đến|tăng|đẻ|về), việc [ở] đâu [mà|ra] (lắm|nhiều)
+      (về|tới|đến|vô) nhanh hơn (tay|sức|mình)`,
     concepts: {
       volume: `
         ## [nghìn|ngàn|cái|bộ] (@unit|@task|ticket|task|người|hộ|tấn|khối|con|căn|cuốc|toa|trang|tin|phần|mâm|
@@ -169,11 +181,12 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           không kịp|không ngơi|không ngớt|không xong|sao nổi|gì nổi|sao hết|hụt hơi|ná thở|tắt thở|ngạt thở|
           xoay không|chịu không thấu|muốn điên|phát điên|tẩu hỏa|rối tung|bù đầu|chưa được ngồi|chưa được ăn|
           chưa hột cơm|ăn vội|ăn đứng)
-        không biết (làm|bắt đầu) (cái nào|từ đâu|gì trước)`,
+        không biết (làm|bắt đầu) (cái nào|từ đâu|gì trước), như con thoi`,
     },
     exceptions: `
       (@system|thang máy|xe|điện|server|cầu|aptomat|motor|trạm) ~3 quá tải
-      quá tải (điện|server|hệ thống|trọng), (cảm biến|báo|chống|rơ le|còi|đèn|chở) quá tải, (sợ|lo) không kịp`,
+      quá tải (điện|server|hệ thống|trọng), (cảm biến|báo|chống|rơ le|còi|đèn|chở) quá tải, (sợ|lo) không kịp
+      (nói|kể) chuyện công việc`,
   },
 
   'after-hours': {
@@ -222,7 +235,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (trăng mật|nghỉ đẻ|nằm viện|ở cữ|chịu tang) ~1 (vẫn|còn|cũng) [phải] (ôm|làm|mở|trả lời|họp|sửa)
       (ngủ|ở) lại vp
       (tới|đến) @night ở (vp|cty|công ty|văn phòng|xưởng|studio)
-      phải (gác|trực|làm|đứng|chạy|lái) thêm (tới|đến|#|ca)`,
+      phải (gác|trực|làm|đứng|chạy|lái) thêm (tới|đến|#|ca)
+      (đi chơi|đi du lịch|về quê|đi ăn|nghỉ) (vẫn|cũng|còn) phải (rep|trả lời|nghe|check|mở|họp|làm)
+      (tối|đêm) ~1 ăn ~2 (tại|ở) (bàn làm việc|cty|công ty|văn phòng)
+      (vô|vào|đi) [$] @night [mới] (=ra|về)
+      (làm|trực|đứng) (2|hai) ca (liền|liên tiếp|liên tục)
+      (đáng lẽ|lẽ ra|đáng ra) ~2 được nghỉ
+      (tám|chín|mười|mười một) giờ [rưỡi] mới (về|tan|được về)`,
     concepts: {
       offHours: `
         @night, @dayOff
@@ -264,7 +283,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (@dayOff|@night) ... (theo lịch|đúng lịch|như thường lệ)
       ngoài giờ lên lớp, (=tặng|=tầng) ca, thức khuya (coi|xem|chơi|cày phim|đọc)
       (trực|ca|kíp) (đêm|@dayOff) ~3 (yên|êm|bình thường|nhẹ|vắng)
-      (tắt|không mở|không đụng|cất) (máy|lap|laptop|thông báo|điện thoại)`,
+      (tắt|không mở|không đụng|cất) (máy|lap|laptop|thông báo|điện thoại)
+      (nhậu|karaoke|liên hoan|đi chơi|đá banh|xem phim) ... mới về`,
   },
 
   'meeting-overload': {
@@ -285,17 +305,21 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @meeting ... (không đi đến đâu|không đi tới đâu|không đâu vào đâu|bàn đi bàn lại|đâu lại vào đấy|
         không có kết luận)
       @meeting ... (mail|email|tin nhắn|zalo|nhắn) ~3 (là đủ|là xong|cũng được|là được)
-      @meeting từ # ~3 (tới|đến) #, @meeting $ @meeting, họp ... họp ... họp, họp để ~5 họp`,
+      @meeting từ # ~3 (tới|đến) #, @meeting $ @meeting, họp họp họp, họp để ~5 họp`,
     likely: `
       (ngồi|dự|dính) @lots cuộc, @lots cuộc (liền|liên tiếp|nối), họp (trù bị|trước họp|nháp)
-      lịch ~5 (không hở|kín đặc|kín mít|không trống), ngồi nghe ## slide`,
+      lịch ~5 (không hở|kín đặc|kín mít|không trống), ngồi nghe ## slide, planning @lots tiếng
+      hết (call|cuộc|meeting) này [lại] (tới|đến) (call|cuộc|meeting)
+      @lots tiếng (call|họp|meeting|ngồi họp)
+      @meeting (dài|lâu) (như|kinh|ơi|muốn|dã man|vãi|ghê|thật)`,
     concepts: {
       meeting: `
         @meeting
         (tham luận|phát biểu|đọc slide|đọc báo cáo|ngồi nghe báo cáo|ngồi nghe đọc|google meet|cuộc call|
           cái call|ngồi call|phòng họp|hội thảo|tổng kết|chủ trì|biểu quyết|thảo luận|bàn bạc|ngồi bàn|
           brainstorm)
-        (daily|review), (call|meet|zoom) (với|cùng)`,
+        (daily gì|buổi daily|daily #|buổi review|trưa review|chiều review|review phương án)
+        (call|meet|zoom) (với|cùng)`,
       excess: `
         (nối đuôi|liền tù tì|kín mít|kín lịch|lê thê|hết ngày|hết buổi|mất toi|liên miên|triền miên|liên tục|
           ngày nào cũng|sáng nào cũng|tuần nào cũng|quá trưa|lố giờ|kéo tới|kéo đến|kéo dài)
@@ -349,11 +373,15 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         mượn|xin)
       (nhờ|hỏi) (tí|xíu|chút|cái này) ... (lần|hoài|suốt|cả ngày|cả buổi)
       không ~2 (được yên|yên thân|ngồi yên)
-      cứ (bị|phải) (gọi ra|kêu ra|tháo găng|chạy ra|bỏ đó|dừng lại|ngưng tay|đứng lên|rửa tay ra)`,
+      cứ (bị|phải) (gọi ra|kêu ra|tháo găng|chạy ra|bỏ đó|dừng lại|ngưng tay|đứng lên|rửa tay ra)
+      (#|năm|mười|vài) phút [lại] bị (ping|gọi|hỏi|réo|nhắn|tag)
+      không ~2 liền mạch
+      @alert ~1 (nhảy|kêu|rung|báo|đổ) (cả|suốt|hoài|miết)
+      bị hỏi (#|cả chục|mấy chục) (câu|lần)`,
     concepts: {
       source: `
         @alert
-        (=ồn|ồn ào|=khoan|=đục|ầm ầm|ầm ĩ|oang oang|hô hố|loa ngoài|mở nhạc|karaoke|hát suốt|hát hò|
+        (=ồn|ồn ào|=khoan|=đục|ầm ầm|=ầm ĩ|oang oang|hô hố|loa ngoài|mở nhạc|karaoke|hát suốt|hát hò|
           buôn chuyện|tám chuyện|cười nói|léo nhéo|ồn như|inh ỏi|chí chóe|gõ bàn|huýt sáo|còi|ting ting|=reo|
           =réo)
         (gõ cửa|chen vào|xen vào|xông vào|vỗ vai|khều|ra vào|ló đầu|thò đầu|xin dấu|xin đóng dấu|xin chữ ký|
@@ -436,7 +464,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (lo|làm|phụ trách|chịu) hay ~2 (lo|làm|phụ trách|chịu) $
       không (cho biết|nói rõ|nói|dặn) (cần|phải|muốn) ~3 hay
       mỗi ~2 (nói|bảo|chỉ|kêu|hướng dẫn) (một|1) (khác|kiểu|phách|đằng|nẻo)
-      (2|3|4|hai|ba|bốn) (bản|kiểu|mẫu|lệnh) ~3 khác nhau cho`,
+      (2|3|4|hai|ba|bốn) (bản|kiểu|mẫu|lệnh) ~3 khác nhau cho
+      không (nói|chỉ|bảo) (sai|sửa|lỗi|thiếu) (đâu|gì|chỗ nào|ở đâu)
+      @noOne (nói|biết|giải thích) @brief, @brief ~1 (không hiểu nổi|khó hiểu|đánh đố)
+      mỗi (lần|ngày|hôm|tuần) ~2 (một|1) (kế hoạch|@brief|câu trả lời|ý|lệnh)`,
     concepts: {
       instruction: `
         @brief
@@ -526,7 +557,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           xét nghiệm) ~1 được
         đành (để|chịu|gác|ngưng|dừng|về)
         ngồi (uống trà|uống nước|tán dóc|đọc nội quy|lướt|bấm điện thoại|hút thuốc|đếm ruồi)
-        nằm (trên cầu|xưởng|kho)`,
+        nằm (trên cầu|xưởng|kho)
+        (thì chịu|nên nghỉ|nên nay nghỉ|nên phải nghỉ|đành nghỉ)`,
       dependency: `
         (=chờ|=đợi|=hóng|=ngóng), (chờ|đợi) (bên|sếp|khách|hàng|mãi|hoài)
         chưa [thấy|chịu|ai|được] (trả lời|phản hồi|rep|gửi|ký|về|có|tới|đến|giao|chốt|cấp|ra|bàn giao|đưa|
@@ -535,7 +567,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           không trả lời|không rep|seen|hẹn lần|hẹn mai|hẹn tuần sau|hứa hoài)
         (nhắc|hối|giục|gọi|xin|hỏi) ~2 (@lots lần|mãi|hoài)
         (thiếu|hết) (@goAhead|giấy|mực|=chỉ|thuốc), báo (hết|thiếu|trễ|chậm|hoãn), chưa nghiệm thu
-        (phụ tùng|hàng|linh kiện|vật tư) còn (bên|ở|trên|ngoài)`,
+        (phụ tùng|hàng|linh kiện|vật tư) còn (bên|ở|trên|ngoài)
+        không có (hàng|vật tư|vải|phôi|nguyên liệu|điện|quyền|data|dữ liệu|bản vẽ|chữ ký)
+        (gạch|cát|thép|vải|hàng|vật tư|xe) không (về|tới|đến)`,
       outage: `
         @system ~3 (sập|=hư|=hỏng|=lỗi|=treo|=đơ|=đứt|=rớt|=chết|=cháy|=gãy|=kẹt|=lag|bảo trì|trục trặc|
           quay vòng|xoay vòng|bị khóa|hết hạn|down|bị hư|bị lỗi|bị hỏng)
