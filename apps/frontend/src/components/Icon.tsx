@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import type { TintName } from '../theme/colors';
 
-export type Glyph = ComponentType<{ size?: number; color?: string }>;
+export type Glyph = ComponentType<{ size?: number; color?: string; fill?: string }>;
 
 /** How much a picture beside text grows with it: less than the text, which needs the width more. */
 export function usePictureScale(): number {
@@ -16,14 +16,20 @@ interface Props {
   color?: string;
   /** Keeps its size, inside a box that does not grow. */
   fixed?: boolean;
+  isFilled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, size = 18, color, fixed }: Props): ReactNode {
+export function Icon({ glyph: Drawing, size = 18, color, fixed, isFilled }: Props): ReactNode {
   const { colors } = useTheme();
   const scale = usePictureScale();
+  const strokeColor = color ?? colors.secondary;
   return (
     <View aria-hidden>
-      <Drawing size={Math.round(size * (fixed ? 1 : scale))} color={color ?? colors.secondary} />
+      <Drawing
+        size={Math.round(size * (fixed ? 1 : scale))}
+        color={strokeColor}
+        fill={isFilled ? strokeColor : 'none'}
+      />
     </View>
   );
 }

@@ -12,14 +12,17 @@ import { ExportScreen } from '../screens/export/ExportScreen';
 import { DayScreen } from '../screens/journey/DayScreen';
 import { MilestoneScreen } from '../screens/journey/MilestoneScreen';
 import { SkillScreen } from '../screens/journey/SkillScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PatternScreen } from '../screens/pattern/PatternScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PlayerScreen } from '../screens/player/PlayerScreen';
 import { ReflectionScreen } from '../screens/reflection/ReflectionScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StuckScreen } from '../screens/stuck/StuckScreen';
 import { TopicScreen } from '../screens/topic/TopicScreen';
 import { TopicFormScreen } from '../screens/topicForm/TopicFormScreen';
+import { PlayerBarLayout } from './PlayerBarLayout';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -30,19 +33,27 @@ export function JournalStack(): ReactNode {
   return (
     <Navigator screenOptions={{ headerShown: false }}>
       <Screen name="Tabs" component={Tabs} />
-      <Screen name="Entry" getComponent={() => EntryScreen} />
-      <Screen name="Day" getComponent={() => DayScreen} />
-      <Screen name="Export" getComponent={() => ExportScreen} />
-      <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
-      <Screen name="Pattern" getComponent={() => PatternScreen} />
-      <Screen name="Assistant" getComponent={() => AssistantScreen} />
-      <Screen name="Stuck" getComponent={() => StuckScreen} />
-      <Screen name="SourceEntries" getComponent={() => SourceEntriesScreen} />
-      <Screen name="Topic" getComponent={() => TopicScreen} />
-      <Screen name="Assessment" getComponent={() => AssessmentScreen} />
-      <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
-      <Screen name="Settings" getComponent={() => SettingsScreen} />
-      <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Group screenLayout={({ children }) => <PlayerBarLayout>{children}</PlayerBarLayout>}>
+        <Screen name="Entry" getComponent={() => EntryScreen} />
+        <Screen name="Day" getComponent={() => DayScreen} />
+        <Screen name="Export" getComponent={() => ExportScreen} />
+        <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
+        <Screen name="Pattern" getComponent={() => PatternScreen} />
+        <Screen name="Assistant" getComponent={() => AssistantScreen} />
+        <Screen name="Stuck" getComponent={() => StuckScreen} />
+        <Screen name="SourceEntries" getComponent={() => SourceEntriesScreen} />
+        <Screen name="Topic" getComponent={() => TopicScreen} />
+        <Screen name="Library" getComponent={() => LibraryScreen} />
+        <Screen name="Assessment" getComponent={() => AssessmentScreen} />
+        <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
+        <Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      </Group>
+      <Screen
+        name="Player"
+        getComponent={() => PlayerScreen}
+        options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+      />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Milestone" getComponent={() => MilestoneScreen} />

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import { ChartSplineIcon, RouteIcon, SproutIcon, SunIcon } from '../components/icons';
+import { PlayerBar } from '../components/library/PlayerBar';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { useCurrentTrack } from '../hooks/useCurrentTrack';
 import { space, themedStyles, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -23,29 +25,33 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const { colors, scale, width } = useTheme();
   const styles = useStyles();
+  const track = useCurrentTrack();
   const maxScale = Math.min(1.5, width / LABELS_WIDTH);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const current = index === state.index;
-        const color = current ? colors.accent : colors.secondary;
-        return (
-          <Tappable
-            key={route.key}
-            role="tab"
-            aria-selected={current}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon glyph={ICONS[name]} size={22 * Math.min(scale, maxScale)} color={color} fixed />
-            <Text size="caption" strong={current} centred color={color} maxScale={maxScale}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </View>
+    <>
+      {track && <PlayerBar track={track} />}
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const current = index === state.index;
+          const color = current ? colors.accent : colors.secondary;
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={current}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon glyph={ICONS[name]} size={22 * Math.min(scale, maxScale)} color={color} fixed />
+              <Text size="caption" strong={current} centred color={color} maxScale={maxScale}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

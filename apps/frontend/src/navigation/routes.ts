@@ -9,6 +9,8 @@ import type { FailureCode } from '../platform/failure';
 
 export type JourneyPart = 'timeline' | 'milestones' | 'skills' | 'streak';
 
+export type LibrarySegment = 'videos' | 'documents' | 'audio';
+
 export type TabRoutes = {
   Today: undefined;
   Insights: undefined;
@@ -33,6 +35,8 @@ export type Routes = {
   Pattern: { tag: Tag };
   Topic: { id: string };
   TopicForm: { editId?: string; readyMade?: ReadyMade } | undefined;
+  Library: { segment: LibrarySegment } | undefined;
+  Player: undefined;
   Assessment: undefined;
   AssessmentForm: { editId: string } | undefined;
   AssessmentResult: { id: string };

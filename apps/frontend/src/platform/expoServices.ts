@@ -6,6 +6,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import config from '../../app.json';
+import { createExpoAudioOutput } from './expoAudio';
 import type { Services, Watched } from './services';
 
 function watchNetwork(): Watched<boolean> {
@@ -19,11 +20,20 @@ function watchNetwork(): Watched<boolean> {
 /** The services that Expo gives alike on a phone and in a browser. */
 export function expoServices(): Pick<
   Services,
-  'build' | 'openPage' | 'languages' | 'inForeground' | 'online' | 'now' | 'newId' | 'tick'
+  | 'build'
+  | 'openPage'
+  | 'languages'
+  | 'inForeground'
+  | 'online'
+  | 'now'
+  | 'newId'
+  | 'tick'
+  | 'createAudioOutput'
 > {
   return {
     build: { appVersion: config.expo.version, platform: Platform.OS },
     openPage: (url) => openBrowserAsync(url),
+    createAudioOutput: (onEvent) => createExpoAudioOutput(onEvent),
     languages: getLocales().map((locale) => locale.languageCode),
     inForeground: {
       get: () => AppState.currentState === 'active',

@@ -11,6 +11,9 @@ export type FailureCode =
   | BillingFailureCode
   | 'offline'
   | 'storage'
+  | 'download_failed'
+  | 'download_missing'
+  | 'playback_failed'
   | 'journal_in_use'
   | 'journal_too_new'
   | 'unknown';

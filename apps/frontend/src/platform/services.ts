@@ -1,7 +1,9 @@
 import type { AppleSignIn } from './apple';
+import type { AudioEvent, AudioOutput } from './audio';
 import type { Billing } from './billing';
 import type { Databases } from './databases';
 import type { DocumentPicker } from './documentPicker';
+import type { FileStore } from './files';
 import type { Notifier } from './notifier';
 import type { Sharing } from './sharing';
 
@@ -43,6 +45,9 @@ export interface Services {
   tick(): void;
   /** Shows a web page over the app. */
   openPage(url: string): Promise<unknown>;
+  /** Discards partial downloads, so call it once per session. */
+  openFileStore(userId: string): FileStore;
+  createAudioOutput(onEvent: (event: AudioEvent) => void): AudioOutput;
   /** Tells of each error and rejection that nothing caught. */
   onUncaught(listener: (error: unknown) => Promise<void>): void;
 }

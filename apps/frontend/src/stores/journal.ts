@@ -5,9 +5,12 @@ import { createAssessments, type Assessments } from './assessments';
 import { createAssistant, type Assistant } from './assistant';
 import type { Account, Base } from './base';
 import { createMilestones, createSkills, type Collection } from './collection';
+import { createDownloads, type Downloads } from './downloads';
 import { createEntries, type Entries } from './entries';
 import { createExporter, type Exporter } from './exporter';
 import { createInsights, type Insights } from './insights';
+import { createLibrary, type Library } from './library';
+import { createPlayer, type Player } from './player';
 import { createPreferences, type PreferenceStore } from './preferences';
 import { createPremium, type Premium } from './premium';
 import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
@@ -29,6 +32,9 @@ export interface Journal {
   preferences: PreferenceStore;
   replacedTexts: ReplacedTexts;
   reminders: Reminders;
+  library: Library;
+  downloads: Downloads;
+  player: Player;
   timeline: Timeline;
   milestones: Collection<'milestone'>;
   skills: Collection<'skill'>;
@@ -47,6 +53,8 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
   const changes = createChanges();
   const records = createRecords(database, changes, services.now);
   const base: Base = { ...parts, records, changes, closing: life.signal };
+  const premium = createPremium(base);
+  const downloads = createDownloads(base);
   const preferences = createPreferences(base);
   const sync = createSync(base);
 
@@ -60,12 +68,15 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     replacedTexts: createReplacedTexts(base),
     preferences,
     reminders: createReminders(base, preferences),
+    library: createLibrary(base),
+    downloads,
+    player: createPlayer(base, downloads, premium),
     timeline: createTimeline(base),
     milestones: createMilestones(base),
     skills: createSkills(base),
     exporter: createExporter(base),
     sync,
-    premium: createPremium(base),
+    premium,
     aiAccess: createAiAccess(base, preferences, sync),
     assistant: createAssistant(base),
     stuckAnalysis: createStuckAnalysis(base),

@@ -57,6 +57,7 @@ export function createSession(services: Services, appearance: Appearance): Sessi
         await journal.close();
         if (wipe) await databases.remove(fileOf(journal.account));
         await vault.remove(KEY);
+        if (wipe) await services.openFileStore(journal.account.userId).removeAll();
       } finally {
         become({ status: 'signedOut', reason });
       }

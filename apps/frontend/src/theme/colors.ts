@@ -82,3 +82,21 @@ export const MOOD_COLORS: Record<Mood, string> = {
 export const FACE_INK = '#1C2530';
 export const SUN = '#F7CF6E';
 export const SEA = { far: '#9CCADB', middle: '#56A0BB', near: '#0A6C8F', foam: '#FFFFFF' } as const;
+
+/** Badges drawn over cover artwork, which is the same in both themes. */
+export const ON_COVER: Tint = { ink: '#FFFFFF', ground: 'rgba(14, 22, 34, 0.55)' };
+
+/** White controls on `background`, which must be a dark colour. */
+export function buildPlayerPalette(background: string): Palette {
+  return {
+    ...DARK,
+    background,
+    card: 'rgba(255, 255, 255, 0.16)',
+    line: 'rgba(255, 255, 255, 0.24)',
+    text: '#FFFFFF',
+    secondary: 'rgba(255, 255, 255, 0.78)',
+    accent: '#FFFFFF',
+    onAccent: background,
+    tints: { ...DARK.tints, danger: { ink: '#FFFFFF', ground: 'rgba(255, 255, 255, 0.16)' } },
+  };
+}

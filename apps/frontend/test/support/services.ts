@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { createFakeAudio } from './audio';
 import { fileDatabases } from './databases';
+import { createMemoryFileSystem } from './files';
 
 function settable(initial) {
   const store = createStore(() => initial);
@@ -27,6 +29,8 @@ export function testServices(overrides = {}) {
     serverUrl: 'http://localhost',
     databases: fileDatabases(),
     documentPicker: { pickFile: async () => null },
+    openFileStore: createMemoryFileSystem().openFileStore,
+    createAudioOutput: createFakeAudio().createAudioOutput,
     vault: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),

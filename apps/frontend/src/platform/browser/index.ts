@@ -2,6 +2,7 @@ import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { browserDatabases } from './databases';
 import { browserDocumentPicker } from './documentPicker';
+import { openBrowserFileStore } from './files';
 import { browserSharing } from './sharing';
 import { watchTextScale } from './textScale';
 
@@ -11,6 +12,7 @@ export function browserServices(serverUrl: string): Services {
     serverUrl,
     databases: browserDatabases(),
     documentPicker: browserDocumentPicker,
+    openFileStore: (userId) => openBrowserFileStore(userId),
     apple: null,
     billing: null,
     onUncaught(listener) {

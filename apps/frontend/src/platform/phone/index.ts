@@ -5,6 +5,7 @@ import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { appleSignIn } from './apple';
 import { phoneDocumentPicker } from './documentPicker';
+import { openPhoneFileStore } from './files';
 import { phoneNotifier } from './notifier';
 import { phoneSharing } from './sharing';
 import { phoneTextScale } from './textScale';
@@ -18,6 +19,7 @@ export function phoneServices(serverUrl: string): Services {
     serverUrl,
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
     documentPicker: phoneDocumentPicker,
+    openFileStore: (userId) => openPhoneFileStore(userId),
     apple: Platform.OS === 'ios' ? appleSignIn : null,
     billing: null,
     onUncaught,

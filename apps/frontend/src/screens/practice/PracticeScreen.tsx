@@ -6,12 +6,13 @@ import { Button, IconButton } from '../../components/Button';
 import { Card, RowCard, Section } from '../../components/Card';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { PageTitle } from '../../components/Header';
-import { PlusIcon } from '../../components/icons';
+import { LibraryIcon, PlusIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { TopicRow } from '../../components/topics/rows';
 import { SuggestedTopics } from '../../components/topics/SuggestedTopics';
 import { useJournal } from '../../hooks/useApp';
 import { useQuery } from '../../hooks/useQuery';
+import { LibraryPreview } from './LibraryPreview';
 import { TopicCard } from './TopicCard';
 
 export function PracticeScreen(): ReactNode {
@@ -23,12 +24,22 @@ export function PracticeScreen(): ReactNode {
     <Screen>
       <PageTitle
         title={t('common.tabs.Practice')}
-        actions={<IconButton icon={PlusIcon} label={t('practice.newTopic')} onPress={create} />}
+        actions={
+          <>
+            <IconButton
+              icon={LibraryIcon}
+              label={t('library.title')}
+              onPress={() => navigation.navigate('Library')}
+            />
+            <IconButton icon={PlusIcon} label={t('practice.newTopic')} onPress={create} />
+          </>
+        }
       />
       {topics ? (
         <>
           <ActiveTopics topics={topics.filter(isActive)} onCreate={create} />
           <SuggestedTopics onPick={(readyMade) => navigation.navigate('TopicForm', { readyMade })} />
+          <LibraryPreview />
           <PastTopics topics={topics} status="done" />
           <PastTopics topics={topics} status="archived" />
         </>
