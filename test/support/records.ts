@@ -77,6 +77,14 @@ export const milestone = builder('milestone', (fields) => ({
 
 export const skill = builder('skill', (fields) => ({ name: 'Negotiation', level: 3, ...fields }));
 
+export const buildDocumentAnalysis = builder('docAnalysis', (fields) => ({
+  kind: 'cv',
+  maskedText: '[NAME]\nFinance lead',
+  result: { summary: 'A clear CV.', fit: 'A close fit.', talkingPoints: ['Describe the audit.'] },
+  createdAt: morningOf(TODAY),
+  ...fields,
+}));
+
 /** The record as rules and screens take it. */
 export function itemOf<T extends RecordType>({ id, body }: { id: string; type: T; body: Body<T> }): Item<T> {
   return { ...body, id };

@@ -33,6 +33,7 @@ describe('a text file', () => {
     ['Unicode line separators', TEXT.replaceAll('\n', '\u2028')],
     ['decomposed accents', TEXT.normalize('NFD')],
     ['blank lines at both ends', `\n\n${TEXT}\n \n`],
+    ['a stray NUL', TEXT.replace('toán', 'to\0án')],
     ['a DOS end-of-file mark', `${TEXT}\r\n\x1a`],
   ])('with %s gives the same text', async (_, contents) => {
     expect((await importContents('cv.txt', contents)).text).toBe(TEXT);

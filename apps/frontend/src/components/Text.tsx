@@ -43,6 +43,9 @@ export function Text({
   );
 }
 
+/** A run of text inside a `Text`, whose size and colour it inherits. */
+export const TextSpan = NativeText;
+
 export function Heading(props: TextProps): ReactNode {
   return <Text role="heading" size="heading" strong {...props} />;
 }

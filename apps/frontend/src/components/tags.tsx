@@ -1,12 +1,11 @@
 import { isTag, TAG_FAMILIES, type Tag } from '@desktide/shared/content/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme } from '../theme';
+import { useTheme } from '../theme';
 import type { Tint } from '../theme/colors';
 import { IconTile, type Glyph } from './Icon';
 import * as icons from './icons';
-import { Text } from './Text';
+import { Pill } from './Pill';
 
 const TAG_ICONS: Record<Tag, Glyph> = {
   'deadline-pressure': icons.AlarmClockIcon,
@@ -42,21 +41,10 @@ export function TagTile({ tag, size }: { tag: Tag; size?: number }): ReactNode {
 /** `label` stands in for the tag's own name. */
 export function TagPill({ tag, label }: { tag: Tag; label?: string }): ReactNode {
   const { t } = useTranslation();
-  const { ink, ground } = useTagTint(tag);
-  return (
-    <View style={[styles.pill, { backgroundColor: ground }]}>
-      <Text size="caption" strong color={ink}>
-        {label ?? t(`tags.${tag}`)}
-      </Text>
-    </View>
-  );
+  return <Pill tint={TAG_FAMILIES[tag]} label={label ?? t(`tags.${tag}`)} />;
 }
 
 /** A pill for each tag, to put in a `Wrap`. */
 export function TagPills({ tags }: { tags: readonly string[] }): ReactNode {
   return tags.filter(isTag).map((tag) => <TagPill key={tag} tag={tag} />);
 }
-
-const styles = StyleSheet.create({
-  pill: { maxWidth: '100%', paddingVertical: 2, paddingHorizontal: space.sm, borderRadius: radius.pill },
-});

@@ -6,6 +6,9 @@ import { AssessmentScreen } from '../screens/assessment/AssessmentScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { SourceEntriesScreen } from '../screens/assistant/SourceEntriesScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
+import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
+import { DocumentResultScreen } from '../screens/documents/DocumentResultScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
 import { ExportPreviewScreen } from '../screens/export/ExportPreviewScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
@@ -54,10 +57,26 @@ export function JournalStack(): ReactNode {
         getComponent={() => PlayerScreen}
         options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
       />
+      <Screen name="Entry" getComponent={() => EntryScreen} />
+      <Screen name="Day" getComponent={() => DayScreen} />
+      <Screen name="Documents" getComponent={() => DocumentsScreen} />
+      <Screen name="DocumentResult" getComponent={() => DocumentResultScreen} />
+      <Screen name="Export" getComponent={() => ExportScreen} />
+      <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
+      <Screen name="Pattern" getComponent={() => PatternScreen} />
+      <Screen name="Assistant" getComponent={() => AssistantScreen} />
+      <Screen name="Stuck" getComponent={() => StuckScreen} />
+      <Screen name="SourceEntries" getComponent={() => SourceEntriesScreen} />
+      <Screen name="Topic" getComponent={() => TopicScreen} />
+      <Screen name="Assessment" getComponent={() => AssessmentScreen} />
+      <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
+      <Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Milestone" getComponent={() => MilestoneScreen} />
         <Screen name="Skill" getComponent={() => SkillScreen} />
+        <Screen name="DocumentForm" getComponent={() => DocumentFormScreen} />
         <Screen name="Reflection" getComponent={() => ReflectionScreen} />
         <Screen name="TopicForm" getComponent={() => TopicFormScreen} />
         <Screen name="AssessmentForm" getComponent={() => AssessmentFormScreen} />

@@ -30,6 +30,9 @@ export type Routes = {
   Day: { day: Day };
   Milestone: { id: string } | undefined;
   Skill: { id: string } | undefined;
+  Documents: undefined;
+  DocumentForm: undefined;
+  DocumentResult: { id: string };
   Export: undefined;
   ExportPreview: ExportChoice;
   Pattern: { tag: Tag };

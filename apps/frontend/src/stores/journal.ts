@@ -6,6 +6,7 @@ import { createAssistant, type Assistant } from './assistant';
 import type { Account, Base } from './base';
 import { createMilestones, createSkills, type Collection } from './collection';
 import { createDownloads, type Downloads } from './downloads';
+import { createDocuments, type Documents } from './documents';
 import { createEntries, type Entries } from './entries';
 import { createExporter, type Exporter } from './exporter';
 import { createInsights, type Insights } from './insights';
@@ -36,6 +37,7 @@ export interface Journal {
   downloads: Downloads;
   player: Player;
   timeline: Timeline;
+  documents: Documents;
   milestones: Collection<'milestone'>;
   skills: Collection<'skill'>;
   exporter: Exporter;
@@ -72,6 +74,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
     downloads,
     player: createPlayer(base, downloads, premium),
     timeline: createTimeline(base),
+    documents: createDocuments(base),
     milestones: createMilestones(base),
     skills: createSkills(base),
     exporter: createExporter(base),

@@ -53,10 +53,10 @@ export function detectFileFormat(fileName: string, bytes: Uint8Array): 'pdf' | '
 
 /** Returns null unless `bytes` are UTF-8 text. */
 function decodeUtf8(bytes: Uint8Array): string | null {
-  // ASCII saved as UTF-16 without a byte order mark is valid UTF-8, but every other byte is NUL.
-  if (bytes.includes(0)) return null;
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    // ASCII saved as UTF-16 without a byte order mark is valid UTF-8, but every other byte is NUL.
+    return /\0[^\0]\0/.test(text) ? null : text;
   } catch {
     return null;
   }

@@ -18,6 +18,7 @@ export { pattern } from './pattern';
 export { player } from './player';
 export { practice } from './practice';
 export { premium } from './premium';
+export { reader } from './reader';
 export { reflection } from './reflection';
 export { reminder } from './reminder';
 export { settings } from './settings';

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { PageTitle } from '../../components/Header';
-import { PlusIcon } from '../../components/icons';
+import { FileUserIcon, PlusIcon } from '../../components/icons';
 import { AssistantButton } from '../../components/premium/AssistantButton';
 import { ScreenFrame } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import type { JourneyPart, TabRoutes } from '../../navigation/routes';
 import { MilestoneList } from './MilestoneList';
+import { ReaderRow } from './ReaderRow';
 import { SkillList } from './SkillList';
 import { StreakCalendar } from './StreakCalendar';
 import { StreakFigures } from './StreakFigures';
@@ -31,6 +32,11 @@ export function JourneyScreen({
           title={t('common.tabs.Journey')}
           actions={
             <>
+              <IconButton
+                icon={FileUserIcon}
+                label={t('reader.title')}
+                onPress={() => navigation.navigate('Documents')}
+              />
               <AssistantButton />
               <IconButton
                 icon={PlusIcon}
@@ -48,6 +54,7 @@ export function JourneyScreen({
         />
         {part === 'milestones' && <MilestoneList />}
         {part === 'skills' && <SkillList />}
+        {part === 'skills' && <ReaderRow />}
         {part === 'streak' && (
           <>
             <StreakFigures />
