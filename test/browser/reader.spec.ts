@@ -99,7 +99,9 @@ for (const [fileName, code] of [
 
     await expect(reader.page.getByRole('alert')).toHaveText(reader.t(`failure.${code}`));
     // A background sync with nothing to upload may run at any time.
-    const uploads = requestLog.filter((request) => !request.startsWith('GET') && !request.includes('"records":[]'));
+    const uploads = requestLog.filter(
+      (request) => !request.startsWith('GET') && !request.includes('"records":[]'),
+    );
     expect(uploads).toEqual([]);
   });
 }
