@@ -56,8 +56,8 @@ export { default as MessageCircleWarningIcon } from 'lucide-react-native/icons/m
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
 export { default as MoonIcon } from 'lucide-react-native/icons/moon';
 export { default as NotebookPenIcon } from 'lucide-react-native/icons/notebook-pen';
-export { default as PauseIcon } from 'lucide-react-native/icons/pause';
 export { default as PaperclipIcon } from 'lucide-react-native/icons/paperclip';
+export { default as PauseIcon } from 'lucide-react-native/icons/pause';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';

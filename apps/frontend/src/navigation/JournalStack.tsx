@@ -39,6 +39,8 @@ export function JournalStack(): ReactNode {
       <Group screenLayout={({ children }) => <PlayerBarLayout>{children}</PlayerBarLayout>}>
         <Screen name="Entry" getComponent={() => EntryScreen} />
         <Screen name="Day" getComponent={() => DayScreen} />
+        <Screen name="Documents" getComponent={() => DocumentsScreen} />
+        <Screen name="DocumentResult" getComponent={() => DocumentResultScreen} />
         <Screen name="Export" getComponent={() => ExportScreen} />
         <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
         <Screen name="Pattern" getComponent={() => PatternScreen} />
@@ -57,21 +59,6 @@ export function JournalStack(): ReactNode {
         getComponent={() => PlayerScreen}
         options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
       />
-      <Screen name="Entry" getComponent={() => EntryScreen} />
-      <Screen name="Day" getComponent={() => DayScreen} />
-      <Screen name="Documents" getComponent={() => DocumentsScreen} />
-      <Screen name="DocumentResult" getComponent={() => DocumentResultScreen} />
-      <Screen name="Export" getComponent={() => ExportScreen} />
-      <Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
-      <Screen name="Pattern" getComponent={() => PatternScreen} />
-      <Screen name="Assistant" getComponent={() => AssistantScreen} />
-      <Screen name="Stuck" getComponent={() => StuckScreen} />
-      <Screen name="SourceEntries" getComponent={() => SourceEntriesScreen} />
-      <Screen name="Topic" getComponent={() => TopicScreen} />
-      <Screen name="Assessment" getComponent={() => AssessmentScreen} />
-      <Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} />
-      <Screen name="Settings" getComponent={() => SettingsScreen} />
-      <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />
         <Screen name="Milestone" getComponent={() => MilestoneScreen} />
