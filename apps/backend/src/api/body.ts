@@ -1,5 +1,5 @@
 import express, { type Request, type RequestHandler } from 'express';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import { ApiError } from '../core/errors';
 
 const MOST_LEVELS = 32;
@@ -22,7 +22,7 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
   return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
 }
 
-export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
+export function bodyOf<T>(request: Request, schema: z.ZodType<T>): T {
   const body = parseJson(request.body);
   if (nestsDeeperThan(MOST_LEVELS, body)) {
     throw new ApiError('invalid_request', `The body nests deeper than ${MOST_LEVELS} levels.`);
@@ -31,7 +31,7 @@ export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
 }
 
 /** Parses `input` with `schema`, or throws an `ApiError` that names the first invalid field. */
-export function validateInput<T>(input: unknown, schema: z.ZodMiniType<T>): T {
+export function validateInput<T>(input: unknown, schema: z.ZodType<T, z.ZodTypeDef, unknown>): T {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 

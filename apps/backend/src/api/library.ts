@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@desktide/shared/content/languages';
 import type { LibraryList } from '@desktide/shared/schemas/library';
 import { type ErrorRequestHandler, type Request, Router } from 'express';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Context } from '../core/context';
 import { authorizeFile, createFileAddress, type FileRequest } from '../services/library/access';
 import { listItems } from '../services/library/items';
@@ -10,9 +10,9 @@ import { accountOf, signedIn } from './guards';
 
 const fileRequestSchema = z.object({
   id: z.string(),
-  language: z._default(z.enum(LANGUAGES), 'vi'),
-  expires: z.optional(z.string()),
-  signature: z.optional(z.string()),
+  language: z.enum(LANGUAGES).default('vi'),
+  expires: z.string().optional(),
+  signature: z.string().optional(),
 });
 
 function parseFileRequest({ query, params }: Request): FileRequest {

@@ -1,6 +1,6 @@
 import { createHash, createPrivateKey } from 'node:crypto';
 import { createRemoteJWKSet, errors, type JWTVerifyGetKey, jwtVerify, SignJWT } from 'jose';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { SECOND } from './durations';
 import { ApiError } from './errors';
 
@@ -34,9 +34,9 @@ export interface Apple {
 const claims = z.object({
   sub: z.string(),
   nonce: z.string(),
-  email: z.optional(z.string().check(z.toLowerCase())),
+  email: z.string().toLowerCase().optional(),
   // Apple sends a boolean or a string.
-  email_verified: z.optional(z.coerce.string()),
+  email_verified: z.coerce.string().optional(),
 });
 
 const tokens = z.object({ refresh_token: z.string() });

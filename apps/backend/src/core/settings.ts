@@ -1,13 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import * as z from 'zod/mini';
-
-function wholeNumber(least: number, most: number, fallback: number): z.ZodMiniType<number> {
-  return z._default(z.coerce.number().check(z.multipleOf(1), z.minimum(least), z.maximum(most)), fallback);
-}
-
-function setting<T extends z.ZodMiniType>(schema: T, description: string): T {
-  return schema.check(z.describe(description));
-}
+import { z } from 'zod/v3';
 
 function isEcKey(pem: string): boolean {
   try {
@@ -18,47 +10,50 @@ function isEcKey(pem: string): boolean {
 }
 
 const GENERAL = {
-  DATABASE_URL: setting(
-    z.string().check(z.regex(/^postgres(ql)?:\/\//)),
-    "PostgreSQL's address, as postgres://user:password@host:5432/database",
-  ),
-  SECRET: setting(
-    z.string().check(z.minLength(32)),
-    '32 or more random characters, as from `openssl rand -hex 32`',
-  ),
-  SMTP_URL: setting(
-    z.url({ protocol: /^smtps?$/ }),
-    "the mail server's address, as smtps://user:password@host",
-  ),
-  MAIL_FROM: setting(z.string().check(z.includes('@')), 'the address that sign-in codes come from'),
-  CONTACT_EMAIL: setting(z.optional(z.email()), 'an e-mail address'),
-  CONTENT_DIR: setting(z.optional(z.string()), "the directory that holds the library's catalogue.json"),
-  HOST: setting(z._default(z.string(), '127.0.0.1'), 'the address to listen on'),
-  PORT: setting(wholeNumber(0, 65_535, 4000), 'a port number'),
-  PROXIES: setting(wholeNumber(0, 10, 0), 'the number of proxies in front of the server'),
-  IP_LIMIT: setting(wholeNumber(1, 1e9, 120), 'a number of requests an hour'),
-  LOG_LEVEL: setting(z._default(z.enum(['info', 'warn']), 'info'), 'info or warn'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe("PostgreSQL's address, as postgres://user:password@host:5432/database"),
+  SECRET: z.string().min(32).describe('32 or more random characters, as from `openssl rand -hex 32`'),
+  SMTP_URL: z
+    .string()
+    .url()
+    .regex(/^smtps?:\/\//)
+    .describe("the mail server's address, as smtps://user:password@host"),
+  MAIL_FROM: z.string().includes('@').describe('the address that sign-in codes come from'),
+  CONTACT_EMAIL: z.string().email().optional().describe('an e-mail address'),
+  CONTENT_DIR: z.string().optional().describe("the directory that holds the library's catalogue.json"),
+  HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000).describe('a port number'),
+  PROXIES: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(10)
+    .default(0)
+    .describe('the number of proxies in front of the server'),
+  IP_LIMIT: z.coerce.number().int().min(1).max(1e9).default(120).describe('a number of requests an hour'),
+  LOG_LEVEL: z.enum(['info', 'warn']).default('info').describe('info or warn'),
 };
 
 const APPLE = {
-  APPLE_CLIENT_ID: setting(z.string(), "the app's bundle identifier"),
-  APPLE_TEAM_ID: setting(z.string(), "the Apple developer team's id"),
-  APPLE_KEY_ID: setting(z.string(), 'the id of the Sign in with Apple key'),
-  APPLE_PRIVATE_KEY: setting(z.string().check(z.refine(isEcKey)), "the text of that key's .p8 file"),
+  APPLE_CLIENT_ID: z.string().describe("the app's bundle identifier"),
+  APPLE_TEAM_ID: z.string().describe("the Apple developer team's id"),
+  APPLE_KEY_ID: z.string().describe('the id of the Sign in with Apple key'),
+  APPLE_PRIVATE_KEY: z.string().refine(isEcKey).describe("the text of that key's .p8 file"),
 };
 
-type Values<Shape extends z.core.$ZodShape> = z.infer<z.ZodMiniObject<Shape>>;
+type Values<Shape extends z.ZodRawShape> = z.infer<z.ZodObject<Shape>>;
 
 export type Settings = Values<typeof GENERAL> & { apple?: Values<typeof APPLE> };
 
-function read<Shape extends z.core.$ZodShape>(shape: Shape, given: NodeJS.ProcessEnv): Values<Shape> {
+function read<Shape extends z.ZodRawShape>(shape: Shape, given: NodeJS.ProcessEnv): Values<Shape> {
   const result = z.object(shape).safeParse(given);
   if (result.success) return result.data as Values<Shape>;
 
   const names = new Set(result.error.issues.map(({ path }) => String(path[0])));
   const lines = [...names].map(
-    (name) =>
-      `${name} is ${given[name] ? 'wrong' : 'missing'}: set it to ${z.globalRegistry.get(shape[name]!)?.description}.`,
+    (name) => `${name} is ${given[name] ? 'wrong' : 'missing'}: set it to ${shape[name]?.description}.`,
   );
   throw new Error(lines.join('\n'));
 }

@@ -13,7 +13,7 @@ import {
   type StepsReply,
   type StepsRequest,
 } from '@desktide/shared/schemas/ai';
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 import { Failure } from '../platform/failure';
 import { parseReply, type Api } from './client';
 
@@ -25,7 +25,7 @@ async function postAiRequest<Reply>(
   api: Api,
   url: string,
   data: object,
-  schema: ZodMiniType<Reply>,
+  schema: ZodType<Reply>,
 ): Promise<Reply> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);

@@ -1,6 +1,6 @@
 import { ERROR_CODES, type ErrorReply } from '@desktide/shared/schemas/errors';
 import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 import { Failure, type FailureCode } from '../platform/failure';
 import type { Services } from '../platform/services';
 
@@ -37,7 +37,7 @@ export function createApi({ serverUrl }: Services, credentials?: Credentials): A
 }
 
 /** Validates a response `body`, because a captive portal also answers 200, with its own page. */
-export function parseReply<Reply>(schema: ZodMiniType<Reply>, body: unknown): Reply {
+export function parseReply<Reply>(schema: ZodType<Reply>, body: unknown): Reply {
   const result = schema.safeParse(body);
   if (!result.success) throw new Failure('server_error');
   return result.data;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { day, id, language, requiredText } from './fields';
 import { TEXT_LIMITS } from './limits';
 
@@ -10,7 +10,7 @@ export const CHAT_HISTORY_TURNS = 10;
 export const AI_TIMEOUT_SECONDS = 30;
 
 const aiText = requiredText(TEXT_LIMITS.aiText);
-const steps = z.array(requiredText(TEXT_LIMITS.stepText)).check(z.minLength(1), z.maxLength(AI_STEPS));
+const steps = z.array(requiredText(TEXT_LIMITS.stepText)).min(1).max(AI_STEPS);
 
 /** `POST /ai/insights`. `today` is the device's date, from which the days of context are counted. */
 export const insightsRequest = z.object({ language, today: day });
@@ -35,11 +35,9 @@ export const insightsReply = z.object({
 });
 
 /** `POST /ai/chat`. `history` holds the turns before this question, oldest first. */
-export const chatRequest = z.extend(insightsRequest, {
+export const chatRequest = insightsRequest.extend({
   question: requiredText(TEXT_LIMITS.chatQuestion),
-  history: z
-    .array(z.object({ role: z.enum(['user', 'assistant']), text: aiText }))
-    .check(z.maxLength(CHAT_HISTORY_TURNS)),
+  history: z.array(z.object({ role: z.enum(['user', 'assistant']), text: aiText })).max(CHAT_HISTORY_TURNS),
 });
 
 export const chatReply = z.object({ text: aiText, sourceEntryIds: z.array(id) });
@@ -59,7 +57,7 @@ export const documentRequest = z.object({
 export const documentReply = z.object({
   summary: aiText,
   fit: aiText,
-  talkingPoints: z.array(aiText).check(z.minLength(1)),
+  talkingPoints: z.array(aiText).min(1),
 });
 
 export type InsightsRequest = z.infer<typeof insightsRequest>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { id, language, time } from './fields';
 
 export const CODE_LENGTH = 6;
@@ -6,13 +6,13 @@ export const CODE_MINUTES = 10;
 export const RESEND_SECONDS = 60;
 
 /** An address as people type it, in the one form that names an account. */
-export const email = z.pipe(z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)), z.email());
+export const email = z.string().trim().toLowerCase().max(254).pipe(z.string().email());
 
 /** A code as people paste it, spaces and all. */
-export const code = z.string().check(
-  z.overwrite((typed) => typed.replace(/[\s-]/g, '')),
-  z.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`)),
-);
+export const code = z
+  .string()
+  .transform((input) => input.replace(/[\s-]/g, ''))
+  .pipe(z.string().length(CODE_LENGTH).regex(/^\d+$/));
 
 /** `POST /auth/email/request` answers 204, as do `POST /auth/sign-out` and `DELETE /account`. */
 export const codeRequest = z.object({ email, language });
@@ -22,21 +22,21 @@ export const verifyRequest = z.object({ email, code });
 
 /** `POST /auth/apple` */
 export const appleRequest = z.object({
-  identityToken: z.string().check(z.maxLength(8192)),
-  authorizationCode: z.string().check(z.maxLength(1024)),
+  identityToken: z.string().max(8192),
+  authorizationCode: z.string().max(1024),
   /** A fresh random value. Apple is given its SHA-256 in hex, and the server the value itself. */
-  nonce: z.string().check(z.minLength(16), z.maxLength(256)),
+  nonce: z.string().min(16).max(256),
   language,
 });
 
 export const user = z.object({
   id,
   /** Null when Apple shares no address. */
-  email: z.nullable(z.string()),
+  email: z.string().nullable(),
   createdAt: time,
-  premiumUntil: z.nullable(time),
+  premiumUntil: time.nullable(),
   language,
-  reminderTime: z.nullable(z.string()),
+  reminderTime: z.string().nullable(),
   onboarded: z.boolean(),
 });
 

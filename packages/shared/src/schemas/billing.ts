@@ -1,14 +1,14 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { time } from './fields';
 
 /** `POST /billing/proof`. With a null proof, the reply says what the server already knows. */
 export const proofRequest = z.object({
-  proof: z.nullable(z.string().check(z.minLength(1), z.maxLength(32_768))),
+  proof: z.string().min(1).max(32_768).nullable(),
 });
 
 export const planReply = z.object({
-  premiumUntil: z.nullable(time),
-  productId: z.nullable(z.string()),
+  premiumUntil: time.nullable(),
+  productId: z.string().nullable(),
 });
 
 export type ProofRequest = z.infer<typeof proofRequest>;

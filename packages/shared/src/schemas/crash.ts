@@ -1,23 +1,23 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const CRASH_FRAMES = 50;
 
 /** A name from code. It takes no space or accent, so that a report has no room for a user's words. */
-const symbol = z.string().check(z.regex(/^[\w$.<>?+-]{0,120}$/));
+const symbol = z.string().regex(/^[\w$.<>?+-]{0,120}$/);
 
 export const crashFrame = z.object({
   /** The function, or '' when it has no name. */
   name: symbol,
   /** The last part of the path, with no query. */
   file: symbol,
-  line: z.int(),
-  column: z.int(),
+  line: z.number().int().safe(),
+  column: z.number().int().safe(),
 });
 
 /** `POST /crash` needs no session and answers 204. */
 export const crashReport = z.object({
   errorType: symbol,
-  frames: z.array(crashFrame).check(z.maxLength(CRASH_FRAMES)),
+  frames: z.array(crashFrame).max(CRASH_FRAMES),
   appVersion: symbol,
   platform: symbol,
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** Every error that the server answers with, and its HTTP status. */
 export const ERROR_STATUS = {
@@ -36,7 +36,7 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const ERROR_CODES = Object.keys(ERROR_STATUS) as ErrorCode[];
+export const ERROR_CODES = Object.keys(ERROR_STATUS) as [ErrorCode, ...ErrorCode[]];
 
 export const errorReply = z.object({
   error: z.object({
@@ -44,7 +44,7 @@ export const errorReply = z.object({
     /** For developers. The app shows its own translated text for the code. */
     message: z.string(),
     /** Seconds to wait, with a 429. */
-    retryAfter: z.optional(z.int()),
+    retryAfter: z.number().int().safe().optional(),
   }),
 });
 

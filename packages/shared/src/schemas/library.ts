@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const LIBRARY_TYPES = ['video', 'document', 'certificate', 'audio'] as const;
 
@@ -8,22 +8,22 @@ export type LibraryType = (typeof LIBRARY_TYPES)[number];
 export const LIBRARY_ID_PATTERN = /^[a-z0-9-]{1,64}$/;
 
 export const libraryItem = z.object({
-  id: z.string().check(z.regex(LIBRARY_ID_PATTERN)),
+  id: z.string().regex(LIBRARY_ID_PATTERN),
   type: z.enum(LIBRARY_TYPES),
   titleVi: z.string(),
   titleEn: z.string(),
   descriptionVi: z.string(),
   descriptionEn: z.string(),
   /** Not an enum, so that an item with a cover that this app cannot draw is still listed. */
-  cover: z.nullable(z.string()),
+  cover: z.string().nullable(),
   /** The file's path on the server. A Premium file opens only at a signed `fileAddress`. */
   url: z.string(),
   /** Whether each language has a file of its own. A track without words has one for both. */
   perLanguage: z.boolean(),
-  durationSec: z.nullable(z.int()),
+  durationSec: z.number().int().safe().nullable(),
   premium: z.boolean(),
   /** Null as the server lists it: only a device knows where it keeps a download. */
-  localPath: z.nullable(z.string()),
+  localPath: z.string().nullable(),
 });
 
 export type LibraryItem = z.infer<typeof libraryItem>;
@@ -38,11 +38,11 @@ export const fileAddress = z.object({
   /** A path and query to append to the server's address. It needs no bearer header. */
   url: z.string(),
   /** Counted from the reply, because a device's clock may be wrong. It outlasts the playing time. */
-  expiresInSec: z.int(),
+  expiresInSec: z.number().int().safe(),
   /** A plain name with its extension, for the download and the share sheet. */
   fileName: z.string(),
   mimeType: z.string(),
-  bytes: z.int(),
+  bytes: z.number().int().safe(),
 });
 
 export type FileAddress = z.infer<typeof fileAddress>;

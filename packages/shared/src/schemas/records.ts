@@ -1,10 +1,10 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { MILESTONE_CATEGORIES } from '../content/milestones';
 import { jsonBytes } from '../rules/text';
 import { contentId, day, id, language, oneToFive, requiredText, text, time } from './fields';
 import { RECORD_BYTES, TEXT_LIMITS } from './limits';
 
-const contentIds = z.array(contentId).check(z.maxLength(64));
+const contentIds = z.array(contentId).max(64);
 
 const entry = z
   .object({
@@ -13,33 +13,31 @@ const entry = z
     status: z.literal('saved'),
     occurredOn: day,
     createdAt: time,
-    mood: z.nullable(oneToFive),
-    questionId: z.nullable(contentId),
-    choice: z.nullable(contentId),
-    note: z.nullable(text(TEXT_LIMITS.note)),
-    eventType: z.nullable(contentId),
-    title: z.nullable(requiredText(TEXT_LIMITS.title)),
-    moment: z.nullable(requiredText(TEXT_LIMITS.moment)),
+    mood: oneToFive.nullable(),
+    questionId: contentId.nullable(),
+    choice: contentId.nullable(),
+    note: text(TEXT_LIMITS.note).nullable(),
+    eventType: contentId.nullable(),
+    title: requiredText(TEXT_LIMITS.title).nullable(),
+    moment: requiredText(TEXT_LIMITS.moment).nullable(),
     values: contentIds,
-    valueNote: z.nullable(text(TEXT_LIMITS.valueNote)),
-    takeaway: z.nullable(requiredText(TEXT_LIMITS.takeaway)),
-    topicId: z.nullable(id),
+    valueNote: text(TEXT_LIMITS.valueNote).nullable(),
+    takeaway: requiredText(TEXT_LIMITS.takeaway).nullable(),
+    topicId: id.nullable(),
     tags: contentIds,
     // The user's corrections, kept apart so that they outlast later edits of the text.
-    tagsAdded: z.optional(contentIds),
-    tagsRemoved: z.optional(contentIds),
-    followUp: z.optional(
-      z.object({
+    tagsAdded: contentIds.optional(),
+    tagsRemoved: contentIds.optional(),
+    followUp: z
+      .object({
         answer: z.enum(['tried', 'not-yet', 'let-go']),
         on: day,
-        note: z.nullable(text(TEXT_LIMITS.followUpNote)),
-      }),
-    ),
+        note: text(TEXT_LIMITS.followUpNote).nullable(),
+      })
+      .optional(),
   })
-  .check(
-    z.refine(({ kind, mood, title, moment, takeaway }) =>
-      kind === 'checkin' ? mood !== null : title !== null && moment !== null && takeaway !== null,
-    ),
+  .refine(({ kind, mood, title, moment, takeaway }) =>
+    kind === 'checkin' ? mood !== null : title !== null && moment !== null && takeaway !== null,
   );
 
 const topic = z.object({
@@ -47,22 +45,22 @@ const topic = z.object({
   source: z.enum(['pattern', 'manual', 'ai']),
   status: z.enum(['active', 'done', 'archived']),
   createdAt: time,
-  catalogueId: z.nullish(contentId),
-  tag: z.nullish(contentId),
-  completedOn: z.nullish(day),
+  catalogueId: contentId.nullish(),
+  tag: contentId.nullish(),
+  completedOn: day.nullish(),
 });
 
 const topicStep = z.object({
   topicId: id,
   text: requiredText(TEXT_LIMITS.stepText),
-  order: z.int(),
-  doneAt: z.nullable(time),
+  order: z.number().int().safe(),
+  doneAt: time.nullable(),
 });
 
 const assessment = z.object({
-  answers: z.array(oneToFive).check(z.length(15)),
-  dimensionScores: z.array(z.object({ name: contentId, score: z.number() })).check(z.length(5)),
-  total: z.int().check(z.minimum(15), z.maximum(75)),
+  answers: z.array(oneToFive).length(15),
+  dimensionScores: z.array(z.object({ name: contentId, score: z.number() })).length(5),
+  total: z.number().int().min(15).max(75),
   takenAt: time,
 });
 
@@ -70,7 +68,7 @@ const milestone = z.object({
   title: requiredText(TEXT_LIMITS.milestoneTitle),
   date: day,
   category: z.enum(MILESTONE_CATEGORIES),
-  note: z.nullable(text(TEXT_LIMITS.milestoneNote)),
+  note: text(TEXT_LIMITS.milestoneNote).nullable(),
 });
 
 const skill = z.object({ name: requiredText(TEXT_LIMITS.skillName), level: oneToFive });
@@ -89,14 +87,17 @@ const docAnalysis = z.object({
   createdAt: time,
 });
 
-const preference = z.partial(
-  z.object({
+const preference = z
+  .object({
     language,
-    reminderTime: z.nullable(z.iso.time({ precision: -1 })),
+    reminderTime: z
+      .string()
+      .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+      .nullable(),
     onboarded: z.boolean(),
     aiConsent: z.boolean(),
-  }),
-);
+  })
+  .partial();
 
 /** The body of each record type. A type listed here is stored and synced with no further code. */
 const BODY_SCHEMAS = {

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import type { Language } from '@desktide/shared/content/languages';
 import { AI_TIMEOUT_SECONDS } from '@desktide/shared/schemas/ai';
-import * as z from 'zod/mini';
+import { zodToJsonSchema } from 'zod-to-json-schema';
+import type { z } from 'zod/v3';
 import type { AiTask } from '../../core/ai';
 import type { Context } from '../../core/context';
 import { DAY, MINUTE, SECOND } from '../../core/durations';
@@ -19,7 +20,7 @@ export async function ask<Reply>(
   context: Context,
   userId: string,
   task: AiTask & { language: Language },
-  schema: z.ZodMiniType<Reply>,
+  schema: z.ZodType<Reply>,
 ): Promise<Reply> {
   const { ai } = context;
   if (!ai) throw new ApiError('ai_unavailable', 'No AI model is connected to this server.');
@@ -28,7 +29,7 @@ export async function ask<Reply>(
   const request = {
     ...task,
     instructions: instructionsFor(task.task, task.language),
-    replySchema: z.toJSONSchema(schema),
+    replySchema: zodToJsonSchema(schema, { $refStrategy: 'none' }),
   };
   const signal = AbortSignal.timeout(ai.timeout ?? AI_TIMEOUT_SECONDS * SECOND);
   try {

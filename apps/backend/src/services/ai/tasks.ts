@@ -16,7 +16,7 @@ import {
   stepsReply,
   type StepsRequest,
 } from '@desktide/shared/schemas/ai';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { ContextEntry } from '../../core/ai';
 import type { Context } from '../../core/context';
 import { ask } from './ask';
@@ -29,9 +29,9 @@ const LOG_FIRST: Record<Language, string> = {
 
 // A model may cite an id that is not even a uuid. That costs it the citation, and not the whole reply.
 const citations = z.array(z.string());
-const findings = z.array(z.extend(finding, { entryIds: citations }));
-const chatDraft = z.extend(chatReply, { sourceEntryIds: citations });
-const insightsDraft = z.extend(z.omit(insightsReply, { sourceEntryIds: true }), {
+const findings = z.array(finding.extend({ entryIds: citations }));
+const chatDraft = chatReply.extend({ sourceEntryIds: citations });
+const insightsDraft = insightsReply.omit({ sourceEntryIds: true }).extend({
   situations: findings,
   emotions: findings,
 });

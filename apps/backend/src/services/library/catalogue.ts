@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Language } from '@desktide/shared/content/languages';
 import { requiredText } from '@desktide/shared/schemas/fields';
 import { LIBRARY_ID_PATTERN, LIBRARY_TYPES } from '@desktide/shared/schemas/library';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { PublishedItem } from '../../models/libraryItems';
 import { inspectMedia } from './media';
 
@@ -13,22 +13,26 @@ const DESCRIPTION_LIMIT = 160;
 /** Excludes control characters and lone surrogates. */
 const SINGLE_LINE_PATTERN = /^[^\p{Cc}\p{Cs}]*$/u;
 
-function buildLocalizedSchema(schema: z.ZodMiniType<string>): z.ZodMiniType<Record<Language, string>> {
+function buildLocalizedSchema(schema: z.ZodType<string>): z.ZodType<Record<Language, string>> {
   return z.strictObject({ vi: schema, en: schema });
 }
 
-function buildLineSchema(maxLength: number): z.ZodMiniType<string> {
-  const normalizedLine = z.string().check(z.normalize(), z.trim(), z.regex(SINGLE_LINE_PATTERN));
-  return z.pipe(normalizedLine, requiredText(maxLength));
+function buildLineSchema(maxLength: number): z.ZodType<string> {
+  const normalizedLine = z
+    .string()
+    .trim()
+    .regex(SINGLE_LINE_PATTERN)
+    .transform((line) => line.normalize());
+  return normalizedLine.pipe(requiredText(maxLength));
 }
 
 const itemSchema = z.strictObject({
-  id: z.string().check(z.regex(LIBRARY_ID_PATTERN)),
+  id: z.string().regex(LIBRARY_ID_PATTERN),
   type: z.enum(LIBRARY_TYPES),
   premium: z.boolean(),
   title: buildLocalizedSchema(buildLineSchema(TITLE_LIMIT)),
   description: buildLocalizedSchema(buildLineSchema(DESCRIPTION_LIMIT)),
-  cover: z.nullish(buildLineSchema(TITLE_LIMIT)),
+  cover: buildLineSchema(TITLE_LIMIT).nullish(),
   file: z.union([z.string(), buildLocalizedSchema(z.string())]),
 });
 
@@ -42,7 +46,7 @@ const EXPECTED_VALUES: Record<string, string> = {
   file: 'one path, or a path for each of vi and en',
 } satisfies Record<keyof typeof itemSchema.shape, string>;
 
-function describeIssue(issue: z.core.$ZodIssue): string {
+function describeIssue(issue: z.ZodIssue): string {
   const { path } = issue;
   if (issue.code === 'unrecognized_keys') return `${[...path, issue.keys[0]].join('.')} is an unknown field.`;
   if (path.length === 0) return 'expected an object.';
