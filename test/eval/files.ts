@@ -12,11 +12,14 @@ export function readArguments(usage: string): { file: string; out?: string } {
 }
 
 export function readJsonLines<Line>(file: string | URL): Line[] {
-  return readFileSync(file, 'utf8')
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean)
-    .map((line) => JSON.parse(line));
+  const lines = readFileSync(file, 'utf8').split(/\r\n?|\n/);
+  return lines.flatMap((line, index) => {
+    try {
+      return line.trim() ? [JSON.parse(line.trim())] : [];
+    } catch (error) {
+      throw new Error(`Line ${index + 1} of ${file} is not one JSON value: ${(error as Error).message}`);
+    }
+  });
 }
 
 export function writeJsonLines(file: string, lines: object[]): void {

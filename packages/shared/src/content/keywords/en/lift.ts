@@ -6,7 +6,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (praise|thank|compliment|congratulate|commend|applaud|nominate|promote|reward|credit) (me|us)
       (praise|compliment|commend) (my|how i|the way i), sing my praises, shout me out
       (appreciate|acknowledge|recognise|highlight|admire|rave about|=loved|=liked|showcase) @my ~2 (@task|
-        @voice|design|lesson|handling|performance|analysis|writing|teaching)
+        @contribution|design|lesson|handling|performance|analysis|writing|teaching)
       (@i|im|feel|be|get) [get|be|feel] [@very|finally|publicly] (praised|thanked|complimented|congratulated|
         commended|promoted|recognised|nominated|rewarded|awarded|appreciated|valued|acknowledged) (for|by|to|
         in|at|on|as|with|today|and|$)
@@ -63,7 +63,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (wrote|rang|called|came|emailed|messaged|popped in|stopped by) to say (my|i|im|how) ~4 (better|best|
         good|great|lovely|wonderful|much|pleased|happy)
       singled out for (praise|thanks|a mention)
-      (bonus|raise|voucher) ~4 (nice|lovely|kind|personal) (note|letter|message|card)`,
+      (bonus|raise|voucher) ~4 (nice|lovely|kind|personal) (note|letter|message|card)
+      pass on @their (thanks|compliments|praise), got my stripes`,
     concepts: {
       praise: `
         @praise
@@ -186,7 +187,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (ran|went through|went in) (clean|cleanly|smoothly|first time|without errors)
       (smashed|ploughed|plowed|blasted|powered|tore|raced|worked) through (the|my|all) ~2 (mountain|pile|
         backlog|list|queue|stack)
-      last (field|box|room|chapter|page|panel|tile|file|module|load) (@did|in|done|up)
+      last (field|box|room|chapter|page|panel|tile|file|module|load) (@pastVerb|in|done|up)
       (whole class|all of them|every child|theyve all|they all) (can|got it|passed|get it)
       (walked|stood|spoke|read|ate|swam) ... (weeks|months) of work
       (@task|event|opening|show) be a ~1 (success|hit)
@@ -200,7 +201,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (#|two|@many) (chapters|modules|rooms|sections|reports|floors|pages|phases|tickets) (down|done|finished)
       (is|are|now|=were) down to (#|one|two|three|the last) (items|tickets|bugs|snags|pages|boxes|few)
       (can|could) see the (end|finish line)
-      got all the ~1 (up|in|down|out|fitted|laid|hung) by`,
+      got all the ~1 (up|in|down|out|fitted|laid|hung) by
+      (sale|deal|contract|order|target|client) ~4 in the bag`,
     concepts: {
       completion: `
         (@finished|done|complete|solved|resolved|signed|written|installed|fitted|built|rebuilt|be poured|
@@ -224,9 +226,9 @@ export const LIFT: FamilyKeywords<'lift'> = {
       relief: `
         @glad
         (at last|at long last|got it $|did it $|good riddance|weight off|about time|in the end|eventually)
-        after (@ages|months|years|@many tries|@many attempts|@many goes)
-        (been|ive been) ~4 (for|since) (@ages|months|years|january|march|september|spring|summer|christmas|
-          last)
+        after (@longDuration|months|years|@many tries|@many attempts|@many goes)
+        (been|ive been) ~4 (for|since) (@longDuration|months|years|january|march|september|spring|summer|
+          christmas|last)
         (early|on time|ahead of|under budget|first time)`,
       improvement: `
         (cut|get|bring|reduce|shave|down|drop|go|up|rise|rose|jump|fall) ~4 from (#|@many) ~2 to
@@ -305,7 +307,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (@boss|@peer|mentor|senior|@name|she|he) ~2 (=helped|=listened $|=listened and|=listened while|
         reassured|=covered|offered to|took over)
       go (through|over) ~3 with me, take the (heat|blame|hit) for me
-      ^ ~2 @did ~6 for me (so|while|without|when|because|and|today)
+      ^ ~2 @pastVerb ~6 for me (so|while|without|when|because|and|today)
       (see|saw|notice|clock|spot) (my face|me struggling|me drowning|me flagging|i be struggling|
         i be drowning|the state of me)
       without (me asking|being asked|me having to ask)
@@ -340,16 +342,17 @@ export const LIFT: FamilyKeywords<'lift'> = {
         feel lighter|calmer|less alone)
       (had|have|got) [some|a lot of|loads of] (help|a hand|support|backup) from
       (@peer|@boss|everyone) be [@very] (kind|lovely|sweet|gentle|great|amazing|brilliant) (after|when|to me|
-        with me)`,
+        with me)
+      never made me feel (stupid|small|silly)`,
     concepts: {
       assistance: `
         so [that] i (could|didnt have to|wouldnt have to|got|wasnt)
         (take|make|find) [the] time to
         (give|gave) (me|up) ~2 (hour|afternoon|morning|time|lunch|break|evening|notes|template|lift)
-        @did ~6 (for|with|beside|alongside|next to) me
+        @pastVerb ~6 (for|with|beside|alongside|next to) me
         (came over|came straight over|came in early|showed up with|turned up with|jumped on|hopped on|
           got on a call|lent me|loaned me|brought me|bought me|made me tea|made me a tea|made me a coffee|
-          made me a cup|made me sit|made me eat|made me take|sent me home|sent me on break|let me go|
+          made me a cup|made me sit|made me eat|made me take a|sent me home|sent me on break|let me go|
           let me leave|let me take|let me work|offered|volunteered|sat me down|took me aside for|took me for|
           took over|took it from|took the rest|stepped in|chipped in|weighed in|intervened|backed me|paired|
           shared her|shared his|split the|split my|grabbed the other|grabbed half|rolled up|put the kettle)
@@ -386,7 +389,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (coffee|music|walk|app|caffeine|tea|list|it|this|that|which|nap|sleep|exercise|podcast|video|checklist|
         god|headphones) [really] (help|save|show)
       =listened to (a|one|my call|the|music|some|podcasts)
-      (i|^|we) @did ~5 (for|with) me
+      (i|^|we) @pastVerb ~5 (for|with) me
       (left|leave|leaves|waiting|waited|asked|asking|came|looking|looked|went|meant|worked|works|enough|much|
         hard|easy|good|bad|new|first|clicked|made it worse) ~4 for me
       (argued|angry|short|cross|annoyed|upset|furious|disagreed|fought|flirted|funny|shirty|snippy|rude|mad|
@@ -452,7 +455,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       lesson (of the day|of the week|for today|one $|number)
       (good|great|solid|useful|brilliant|excellent|interesting) (workshop|course|webinar|seminar|tutorial|
         masterclass|talk|session) (on|about)
-      (took|take|taking) (away a lot|away loads|a lot away|a lot from|loads from|so much from)`,
+      (took|take|taking) (away a lot|away loads|a lot away|a lot from|loads from|so much from)
+      (^|i) understand ~5 at last, (note|reminder|memo) for next time, ^ worked out why my`,
     concepts: {
       insight: `
         (turns out|realised|realise|discovered|found out|figured out|worked out|dawned on|occurred to me|
@@ -498,6 +502,6 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (patients|things|it|they|weather|kids|he|she) (get|getting|got) (better|easier)
       (dog|cat|puppy|baby|toddler|apprentice|intern|trainee|boy|girl|child|pupil|student) ~4 (=learned|learnt|
         =learning) (to|how)
-      @their ~2 getting ~1`,
+      @their ~2 getting ~1, picked up (a|the|my) tool`,
   },
 };

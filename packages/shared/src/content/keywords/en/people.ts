@@ -78,7 +78,9 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (dry cleaning|personal errands|school run|@their coffee|@their lunch|@their dog)
         instead of using my name, nothing to hide, (hold|held|dangle) ~3 over (me|my head)
         because i (said no|refused|turned him down|complained|wouldnt)
-        never promised, (wash|clean|park|walk) @their (car|dog), (give|gave) me the worst`,
+        never promised, (wash|clean|park|walk) @their (car|dog), (give|gave) me the worst
+        why i be (in the toilet|in the loo|in the bathroom|away from|offline|idle|not at my)
+        (tore|ripped) up my`,
     },
     exceptions: `
       @boss ~3 (defend|back me|have my back|step in|stand up for|stick up for|praise|thank) ... (@hostile|
@@ -139,7 +141,9 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @nobody ~4 (talk|speak|sit) (to|with) me
       (theyre|they are|they were|everyones|everyone be) [all] (whispering|gossiping|bitching|ignoring me|
         talking about me)
-      *s being (weird|funny|off|frosty|snippy) with me`,
+      *s being (weird|funny|off|frosty|snippy) with me
+      (backend|frontend|sales|ops|kitchen|qa|design|dev|marketing|finance|nights|days) [be] not speaking
+      (@peer|@name) (corrected|contradicted|embarrassed|undercut|overruled) me in front`,
     concepts: {
       colleague: `
         (@peer|@name)
@@ -167,7 +171,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         without (a word|asking|telling me)
         (forgot|forgets|forgetting|failed) to (copy|cc|invite|tell|include|loop) me
         (took|takes|nabbed|grabbed) (the|my) (sale|commission|tip|booking|byline)
-        (slagging|badmouthing|moaning about|sniping at|undercutting)`,
+        (slagging|badmouthing|moaning about|sniping at|undercutting)
+        (used|finished|took) the last of my, (denied|denies) it`,
     },
     exceptions: `
       (@boss|@client|@outsider) .. (@hostile|@quarrel|@slight)
@@ -301,7 +306,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         pulled up) (for|over|about|by|on|again)
       (torn|ripped) a new one, (pick|poke) holes in (my|everything|it|every), @got called out (in|on|by|over)
       my ~1 (be|got) (graded|rated|marked|scored|judged|deemed|called|labelled|described as) ~1 @faulted
-      (say|reckon) my ~2 be ~2 @faulted`,
+      (say|reckon) my ~2 be ~2 @faulted
+      (made|make) me (take|rip|tear|strip|knock|unpick|pull) ~3 (down|out|apart|off)`,
     concepts: {
       fault: `
         @faulted
@@ -342,7 +348,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (and|she|he|@boss) took the (flak|blame|heat), told me [all] about
       (give|gave|got|get|gives) [me] the worst, (a|the|my|their|her|his|new|that) (flat|cold)
       flat (out|tyre|tire|pack|roof|rate|white), too (cold|hot|early|far), cold (call|room|store|weather)
-      (vague|unclear|confusing) @brief, earful from ~1 (@client|parent)`,
+      (vague|unclear|confusing) @brief, earful from ~1 (@client|parent), if (i|you) dont like it
+      (tore|ripped) up my (leave|holiday|request)`,
   },
 
   overlooked: {
@@ -367,8 +374,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (steal|nick|pinch) my (idea|work|thunder|slides), put @their [own] name on
       my name ~3 (@not|missing|nowhere|left off|removed|dropped|taken off)
       (leave|take|drop) my name (off|out|from), forget to (mention|thank|credit) me
-      (ignore|dismiss|overlook|skip|brush off|disregard) my ~1 @voice
-      my ~1 @voice ~4 (ignored|dismissed|overlooked|brushed|unnoticed|nowhere|skipped|forgotten|buried)
+      (ignore|dismiss|overlook|skip|brush off|disregard) my ~1 @contribution
+      my ~1 @contribution ~4 (ignored|dismissed|overlooked|brushed|unnoticed|nowhere|skipped|forgotten|buried)
       (@not get|miss out on|lose out on|turned down for|denied) (the|a|my) (promotion|raise|pay rise|bonus)
       someone i trained, deaf ears
       (as if|like) i @not [even] (spoken|there|exist|said|in the room)
@@ -423,7 +430,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @not (invited|asked|allowed) to (present|the meeting about|the launch of) my own
       @not [even] (asked for my|consulted|considered for|shortlisted|acknowledged)
       as (if|though) (hed|shed|it were his|it were hers|it was his|it was hers|he|she) ~1 (dreamt|thought|
-        done|written|built|come|came|invented|found|own)`,
+        done|written|built|come|came|invented|found|own)
+      my name (fell off|dropped off|came off|vanished|disappeared)
+      (new guy|new girl|new hire|someone else|he|she|@name) got the ~1 i (was|had been) promised
+      (ideas|suggestions|proposals) ... never heard (back|anything)`,
     concepts: {
       ownEffort: `
         (i|who|^|id|ive) [have|had] (built|wrote|ran|designed|organised|organized|trained|led|directed|
@@ -432,12 +442,12 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           spotted|caught|shot|cooked|stayed|worked|spent|flagged|raised|suggested|proposed|pitched|brought up|
           said it|said the|warned|applied|asked to|volunteered|been saying|been asking|been doing|been acting|
           been here|been running|sent|shared|presented)
-        my [own] ~1 (@voice|@task|design|recipe|special|dish|words|fix|plan|concept|numbers|data|findings|
-          story|sale|deal|lead|client|scheme|display|resources|hand up|anniversary|turn)
+        my [own] ~1 (@contribution|@task|design|recipe|special|dish|words|fix|plan|concept|numbers|data|
+          findings|story|sale|deal|lead|client|scheme|display|resources|hand up|anniversary|turn)
         @count (year|month) (of|here|in|at|without|service|acting)
         (it|that|which) be mine, (all|every bit of) the (=work|legwork|prep|graft)
-        (@task|@voice) i (spent|wrote|built|made|worked), ive *ed ~4 all (year|term|month|week)
-        i (wrote up|drew up|worked up|mapped out), spoke up`,
+        (@task|@contribution) i (spent|wrote|built|made|worked)
+        ive *ed ~4 all (year|term|month|week), i (wrote up|drew up|worked up|mapped out), spoke up`,
       reward: `
         (thanked|thanks|thank you|praised|praise|congratulated|credit|applause|shoutout|shout out|award|prize|
           trophy|promoted|promotion|byline|authorship|author|glory|bonus|=raise|flowers|voucher|commission|

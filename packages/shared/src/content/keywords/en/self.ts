@@ -13,7 +13,7 @@ export const SELF: FamilyKeywords<'self'> = {
         misquoted|mistyped|misspelled|misspelt|misjudged|misfiled|mispriced|mismeasured|misheard|transposed|
         overwrote|overcharged|undercharged|overpaid|underquoted|shortchanged|double charged|fat fingered|
         blew it|dropped the ball)
-      @i @handle ~6 wrong
+      @i @action ~6 wrong
       (thats|that ones|that was|this ones|totally|entirely) on me $
       mea culpa
       @i (take|bring|knock) (down prod|down production|prod down|production down|the site down)
@@ -63,9 +63,10 @@ export const SELF: FamilyKeywords<'self'> = {
       (^|i) (drilled|cut|sawed|screwed|nailed|dug|went) [straight|right|clean] (through|into) (a|
         the) ~1 (pipe|cable|main|wire|joist|line)
       (^|i) (didnt|forgot to|never) (latch|shut|close|secure|strap|chock|isolate|label|tie|clamp|plug|unplug|
-        charge|cap|seal|zero|calibrate) (the|a|it|my)`,
+        charge|cap|seal|zero|calibrate) (the|a|it|my)
+      (^|i) (paid|charged|billed|booked|posted|ordered|entered|dosed|refunded) (the same|a|the) ~1 twice`,
     concepts: {
-      ownAction: '(^|i|id|ive|i had) [just|only|somehow|then|also|stupidly] @did, my (own|fault|error)',
+      ownAction: '(^|i|id|ive|i had) [just|only|somehow|then|also|stupidly] @pastVerb, my (own|fault|error)',
       error: `
         (wrong|wrongly|mistake|mistakenly|error|typo|accidentally|=forgot|forgotten|incorrect|incorrectly|
           mixed up|mix up|muddled|swapped round|misread|blunder|slip)
@@ -108,7 +109,7 @@ export const SELF: FamilyKeywords<'self'> = {
         (binned|in the bin|scrapped|ruined|write off|written off|down the drain)`,
     },
     exceptions: `
-      (@role|@name|he|she|they|someone|somebody|supplier|vendor|warehouse|kitchen|system) ~1 (@handle|
+      (@role|@name|he|she|they|someone|somebody|supplier|vendor|warehouse|kitchen|system) ~1 (@action|
         =forgot) ~5 [wrong|mistake|error]
       (say|apparently|somehow|like|decided|insist) ~3 my fault
       =forgot [to] ~1 (eat|lunch|umbrella|drink|how|what|headphones|charger|coffee|breakfast|buy|water|wallet|
@@ -116,10 +117,11 @@ export const SELF: FamilyKeywords<'self'> = {
       (nothing|something|what|whats|anything|everything) ~2 wrong
       go wrong
       wrong (side|foot|career|job|field|profession|with me)
-      (picked|hired|chose|promoted) the wrong person, dropped ~3 (off|round), get me wrong, locked (the|up)
+      (picked|hired|chose|promoted) the wrong person, dropped ~3 (off|round), get me wrong
+      locked (the door|the shop|the gate|up)
       lost (a|an|the|#|half|my|two) ~1 (hour|day|morning|afternoon|sale|deal|job|place|thread|temper)
-      (@role|@name|@occupation|he|she|they|someone|supplier|vendor|theyd|hed|shed) ~2 (@did|have) ~6 (wrong|
-        instead of|mistake|error|typo|upside down|backwards)
+      (@role|@name|@occupation|he|she|they|someone|supplier|vendor|theyd|hed|shed) ~2 (@pastVerb|
+        have) ~6 (wrong|instead of|mistake|error|typo|upside down|backwards)
       (found|spotted|caught|fixed|corrected|traced|noticed|flagged|solved) ~3 (error|mistake|typo|wrong)
       (@their|someone elses|suppliers|system|certificate|server) ~1 (error|mistake|typo)
       instead of *ing, (walked|cycled|had|ate|took the) ~4 instead of
@@ -211,7 +213,9 @@ export const SELF: FamilyKeywords<'self'> = {
       (@not know|not sure|wonder) (if|whether) i should (be|even|still)
       (well|good) enough to be (paid|here|trusted|doing), in spite of me, maybe i (was|am) never
       (better|faster|quicker) at (this|it|the job|everything) than (me|i am)
-      must regret (hiring|promoting|picking) me`,
+      must regret (hiring|promoting|picking) me
+      (theyd|team would|they would|youd|wed) be better off (with someone|without me)
+      everyone ~3 (gets|understands|gets on with) it and i`,
     concepts: {
       introspection: `
         (i|keep|start to|^) ~1 (wonder|ask myself|doubt|question|suspect|keep thinking|cant help thinking|
@@ -340,7 +344,9 @@ export const SELF: FamilyKeywords<'self'> = {
         canned|gone)
       my (role|job|post|position) [be] being (reviewed|looked at|phased out|deleted|cut|merged|made)
       @not pass [my] probation
-      (temp|my|fixed term|agency) contract (end|run out|expire|finish) (@soon|next month|soon)`,
+      (temp|my|fixed term|agency) contract (end|run out|expire|finish) (@soon|next month|soon)
+      (a|my|to|for) consultation meeting, (grant|funding|lease|visa) @not (renewed|extended)
+      @not need two of (me|us), last (one|person) in [$] and`,
     concepts: {
       threat: `
         (contract|funding|grant|visa|cover|lease|placement|secondment|season|money|budget|runway|
@@ -444,7 +450,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (slept|sleep) in my (clothes|uniform|boots|scrubs)
       (fell asleep|nodded off|dozed off|passed out) (against|over|holding|with a|with my|into my|sitting)
       (worked|ran|run) myself (ragged|into the ground|flat|so flat|sick)
-      burnt to a crisp`,
+      burnt to a crisp, barely (a person|human|alive|conscious)
+      (feet|legs|back) (have|has) (died|given up|gone)`,
     concepts: {
       symptom: `
         (fall asleep|nod off|pass out|doze off|drift off|conk out|crash out|collapse|asleep|face down|

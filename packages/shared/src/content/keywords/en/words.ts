@@ -26,7 +26,7 @@ export const SPELLINGS: Phrases = `
   owe owed`;
 
 export const CLASSES: Record<string, Phrases> = {
-  /** Words that no Vietnamese syllable spells, with or without accents. */
+  /** Function words that mark a sentence as English. */
   english: `
     (i|and|of|for|was|with|is|at|we|you|he|she|they|that|this|have|had|not|but|are|from|his|her|our)
     (met|the) (the|my|a|an|him|them|some|client|team), (today|yesterday|been|were|will|just|its|im)
@@ -118,7 +118,9 @@ export const CLASSES: Record<string, Phrases> = {
       defendant|witness|inmate|prisoner|detainee|rough sleeper|moviegoer|ticket holder|drinker|gambler|
       householder|occupant|learner driver|fare dodger|end user)
     (seat|row|room|cabin|bed) # (called|threw|shouted|complained|demanded|kept|wanted|screamed)
-    # (b|c|d|e|f) (called|threw|shouted|complained|demanded|kept|wanted|screamed)`,
+    # (b|c|d|e|f) (called|threw|shouted|complained|demanded|kept|wanted|screamed)
+    (dad|mum|mom|mother|father) in the waiting room`,
+  /** People from outside work. */
   outsider: `
     (wife|husband|hubby|boyfriend|girlfriend|bf|gf|fiance|fiancee|spouse|roommate|flatmate|housemate|
       neighbour|neighbor|landlord)
@@ -164,6 +166,7 @@ export const CLASSES: Record<string, Phrases> = {
       piotr|polly|rafa|rahul|rana|reece|renee|rhys|ricky|robyn|roger|rory|rosie|roy|ruby|russ|sadie|samir|
       sana|sasha|seb|shannon|shaun|shelley|sian|siobhan|sonia|stan|stella|stuart|sunita|suzy|tamsin|tasha|ted|
       toby|tomasz|tracey|vanessa|vera|vicky|vince|viv|wayne|yasmin|yvonne|zach|zainab)`,
+  /** A `..` gap stops at one of these, so an action belongs to the person named last. */
   role: '(@boss|@peer|@client|@outsider)',
 
   /** A text with one of these is about work. */
@@ -207,10 +210,10 @@ export const CLASSES: Record<string, Phrases> = {
       episode|game|gaming)
     (puzzle|crossword|novel|=party|concert|beach|camping|garden|hobby|guitar|piano|recipe|sourdough|knit|
       crochet|laundry|lawn)
-    (homework|diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy)
+    (diet|hangover|hungover|clubbing|climbing|parkrun|ikea|diy)
     (work|worked|working) out at, (5|10) k, (long|morning|mile) (run|ride|walk), moving house
     (stag|hen do|pint|pub quiz|zelda|xbox|playstation|driving test|at home|my house|my flat|my apartment|
-      vacation|exam|college|semester|relationship|dating|therapist)
+      vacation|relationship|dating)
     (watched|watching) (a|the|that) (show|series|documentary|drama|match)
     (five a side|padel|squash|netball|rugby|spin class|pilates|leg day|allotment|night out)`,
 
@@ -234,7 +237,9 @@ export const CLASSES: Record<string, Phrases> = {
     (steerco|brainstorm|scrum|toolbox talk|sprint planning|grooming|offsite|inset)
     (pre meet|premeet|steering group|working group|board meeting|mdt|wash up|roundtable|touchpoint|touch base|
       one to ones|qbr|pd session)
-    (all staff|team|group|client|zoom|project|daily|pipeline|forecast) call`,
+    (all staff|team|group|client|zoom|project|daily|pipeline|forecast) call
+    (parish|town|works|school) council, (quarterly|annual|pi|release) planning`,
+  /** Equipment and services that work depends on. */
   system: `
     (system|server|network|vpn|internet|wifi|portal|database|staging|ci|pipeline|environment|env|software|
       computer|laptop|printer|scanner)
@@ -244,7 +249,8 @@ export const CLASSES: Record<string, Phrases> = {
       digger|mixer|pump|tractor|combine|cnc|lathe|analyser|analyzer|autoclave|centrifuge|microscope|cluster|
       card reader|terminal|app|website|account|password|badge|fob|certificate|licence|license|aws|outlook|
       phones)`,
-  goAhead: `
+  /** Approvals and supplies that work waits for. */
+  prerequisite: `
     (approval|signoff|signature|access|permission|permit|credentials|login|licence|license|clearance|
       authorisation|authorization|po)
     (parts|material|delivery|stock|supplies|drawings|data|assets|copy|figures|numbers|documents|files|
@@ -285,7 +291,7 @@ export const CLASSES: Record<string, Phrases> = {
     (so|too) many`,
   count: '(#|@many|one|two|a|an|a few|a couple of|half an|another|thirty|forty|ninety)',
   nth: '(third|fourth|fifth|sixth|seventh|tenth|umpteenth|hundredth), (3|4|5|6|7|8|9|10) (rd|th)',
-  ages: `
+  longDuration: `
     @count (hour|h|day|week|month)
     (all|half the|most of the|the whole|the entire|half my|my whole) (day|morning|afternoon|week|shift)
     (ages|forever|=hours|=days|=weeks), most of (my|our) (day|time|week)`,
@@ -406,6 +412,7 @@ export const CLASSES: Record<string, Phrases> = {
   staff: `
     (nurse|people|person|staff|cook|chef|server|driver|men|guy|teacher|tech|carer|aide|picker|packer|agent|
       porter|doctor|dev|body|pair of hands)`,
+  /** What a workload is counted in. */
   unit: `
     (patient|order|class|case|table|account|request|client|delivery|stop|parcel|drop|cover|essay|room|bed|
       resident|family|form|sample|script|referral|claim|return|call|chart|pallet|box|checkout|booking|
@@ -413,13 +420,15 @@ export const CLASSES: Record<string, Phrases> = {
   alert: `
     (phone|slack|=teams|bell|buzzer|radio|pager|bleep|doorbell|notification|ping|whatsapp|call light|walkie|
       tannoy|intercom|dms|messages)`,
+  /** What tells the writer what to do. */
   brief: `
     (instruction|direction|requirement|brief|spec|priority|goal|expectation|scope|guidance|guideline|
       objective|strategy|roadmap|ownership|criteria|remit|policy|procedure|protocol|job description|drawings)`,
   unsure: `
     (no idea|no clue|not sure|unsure|who knows|anyones guess)
     @not (know|understand), @cant (tell|work out|figure out|say)`,
-  voice: `
+  /** What the writer contributes. */
+  contribution: `
     (idea|suggestion|input|proposal|point|concern|contribution|effort|=work|opinion|warning|research|photos)`,
   rage: `
     (yell|shout|scream|swear at|=swearing|curse|cuss|rant|rage|threaten|explode|=snapped|berate)
@@ -436,6 +445,7 @@ export const CLASSES: Record<string, Phrases> = {
     (hate|resent|confront|sick of|fed up with|tired of|had it with|stand up to|snap at|scared of|@cant stand|
       @not trust)
     (furious|angry|mad|annoyed|frustrated|pissed) (at|with)`,
+  /** Rude behaviour that is friction only beside a person. */
   slight: `
     (sigh|smirk|scoff|sneer|tut|huff|glare|scowl|sulk|shrug|mock|mimic|imitate|snort|snigger|snicker|shush|
       refuse|threaten|accuse|insult|belittle|humiliate|undermine|blame|insinuate|imply|sabotage|intimidate|
@@ -478,6 +488,7 @@ export const CLASSES: Record<string, Phrases> = {
     (know|knows) where i (park|live)
     (deliberate|deliberately|on purpose|to spite|to wind me up)
     (whistle|bark|snap|hiss|tut|spit) at me, lucky to (be here|have a job|be employed)`,
+  /** Negative judgements of work. */
   faulted: `
     (sloppy|careless|lazy|amateur|amateurish|unprofessional|unacceptable|subpar|substandard|incompetent|
       disorganised|disorganized|abrasive|underwhelming|shoddy|naive|weak|thin|poor|garbage|rubbish|trash|crap|
@@ -512,8 +523,10 @@ export const CLASSES: Record<string, Phrases> = {
       caught)
     all the (charm|grace|appeal|personality|warmth|subtlety|elegance) of
     (=slipping|gone downhill|not what it was|complacent|coasting)
-    could have done better`,
-  handle: `
+    could have done better
+    like a (dogs|childs|toddlers|bomb|car crash|ransom note)`,
+  /** Actions that can be done wrongly. */
+  action: `
     (send|give|use|order|put|enter|book|load|ship|deliver|attach|email|cut|pick|print|charge|quote|pay|type|
       key|delete|merge|push|deploy|run|hang|grab|call|write|mark|label|upload|install|drill|pour|serve|ring|
       rang|take|bring|read|copy|paste|post|file|sign|tell|set|pack|bill|invoice|pull|wire|paint|make|drive|
@@ -572,11 +585,12 @@ export const CLASSES: Record<string, Phrases> = {
       mortified|smarting|bruised|oof|wince)
     in front of (everyone|the whole|the team|the class|customers|the client|the others)
     face (burn|went red|on fire), (fair|true) [$] but, hard to hear, take it personally`,
-  did: `
+  pastVerb: `
     (*ed|sent|gave|put|cut|took|left|made|ran|wrote|told|set|paid|sold|bought|brought|built|drove|hung|rang|
       read|threw|went|got|did|came|sat|stood|spent|lent|found|saw|said|held|kept|taught|drew|led|won|fed|laid|
       shut|hit|let|dug|spoke|caught)`,
   conflict: '(@hostile|@harsh|@slight|@quarrel)',
+  /** Signs that nothing is wrong. */
   calm: `
     (all fine|all good|was fine|went fine|no drama|no problem|no bother|no issues|no complaints|no rush|
       no hurry|no stress|as planned|as usual $|as rostered|as scheduled|nothing special|nothing much|
@@ -587,6 +601,7 @@ export const CLASSES: Record<string, Phrases> = {
     (quiet|easy|nice|calm|normal|slow) (one|day|shift|night|morning|afternoon|week|pace)
     (nobody minded|no hard feelings|was nice about it|which is fine|steady enough|laughed about it|
       no big deal|no harm)`,
+  /** Signs that an unnamed person is a client. */
   transaction: `
     (refund|receipt|=bill|=charge|charged|charges|price|prices|quote|invoice|deposit|discount|voucher|coupon|
       warranty|=fee|=fare|=paid|paying|booking|appointment|reservation|=order|parcel|prescription|haircut|

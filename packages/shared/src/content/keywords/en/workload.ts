@@ -61,7 +61,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (miss|blow|slip|bust) (the|our|another) (date|launch date|delivery date|milestone|ship date|
         release date)
       no (slack|float|buffer|wiggle room) [left] in the (schedule|programme|timeline|plan)
-      (pressed|pushed|strapped) for time, short (on|of) time, time crunch`,
+      (pressed|pushed|strapped) for time, short (on|of) time, time crunch
+      (has|have|got) to be *ed (today|tonight|by) ~2 or (it|we|they|else|the)
+      ^ @count (hour|minute|day) (until|to go until|before) (the|we|doors|launch) ~2 and`,
     concepts: {
       dueDate: `
         (deadline|due|cutoff|cut off|overdue|sla|code freeze|countdown|time limit|turnaround)
@@ -95,7 +97,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         promised (it|them|her|him) (for|by) @soon
         must (drop|go|ship|be in|be out|land|leave|print) [out|on|by] @soon
         (has|have) to be (with|in|at|on|out|done|ready) ~3 by
-        (theyre|they are|inspectors|auditors) (in|here|coming) @soon`,
+        (theyre|they are|inspectors|auditors) (in|here|coming) @soon
+        (truck|lorry|crane|courier|van|concrete|inspector|printer|venue) [be] booked for`,
       unfinished: `
         (@not|barely|nothing|none|hardly|nowhere near|yet to) ~2 (start|ready|done|finish|write|draw|build|
           touch|print|pack|open|begin|close|in $|dry|work|test|rehearse|halfway|look at|compile|balance)
@@ -231,7 +234,10 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         help|support|cover|@occupation)
       (all|everything) (landed|fallen|falls|lands|dumped|falling) on me
       (more|so much|too much) on (than|at the moment|right now|this week)
-      (maxed out|at full stretch|no bandwidth|out of bandwidth)`,
+      (maxed out|at full stretch|no bandwidth|out of bandwidth)
+      (round|route|list|patch|caseload|class|quota|target) [has|have] (doubled|tripled)
+      every (appointment|slot|bed|table) [be] (double booked|triple booked)
+      (lunch|dinner|breakfast|cooking|catering) for ## with (two|one|three|#)`,
     concepts: {
       volume: `
         ## ~2 (@unit|@task|unread|behind|check in|cage|item|thing|people|children|women|dog|car|load|drink|
@@ -266,7 +272,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         @many (emergencies|heads|ramps|pans|screens|phones|tills|counters)
         (#|@many) *s (to|on one|in one|at once)
         (jobs|calls|orders|tickets|patients|planes|trucks) (stacking|queuing|backing up|banked up|piling)
-        back to back (patients|clients|appointments|classes|lessons|jobs|customers|deliveries)`,
+        back to back (patients|clients|appointments|classes|lessons|jobs|customers|deliveries)
+        ## ~1 *s on my (sheet|list|round|board|desk)`,
       understaffing: `
         (call out|call in sick|call off|ring in sick|off sick|out sick|no show|never replaced|not replaced|
           vacancy|unfilled|maternity|mat leave|no cover|no agency|no relief|no float|no help|no backup)
@@ -328,7 +335,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       so much for
       (learned|learnt|thanks|thank you|love|enjoyed|laughed|helped|meant) ~2 so much
       could work round the clock, # ~1 instead of # ~1
-      # (days|hours|weeks|minutes|mins|hrs|years|months|times|seconds)`,
+      # (days|hours|weeks|minutes|mins|hrs|years|months|times|seconds)
+      (dump|pile) @their ~3 on me`,
   },
 
   'after-hours': {
@@ -368,7 +376,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         a day|$)`,
     likely: `
       all nighter, another late (night|one|finish), late nights, log (back on|back in), there go my @timeOff
-      stay (after|past|on after|over), last (one|person) (in|out of|to leave)
+      stay (after|past|on after|over)
+      last (one|person) (in the office|in the building|out of|to leave)
       @not (leave|get out|get home|finish|log off|clock out|get away) ~3 until ~1 (@lateHour|#)
       (past|after) ~2 (end of my shift|my shift ended|shift end|finish time|clock out|home time|
         contracted hours|closing time)
@@ -409,7 +418,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (dinner|supper) at (my desk|the office|work), unpaid (hour|time|extra|half hour)
       (was|im|i be) (meant|supposed) to be (off|on leave|on holiday)
       @timeOff (gone|lost|eaten|wasted|spent|sacrificed) (on|to|by) ~1 (@task|=work)
-      (worked|work|did|doing) a double, not to wait up`,
+      (worked|work|did|doing) a double, not to wait up
+      clocked (out|off) and [then] (*ed|did|kept|spent) ~2 (for an|for another|an hour|another)`,
     concepts: {
       offHours: `
         @late, @timeOff, (sat|sun) (morning|night|afternoon)
@@ -427,7 +437,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (after|once|while|when) (the|my) (kids|family|baby|children|wife|husband|partner|house)
         (everyone|family) ~2 (asleep|in bed|gone home|had left)
         (meant|supposed) to be off, @not even on call, on a (sunday|saturday|day off|bank holiday)
-        @not on call`,
+        @not on call, from (my|a) ~1 (hen do|stag do|bedside)`,
       activity: `
         (laptop|slack|=emails|inbox|work phone|work call|dial in|log on|log in|logged|marking|grading|
           charting|invoices|invoicing|quotes|paperwork|admin|lesson planning|prepping|laminating|spreadsheet|
@@ -496,7 +506,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (book|approve|request|ask for|plan|before|after|back from|for|next|until|nice|lovely|quiet) ~1 @timeOff
       (laptop|phone|emails|slack) ~2 (off|shut|closed|in a drawer|at work|at the office|muted)
       (drinks|pub|party|karaoke|cinema) ... (home at|back at) @late
-      (dog|cat) ... slept, (@name|@peer|@boss|he|she) stayed (late|behind|on), stayed after @their shift`,
+      (dog|cat) ... slept, (@name|@peer|@boss|he|she) stayed (late|behind|on), stayed after @their shift
+      (over|on|during|gave up) @their @timeOff`,
   },
 
   'meeting-overload': {
@@ -506,13 +517,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         staff|long] @meeting
       back to back ~2 (@meeting|calls), (@meeting|calls) ~2 back to back, back to backs
       @meeting (fatigue|hell|marathon|overload), death by (@meeting|powerpoint), zoomed out
-      (meetings|mtgs|zooms|in calls|on zoom|on teams) ~2 (@ages|from # to|from # until|nonstop|solid)
-      @ages ~1 (of|in|on|to) (meetings|mtgs|zoom|calls|video calls|teams calls)
+      (meetings|mtgs|zooms|in calls|on zoom|on teams) ~2 (@longDuration|from # to|from # until|nonstop|solid)
+      @longDuration ~1 (of|in|on|to) (meetings|mtgs|zoom|calls|video calls|teams calls)
       (2|3|4|5|6|two|three|four|five|six) [and a half] (hour|h) ~2 (@meeting|call)
       (90|ninety) minute ~1 (@meeting|call), all day ~1 @meeting
       (@meeting|call) ~3 (run over|run long|overran|overrun|drag|go on and on|go on for|go nowhere|
         take forever|wouldnt end|never ended)
-      @meeting ~2 (take|last|run) ~2 (@ages|## minute)
+      @meeting ~2 (take|last|run) ~2 (@longDuration|## minute)
       (couldve|could have|shouldve|should have|could of|coulda) [just] been ~2 (email|message|slack|text|memo|
         bullet)
       @meeting (about|to plan|to prepare for|to discuss|to schedule|after) ~3 @meeting
@@ -565,7 +576,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         # (h|hour) # (m|minute), ## minute (on|about|discussing|over), (#|two|three|four) [more] =hours
         (five|six|seven|four|4|5|6|7) (today|a day|this morning|before lunch)
         (last|lasts|lasted|go on) (longer than|forever), over an hour, ## (people|attendees|participants)
-        (three|four|five|six|3|4|5|6) this week`,
+        (three|four|five|six|3|4|5|6) this week, ran from # (until|to)`,
       futility: `
         (no|zero|without a|without any|not one|not a single) (decision|agenda|outcome|conclusion|action|point|
           purpose|result)
@@ -636,7 +647,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       stop start (all|day|morning|afternoon)
       (walk ins|drop ins|phone calls|questions|pings|visitors|notifications) (wrecked|ruined|ate|killed|
         derailed|shredded|hijacked) (my|the)
-      (pestered|pinged|bothered|badgered|hassled|disturbed) (all|every|constantly|nonstop)`,
+      (pestered|pinged|bothered|badgered|hassled|disturbed) (all|every|constantly|nonstop)
+      (got|was|been) asked ~5 @many times (during|while|before)`,
     concepts: {
       source: `
         @alert
@@ -680,7 +692,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (one|two|three|1|2|3|a single|half a) (paragraph|sentence|line|page|email|slide) (in|all|took|written|
           done|so far)
         forget (what|where) i, (minute|hour) (job|task) ~1 take
-        take ~1 (@ages) to (write|do|finish|count|read), never (get going|get back|got back|finish)
+        take ~1 (@longDuration) to (write|do|finish|count|read)
+        never (get going|get back|got back|finish)
         (focus|concentration|flow|thought) ~1 (gone|shot|ruined|dead)
         (tea|coffee) ~2 cold
         no (code|work|words|notes|marking) (written|done|typed|finished)
@@ -844,21 +857,21 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (@task|=work|everything|job|order) ~3 (=blocked|stalled|on hold|held up|in limbo|at a standstill|stuck|
         frozen|to a halt)
       locked out of ~2 (@system|account|everything)
-      (wait|chase) ~3 (on|for) ~3 (@goAhead|legal|finance|procurement|=it to|=hr|vendor|supplier|inspector|
-        compliance|qa|review|maintenance|pharmacy|head office|another team)
+      (wait|chase) ~3 (on|for) ~3 (@prerequisite|legal|finance|procurement|=it to|=hr|vendor|supplier|
+        inspector|compliance|qa|review|maintenance|pharmacy|head office|another team)
       wait ~6 to (approve|sign|review|unlock|grant|authorise|authorize|release)
-      (still no|still @not have|still @not got) ~2 @goAhead
-      @system [#] [be|go|have been] (down|offline) [for] (@ages|since)`,
+      (still no|still @not have|still @not got) ~2 @prerequisite
+      @system [#] [be|go|have been] (down|offline) [for] (@longDuration|since)`,
     likely: `
       @cant ~6 (until|without|unless), (stuck|stumped) on, (still|@im) (stuck|stumped)
       (hit|hitting) a [brick] (wall|dead end), (no|zero) (progress|headway)
       (standstill|holding pattern|hands be tied|on ice), waiting on
       (sit|stuck|held) (in|with|at) [the] (review|legal|approval|procurement|customs|finance|compliance)
-      (@goAhead|@task) ~3 (pending|unreviewed|unsigned|unapproved)
+      (@prerequisite|@task) ~3 (pending|unreviewed|unsigned|unapproved)
       (@not|@nobody) ~1 (approved|signed off|reviewed|authorised|authorized)
       @cant [even] (start|proceed|continue|move forward|go ahead|go any further|log in)
       no access, everything [else] (depend|hang|wait), hold (up everything|everything up|me up|us up)
-      @goAhead ~2 @not ~1 (arrive|come|turn up|show up|delivered|here)
+      @prerequisite ~2 @not ~1 (arrive|come|turn up|show up|delivered|here)
       (dead stop|at a halt|ground to a halt|stuck in limbo|gathering dust|backorder|back order)
       (nothing|@nobody) ~2 (move|happen|start|go out|ship|proceed) (until|without)
       still waiting (for|on|to hear)
@@ -874,7 +887,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       so nothing (moves|ships|goes out|can move|gets done|happens)
       no ~2 [$] so (we|i) (cant|cannot|couldnt|sit|wait|stand|just sit|just wait)
       still @not ~4 [$] so (we|i) (cant|cannot|couldnt)
-      no @goAhead $ no (=work|job|progress|build|pour|launch)
+      no @prerequisite $ no (=work|job|progress|build|pour|launch)
       @cant do (a thing|anything|any work) (until|without|all|today|$)`,
     concepts: {
       standstill: `
@@ -895,11 +908,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (no|without) ~2 [$] no, (on pause|on the ramp|on the lift|on stands), turn ~1 away
         too (wet|windy|cold|icy) to
         nothing to (cut|sew|pack|load|fit|build|test|process|pick|install|lay|weld|work on|work with|deliver)
-        (stood|sat) (on|in|outside|at) the ~2 for @count (hour|h)`,
+        (stood|sat) (on|in|outside|at) the ~2 for @count (hour|h)
+        (line|production|work|press|job) (stopped|halted|stood)
+        @not allowed (on|to start|on site)`,
       dependency: `
         (wait|await|chase|pending|nudge|=chasing|follow up|followed up)
         (until|unless) (the|they|he|she|someone|it|we get|i get|i hear|a|@role|@name|legal|finance)
-        (no|without|missing|need|out of) [the|a|an|any|their|his|her|one] ~1 @goAhead
+        (no|without|missing|need|out of) [the|a|an|any|their|his|her|one] ~1 @prerequisite
         no (reply|response|answer|eta|word|sign of|update|news|date)
         (radio silence|ghosting|ghosted|out of office|on leave|on holiday|not picking up|out of stock|
           red tape|in the queue|under review|in review|in transit|in customs|sitting on|sat on|has had|
@@ -907,7 +922,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (@not|@nobody|yet to) ~2 (reply|respond|answer|send|sign|approve|get back|arrive|show|turn up|release|
           deliver|come|confirm|grant|issue|review|return|ready|here|finished)
         (part|parts|delivery|container|order|sample) be (in|still in|stuck in|somewhere|coming from|weeks|
-          days)`,
+          days)
+        (ran|run) out of (parts|stock|paste|material|paper|ink|bricks|timber|resin|fabric|reagent|labels|
+          boxes|solder|steel|flour)`,
       outage: `
         @system ~3 (down|off|out|crash|offline|dead|die|freeze|broken|=broke|expired|fail|jam|packed up|
           packed in|bust|kaput|locked|playing up|on the blink|tripped|timing out|unavailable)
@@ -920,9 +937,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (supplier|vendor|council|customs|insurer|insurance|legal|inspector|lab|contractor|landlord|bank|
           finance|procurement|=hr|helpdesk|it department|it ticket|security|compliance|head office|pharmacy|
           maintenance|engineer|architect|surveyor|solicitor|courier|manufacturer|app store|ethics|reviewer|
-          approver|other team|platform team|court|@goAhead)`,
+          approver|other team|platform team|court|@prerequisite)`,
       duration: `
-        @ages, (still|since|yet|again), (day|week) (#|two|@many), @nth (day|week|time|email|reminder)`,
+        @longDuration, (still|since|yet|again), (day|week) (#|two|@many), @nth (day|week|time|email|reminder)`,
     },
     exceptions: `
       (=blocked|stuck|held up|standstill) ~3 (traffic|train|bus|motorway|highway|lift|elevator|snow|airport|
@@ -936,6 +953,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       so no (hurry|rush|stress|pressure|problem|worries|need)
       ^ on (holiday|leave) and, @cant work out, until it stopped
       (sat|sitting) on (the edge|the floor|the step|the stairs|the sofa|the bed|the bus|the train|a wall|
-        a bench)`,
+        a bench)
+      @cant ~6 without (someone|being|the phone|a customer)`,
   },
 };

@@ -120,7 +120,7 @@ export const CLASSES: Record<string, Phrases> = {
     (hệ thống|phần mềm|máy|mạng|chuyền|cổng|web|app)
     (server|wifi|điện|=lò|xe nâng|cẩu|máy in|máy chủ|tài khoản|đường truyền|=gas|thang máy|băng chuyền|vpn|
       pos|chữ ký số|token)`,
-  goAhead: `
+  prerequisite: `
     (duyệt|phê duyệt|chữ ký|xác nhận|cấp quyền|vật tư|nguyên liệu|vật liệu|linh kiện|phụ tùng|phụ liệu|
       giấy phép|chứng từ|số liệu|mặt bằng|confirm|approve|giải ngân)
     (bán thành phẩm|bản vẽ|kết quả|báo giá|hàng về|tài liệu|nội dung|hình ảnh|mật khẩu|con dấu|đóng dấu|
@@ -129,12 +129,15 @@ export const CLASSES: Record<string, Phrases> = {
 
   /** The writer. Kept apart from the English `@me`, which is also "mẹ" without its accent. */
   self: '(mình|em|tụi mình|bọn mình|=toi)',
+  /** Negative particles. */
   khong: '(không|chưa)',
   noOne: '(không|chưa) [có|một|thấy|có một] ai',
+  /** Intensifiers that follow the word. */
   much: `
     (quá|ghê|lắm|thật|thiệt|vãi|vl|vcl|xỉu|kinh|dã man|luôn|thực sự|muốn chết|muốn xỉu|gần chết|khủng khiếp|
       hết sức)`,
   lots: '(3|4|5|6|7|8|9|10|11|12|15|20|ba|bốn|năm|sáu|bảy|tám|chục|mấy|nhiều|n)',
+  /** A long duration. */
   long: `
     (cả|nguyên|suốt|hết|mất|nửa|gần hết) (ngày|buổi|sáng|chiều|tuần|tháng|tiếng)
     (#|hai|ba|bốn|năm|mấy|một) (tiếng|ngày|hôm|tuần|tháng|bữa)
@@ -192,6 +195,7 @@ export const CLASSES: Record<string, Phrases> = {
       bất lịch sự|=láo|=hỗn|trịch thượng|xấu tính|hai mặt|ích kỷ|nhỏ nhen|cà chớn|oái oăm|trời ơi|củ chuối|
       dở hơi|hắc ám)
     (bảo thủ|nóng tính|thiếu tôn trọng|lạm quyền|quan liêu|cửa quyền|thủ đoạn|giả tạo|sân si)`,
+  /** Negative judgements of work. */
   poorly: `
     (cẩu thả|=ẩu|=dở|=tệ|=kém|=yếu|=chậm|xấu|=nhạt|lười|=ngu|=dốt|sơ sài|hời hợt|lủng củng|rời rạc|vô dụng|
       vô trách nhiệm|chậm chạp|lề mề|vớ vẩn|như hạch|như rác|như sinh viên|chống đối|thất vọng|lộn xộn)

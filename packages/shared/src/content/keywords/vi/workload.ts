@@ -511,7 +511,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
 
   blocked: {
     certain: `
-      (chờ|đợi) ~4 (@goAhead|=ký|sếp ký|api|review|bảo trì|thợ sửa|hàng về|bản vẽ)
+      (chờ|đợi) ~4 (@prerequisite|=ký|sếp ký|api|review|bảo trì|thợ sửa|hàng về|bản vẽ)
       (chờ|đợi) ~4 (phản hồi|trả lời|gửi|feedback) ~3 (@long|vẫn chưa|mới)
       (@task|việc|đơn|hàng|lô|tiến độ|công trình) ~3 (=tắc|=kẹt|=treo|bị tắc|bị kẹt|bị treo|ách|đứng im|
         đứng yên|đình trệ|nằm im|nằm chờ|bị ngâm|đóng băng|giậm chân|dậm chân|bị block|nghẽn|đắp chiếu|
@@ -525,7 +525,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         deploy|bắt đầu|thanh toán|đóng|in|lắp|ra) ~3 được
       (hết|thiếu|chưa có|chưa về|chưa giao) (vật tư|nguyên liệu|vật liệu|linh kiện|phụ tùng|phụ liệu|vải|
         xi măng|quyền truy cập|mặt bằng)
-      (@goAhead|vải|thép|bê tông|xi măng) ~2 chưa (về|tới|có|đến|gửi|giao)
+      (@prerequisite|vải|thép|bê tông|xi măng) ~2 chưa (về|tới|có|đến|gửi|giao)
       (@system|server|điện) ~4 (sập|=hư|=hỏng|=lỗi|=treo|=đơ|=rớt|=chết|=đứng|=cúp|bảo trì) ... (không làm|
         ngồi chờ|ngồi chơi|ngồi không|ngồi đợi|không nộp|không xuất|không nhập|không vào|không in|không chạy|
         bó tay|đứng chờ|phải dừng|đứng hình)
@@ -566,7 +566,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (@noOne ký|đi công tác|đi vắng|im re|im ru|im lìm|bặt vô âm tín|không nghe máy|không bắt máy|
           không trả lời|không rep|seen|hẹn lần|hẹn mai|hẹn tuần sau|hứa hoài)
         (nhắc|hối|giục|gọi|xin|hỏi) ~2 (@lots lần|mãi|hoài)
-        (thiếu|hết) (@goAhead|giấy|mực|=chỉ|thuốc), báo (hết|thiếu|trễ|chậm|hoãn), chưa nghiệm thu
+        (thiếu|hết) (@prerequisite|giấy|mực|=chỉ|thuốc), báo (hết|thiếu|trễ|chậm|hoãn), chưa nghiệm thu
         (phụ tùng|hàng|linh kiện|vật tư) còn (bên|ở|trên|ngoài)
         không có (hàng|vật tư|vải|phôi|nguyên liệu|điện|quyền|data|dữ liệu|bản vẽ|chữ ký)
         (gạch|cát|thép|vải|hàng|vật tư|xe) không (về|tới|đến)`,
@@ -579,7 +579,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (core|erp|sap|misa|crm|cổng thuế|his) ~1 (=treo|sập|=lỗi|=đơ)`,
       provider: `
         (hải quan|=cảng|=hãng|nhà cung cấp|ncc|ngân hàng|pháp chế|=sở|kho bạc|bảo hiểm|bên kia|phòng ban|
-          đối tác|chủ đầu tư|tư vấn giám sát|bảo trì|hội sở|@goAhead)
+          đối tác|chủ đầu tư|tư vấn giám sát|bảo trì|hội sở|@prerequisite)
         bên (it|kho|thuế|cắt|mua hàng|thiết kế|khách|backend|vận chuyển)`,
       duration: '@long, (vẫn|tới giờ|đến giờ|từ tuần trước|từ hôm|từ tháng)',
     },
