@@ -23,6 +23,8 @@ export function useOpenPaywall(): () => Promise<boolean> {
   const { premium } = useJournal();
   return () =>
     new Promise((resolve) => {
+      // A 402 can arrive after the user has left the calling screen.
+      if (!navigation.isFocused()) return resolve(false);
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();
         resolve(premium.isActive());

@@ -15,7 +15,7 @@ export function ScrollAnchor({ scrollRef, children }: Props): ReactNode {
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    // The native content size updates after this event, and an earlier offset would be clamped to the old size.
+    // Deferred by one frame, because `scrollTo` clamps to the native content size, which may still be stale.
     requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: layout.y, animated: false }));
   }
 

@@ -12,14 +12,17 @@ export function StuckButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requirePremium = useRequirePremium();
-  const hasAnalysis = Boolean(useQuery(useJournal().stuckAnalysis.latest));
+  const analysis = useQuery(useJournal().stuckAnalysis.latest);
+  // Rendering before the cards above have loaded would move the button under the user's finger.
+  if (analysis === undefined) return null;
+
   const openAnalysis = (): void => navigation.navigate('Stuck');
   return (
     <Button
       look="tinted"
       icon={SparklesIcon}
       label={t('stuck.title')}
-      onPress={hasAnalysis ? openAnalysis : () => requirePremium(openAnalysis)}
+      onPress={analysis ? openAnalysis : () => requirePremium(openAnalysis)}
     />
   );
 }
