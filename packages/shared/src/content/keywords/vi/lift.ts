@@ -127,14 +127,15 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (cán|chạm|vượt|đạt) mốc, (đã|cũng) tự (đi|đứng|ăn|đọc|viết|ngồi) được
       chốt (#|hai|ba) (deal|đơn|hợp đồng|căn|khách)
       (release|deploy|merge|launch|go live|lên prod) (rồi|xong)
-      (xử|dứt|giải|thanh toán|dẹp) xong [cái|đống] @task, bàn giao ... (đúng hẹn|đúng hạn|trước hẹn)`,
+      (xử|dứt|giải|thanh toán|dẹp) xong [cái|đống] @task, bàn giao ... (đúng hẹn|đúng hạn|trước hẹn)
+      (bài báo|đề tài|sáng kiến|đề xuất) được (nhận|đăng|chấp nhận)`,
     concepts: {
       completion: `
         (đã|cũng|vừa|^) xong, xong (hết|cả|rồi|xuôi|toàn bộ|sạch|được|nốt|#|$)
         (khớp|=chốt được|=đạt|=vượt|=đậu|=pass|thông qua|được duyệt|đã duyệt|đã ký|đã nộp|đã gửi|đã giao|
-          đã bán|nộp rồi|gửi rồi|ký rồi|chạy rồi|chạy được|nổ máy|lên rồi|ra rồi|thu hoạch|ra mắt|xuất xưởng|
-          lên kệ|được đăng|sạch bong|sạch trơn|gọn gàng|ngăn nắp|hết sạch|hết veo|hết lỗi|xanh hết|xanh lè|
-          merge rồi|đóng được|bán được|làm được rồi|ra được|giải được|dẹp được|thanh toán xong)`,
+          đã bán|nộp rồi|gửi rồi|ký rồi|chạy rồi|chạy được|nổ máy|thu hoạch|ra mắt|xuất xưởng|lên kệ|
+          được đăng|sạch bong|sạch trơn|gọn gàng|ngăn nắp|hết sạch|hết veo|hết lỗi|xanh hết|xanh lè|merge rồi|
+          đóng được|bán được|làm được rồi|ra được|giải được|dẹp được|thanh toán xong)`,
       deliverable: `
         (@task|@unit)
         (bug|task|ticket|sprint|query|test|tầng|móng|mái|sàn|tường|=tủ|=kho|=kệ|=máy|=căn|=lô|=mẻ|chương|=sổ|
@@ -156,7 +157,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       dọn xong (nhà|phòng|bàn), (bệnh|ung thư) ~1 tiến triển
       (không|chưa) ~3 (khớp|tiến triển|năng suất|thành công)
       (xử lý|giải quyết|sửa) được (gì|đâu), (mai|mốt|sắp) ~1 (nộp|gửi|giao|ký) rồi, rút ra được
-      (ép|đòi|bắt|phải|kịp) (cất nóc|về đích|dứt điểm), đầu ngày, (@boss|@client) rút ~7`,
+      (ép|đòi|bắt|phải|kịp) (cất nóc|về đích|dứt điểm), đầu ngày, (@boss|@client) rút ~7
+      (duyệt|chốt|ký) rồi (giờ|mà|còn|lại|lại còn)`,
   },
 
   support: {
@@ -208,7 +210,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (nói chuyện|tâm sự|kể|than|cà phê) với (mentor|@boss|@peer|@name) ... (nhẹ hẳn|nhẹ lòng|nhẹ nhõm|đỡ hẳn|
         đỡ hơn|nhẹ cả)
       (@name|@peer|@boss) (ở|ngồi) lại ~3 (cùng|chung) $
-      (nghe máy|nghe điện|trả lời|tiếp khách|đứng quầy|trông lớp) (=thay|giùm|hộ) mình`,
+      (nghe máy|nghe điện|trả lời|tiếp khách|đứng quầy|trông lớp) (=thay|giùm|hộ) mình
+      bắt mình (ngồi|về|đi|ra) nghỉ`,
     concepts: {
       assistance: `
         để @self (đi|về|nghỉ|kịp|ăn|ngủ|chợp mắt|đón con|lo việc)
@@ -237,7 +240,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (giúp|phụ|hỗ trợ|động viên|an ủi) (khách|bệnh nhân|học sinh|bé mới|bạn mới|em mới|nó|họ|dân|người ta)
       (sản|thai|bếp|thợ) =phụ, =phụ (bếp|hồ|xe), cho nó, (bệnh|đau|ho|cô|bác|chú) đỡ (hẳn|nhiều|rồi)
       (giùm|dùm|giúp|hộ) (bà cụ|ông cụ|khách|bé|nó|sếp|chị ấy|anh ấy|đồng nghiệp|người ta|bạn)
-      sản phụ, @client (bảo|nói|kêu) ~3, =kèm (lời|theo|file|ảnh|hình)`,
+      sản phụ, @client (bảo|nói|kêu) ~3, =kèm (lời|theo|file|ảnh|hình), ^ mình ~3 (giùm|dùm|giúp) $`,
   },
 
   learning: {

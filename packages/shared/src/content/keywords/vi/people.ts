@@ -49,7 +49,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         lấy (khách|việc|dự án|lớp) ~5 (chuyển|đưa|giao) cho
         (anh|tôi|tao|chị) là (luật|chủ|sếp), (gợi ý|đòi|vòi) ~1 (phong bì|chung chi|quà cáp)
         bị (chuyển|đẩy|điều|đày) [ngay] (xuống|đi|ra)
-        bắt (làm|đi|ở lại|viết|ký|đứng|nộp|dọn|đền|xin lỗi|uống)`,
+        bắt (làm|đi|ở lại|viết|ký|đứng|nộp|dọn|đền|xin lỗi|uống)
+        xé (đơn|giấy), đi (toilet|wc), (nói|bảo) không (thích|làm được|chịu được) thì`,
     },
     exceptions: `
       @boss ~3 (bênh|đỡ cho|đứng ra|bảo vệ|an ủi) ... @harsh
@@ -82,7 +83,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (đi|rêu rao|tung tin) (đồn|kể|nói) ~1 @self, (bước|đi) (vô|vào) ~5 (im bặt|im re|ngưng nói)
       (cả phòng|cả team|cả tổ|mọi người) đi (ăn|nhậu|chơi|cà phê) ... (story|facebook|không rủ|mới biết)
       đi (nói|kể|đồn) (với|khắp) (cả|mọi), gánh (tạ|còng lưng) cho, @noOne (nói chuyện|chơi|ăn|ngồi) với @self
-      làm như [là] (sếp|má|mẹ|bố) (mình|người ta|thiên hạ)`,
+      làm như [là] (sếp|má|mẹ|bố) (mình|người ta|thiên hạ)
+      (méc|mách) mình`,
     concepts: {
       colleague: `
         (@peer|@name), (hai đứa|hai bên|=mụ)
@@ -101,14 +103,15 @@ export const PEOPLE: FamilyKeywords<'people'> = {
         (đổ|đá) [hết] (cho|qua|sang) (@occupation|bên mình|team mình|phòng mình)
         hứa (bừa|đại|lèo), (chèo kéo|dụ|câu|lôi kéo) khách, nhận công
         giành (rổ|phần|chỗ|máy|bàn|ca|cuốc) ~1 (to|ngon|dễ|đẹp|của)
-        (lập|chơi) (hội|phe) riêng, (chừa|để|bắt) mình (rửa|dọn|khiêng|lau|làm hết|đổ), bỏ mình ~3 một mình`,
+        (lập|chơi) (hội|phe) riêng, (chừa|để|bắt) mình (rửa|dọn|khiêng|lau|làm hết|đổ), bỏ mình ~3 một mình
+        (xài|dùng|lấy|ăn) hết ~2 của mình, (rồi|mà) chối`,
     },
     exceptions: `
       (@boss|@client|@outsider) .. (@harsh|@quarrel), @quarrel ~2 [với] ~1 (@boss|@client|@outsider)
       @quarrel ... (vui vẻ|cho vui|vui phết|cười)
       (yêu cầu|chỉ đạo|số liệu|spec|hướng dẫn|thông tin) ~4 mâu thuẫn
       va chạm (xe|giao thông|nhẹ), trước [mặt] @peer, (@boss|@client|@outsider) .. @slight
-      @quarrel ... ^ =vui $, ngồi =cãi`,
+      @quarrel ... ^ =vui $, ngồi =cãi, mà lười $`,
   },
 
   'client-friction': {
@@ -134,7 +137,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           làm um|làm ầm|la lối|bắt đền|ăn vạ|lừa đảo|hành dân|vô lương tâm|không chịu nhận|không nhận hàng|
           không trả tiền|không chịu trả|chen ngang|chen hàng|sàm sỡ|búng tay|biết tao là ai|trả giá|mặc cả|
           kì kèo|cò kè|chê ỏng|chê lên chê xuống)
-        (đòi|bắt) (miễn|hoàn|trả|bồi thường|đổi trả)`,
+        (đòi|bắt) (miễn|hoàn|trả|bồi thường|đổi trả), (dí|chĩa|gí) ~2 (vô|vào) mặt`,
       demand: '(=đòi|ép|=bắt|=muốn|yêu cầu|đổi ý|đòi đổi|đòi sửa|bắt sửa|bắt làm)',
       excess: `
         (miễn phí|free|giảm giá|nửa giá|giá cũ|không thêm|không trả thêm|làm lại|xây lại|đập ra|từ đầu|
@@ -179,7 +182,8 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       bị ~3 (sạc|dũa|quạt|sấy|cạo|mắng|la|chửi) (te tua|tơi tả|một trận|cho)
       bị (khiếu nại|report|complain|rate 1 sao|đánh giá 1 sao)
       (feedback|nhận xét|góp ý|comment|review) ~3 (gắt|nặng|phũ|thẳng mặt|rát)
-      @boss (bắt|vạch|bới|moi) lỗi, bị xếp loại (trung bình|yếu|kém|c|d|không)`,
+      @boss (bắt|vạch|bới|moi) lỗi, bị xếp loại (trung bình|yếu|kém|c|d|không)
+      bắt (đập|tháo|gỡ|cạo|xé) ~4 (xây|làm|may|sơn|viết) lại`,
     concepts: {
       fault: `
         @poorly, (=sai|=lỗi|nguyên nhân|tại mình|do mình)
@@ -251,7 +255,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       không có tên (người dịch|tác giả|người chụp|người viết|người làm)
       của mình $ công [thì] của
       (nó|người ta|@peer|@boss) [lại] (được tiếng|được công|được thơm)
-      mình làm hết mà không được`,
+      mình làm hết mà không được, (mình|tụi mình|bọn mình) [như] không tồn tại`,
     concepts: {
       ownEffort: `
         (góp ý|đề xuất|kiến nghị|ý tưởng|sáng kiến|giơ tay|công sức|cống hiến|phát biểu|ý kiến)
@@ -289,8 +293,10 @@ export const PEOPLE: FamilyKeywords<'people'> = {
           chìm nghỉm|chìm xuồng|rơi tõm|chuyển chủ đề|như không|đâu vẫn|ừ rồi thôi|để xem|tủi thân|chạnh lòng)
         không [thèm|buồn] (đọc|xem|mở|ngó|liếc|nhìn|nói gì|một lời)
         (0|không) (lượt xem|view|phản hồi|hồi âm)
-        không (một|1|có một) (tin nhắn|lời|câu|dòng|cái mail)`,
+        không (một|1|có một) (tin nhắn|lời|câu|dòng|cái mail)
+        không ~2 có (hồi âm|phản hồi)`,
     },
-    exceptions: '(tranh|giành) công (trình|việc|ty), hối thúc, gọi ~3 @noOne nghe, (chẳng|không) ai hối',
+    exceptions: `
+      (tranh|giành) công (trình|việc|ty), hối thúc, gọi ~3 @noOne nghe, (chẳng|không) ai hối, biết mình làm gì`,
   },
 };

@@ -30,7 +30,8 @@ export const SELF: FamilyKeywords<'self'> = {
     likely: `
       (=nhầm|nhầm lẫn|sai sót), (^|mình|lại) =quên, phải (đền|bù tiền|viết tường trình|bỏ tiền túi)
       sai (số liệu|chính tả|công thức|tên|giá|ngày|mã|kích thước)
-      (để|bỏ) quên, reply all, (khoan|cắt|đào) (trúng|phạm|đứt), (lùi|de|quẹt|cọ) ~2 (trúng|vào|trầy)
+      (để|bỏ) quên, reply all, (khoan|cắt|đào) (trúng|phạm|đứt), (lùi|=de|quẹt|=cọ) ~2 (=trúng|=trầy)
+      (lùi|de|quẹt) xe (trúng|vào)
       (nêm|bỏ|cho|tính|thu|chuyển|gửi|nhập|quẹt|trừ|chi|đặt|bấm|hạch toán|thanh toán) ~3 (hai|2) lần
       (độn thổ|🤦), (tại|do) mình (mà|$)
       (hóa ra|thì ra|ai ngờ) [là] [do|tại] mình (sai|quên|ghi|nhập|gõ|để)
@@ -113,7 +114,9 @@ export const SELF: FamilyKeywords<'self'> = {
       (người|đứa) như mình
       (chắc|có khi|hay|có lẽ) [là] (tại|do) mình ~1 (dở|kém|dốt|tệ|ngu|yếu|chậm)
       thấy mình không có [tí|chút|tẹo|một chút] (thẩm mỹ|khiếu|năng lực|tài|sáng tạo|duyên|giá trị|tố chất)
-      mình [còn] có giá trị gì`,
+      mình [còn] có giá trị gì
+      @khong đủ (thông minh|nhanh nhạy|khéo|kiên nhẫn để làm|cứng|chuyên môn)
+      không [dám] tin [vào] (tay|mắt|đầu) mình`,
     likely: `
       thua [cả|xa] (bé|đứa|em|thực tập|sinh viên|người mới|lính)
       sợ [bị] (người ta|mọi người|họ|ai) (biết|phát hiện|nhận ra)
@@ -156,7 +159,8 @@ export const SELF: FamilyKeywords<'self'> = {
     },
     exceptions: `
       (@boss|@peer|@client|nó|học sinh|ứng viên|bé|họ|em ấy|bạn ấy) ~3 (tự ti|tự tin|kém cỏi|bất tài|không đủ|
-        chưa đủ)`,
+        chưa đủ)
+      của mình (tệ|kém|dở|yếu|chậm)`,
   },
 
   'job-insecurity': {
@@ -218,7 +222,8 @@ export const SELF: FamilyKeywords<'self'> = {
         từ (#|năm|sáu|mười|bốn|tám) người [xuống] còn, không tuyển đủ
         (tính|định|sắp|sẽ) (đóng|dẹp|giải thể|bán), đóng bớt, không (rót|cấp|tài trợ) [vốn|tiền] nữa
         (coi|xem) mặt bằng, chuyển sang (dịch máy|tự động|dùng máy|thuê ngoài), (trả|bán|thanh lý) bớt
-        đổi (nhà thầu|công ty bảo vệ|đơn vị), đóng # (cơ sở|trung tâm|văn phòng)`,
+        đổi (nhà thầu|công ty bảo vệ|đơn vị), đóng # (cơ sở|trung tâm|văn phòng)
+        (sắp|sẽ|tính) (gộp|nhập|ghép) (với|vào|chung), không được cấp (tiếp|kinh phí)`,
       stake: `
         (đi đâu về đâu|trụ được|tới lượt|đến lượt|ai đi ai ở|ai ở ai đi|làm ở đâu|làm gì sống|sống sao|lấy gì|
           tính sao|ra sao|về quê|ra đường|xin đâu|ai nhận|ai thuê|tìm việc|kiếm việc|đường lui|=chỗ mình|
@@ -226,12 +231,14 @@ export const SELF: FamilyKeywords<'self'> = {
         (tiền nhà|tiền trọ|trả góp|tiền học|nợ ngân hàng|nuôi con)
         (sửa|cập nhật|update|rải) [lại] =cv, (nghe đồn|tin đồn|nghe phong thanh|râm ran)
         (chưa|không) [ai|thấy|nghe] (nói gì|đả động|nhắc gì|báo gì|ký tiếp|gia hạn)
-        (im re|im ru|im lặng), (có thể|chắc|sợ) có mình`,
+        (im re|im ru|im lặng), (có thể|chắc|sợ) có mình, (đâu cần|không cần) (2|hai|tới), (vô|vào) sau cùng
+        lương mình`,
     },
     exceptions: `
       cắt giảm (chi phí|chi tiêu|ngân sách|đường|thời gian)
       bảo hiểm thất nghiệp
-      lượt mình (trực|trình bày|thuyết trình|dọn|mua|khám|bao)`,
+      lượt mình (trực|trình bày|thuyết trình|dọn|mua|khám|bao)
+      =cv (giúp|giùm|hộ|cho)`,
   },
 
   exhaustion: {
@@ -270,7 +277,8 @@ export const SELF: FamilyKeywords<'self'> = {
       (tay|chân) (giơ|nhấc|bước|lê) không (nổi|lên), nằm (úp mặt|sấp|vật|ườn) (xuống|ra)
       ngủ (quên|gục) (trong|ở|ngay|trên) (nhà xe|kho|bàn|toilet|phòng thay|cabin|ghế)
       (đứng|đi) không vững, không nhúc nhích nổi, (thì|là) (gục|ngủ gục|thiếp|lăn ra ngủ|sập) $
-      sức đâu [nữa] (mà|để), (bào|vắt|hút máu) mình, muốn ngủ (cả|một|nguyên) (tuần|tháng|mạch)`,
+      sức đâu [nữa] (mà|để), (bào|vắt|hút máu) mình, muốn ngủ (cả|một|nguyên) (tuần|tháng|mạch)
+      không còn (là|ra) (người|hồn người)`,
     concepts: {
       symptom: `
         (ngủ quên|thiếp đi|gục|=lết|=bò về|ngồi bệt|ngồi thừ|ngồi đờ|ngồi thẫn|nằm dài|nằm sõng soài|

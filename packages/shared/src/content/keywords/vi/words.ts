@@ -24,7 +24,7 @@ export const CLASSES: Record<string, Phrases> = {
     (đội trưởng|=ad|art director), (^|ông|anh) =cai, (^|ngon|việc|mà|thì|bị) lead
     chủ (phòng khám|nha khoa|nhà thuốc|nhà hàng|khách sạn|trường|lò|vựa|cơ sở|doanh nghiệp)
     (luật sư|thợ|kỹ sư|bác sĩ|dược sĩ) (trưởng|hướng dẫn|phụ trách)
-    (đội|ca|bếp|chuyền) phó`,
+    (đội|ca|bếp|chuyền) phó, chỉ huy`,
   peer: `
     đồng nghiệp, (=đn|tester)
     cùng (team|phòng|ca|tổ|nhóm|chuyền|khoa|bộ phận|kíp|quầy|công ty)
@@ -46,7 +46,7 @@ export const CLASSES: Record<string, Phrases> = {
     bên (tín dụng|nhân sự|hành chính|mua hàng|sản xuất|pháp chế|account|content|backend|frontend|bảo trì|
       điều phối|cskh|lễ tân|buồng)
     ^ ca (đêm|sáng|chiều|ngày|tối) (lại|toàn|để|không|bỏ)
-    ^ sale (hứa|cứ|lại|toàn), (bà|chị|ông|đứa) cùng (bàn|dãy|line|máy)`,
+    ^ sale (hứa|cứ|lại|toàn), (bà|chị|ông|đứa) cùng (bàn|dãy|line|máy), (đứa|anh|chị|ông|bà|bạn) cùng lab`,
   client: `
     khách [hàng]
     (bệnh nhân|người bệnh|phụ huynh|đối tác|đại lý|chủ đầu tư|người mua|người nhận|thân nhân|người nhà|bn|cđt|
@@ -68,7 +68,8 @@ export const CLASSES: Record<string, Phrases> = {
     (nhi|nhung|oanh|phong|phúc|phương|phượng|quang|quân|quyên|quỳnh|sáu|sơn|tài|tâm|thanh|thành|thảo|thắng|
       thịnh|thu|thúy|thủy|thư|tiến)
     (toàn|trang|trâm|trinh|trung|tú|tuấn|tùng|tuyết|tư|uyên|vân|việt|vinh|vũ|vy|yến)
-    (=bảy|=tám|=chín|=út)`,
+    (=bảy|=tám|=chín|=út)
+    (lệ|mẫn|nhàn|phú|thoa|tín|liễu|nguyệt|xuân|kim|diệp|đào|lý|tân|trí|khôi|hào|quốc|thiện|tuyền)`,
   name: `
     (anh|chị|cô|chú|bác|thầy|ông|bà|thằng|con|nhỏ|bé|bạn|a|c) @givenName
     (với|và) @givenName (không|cãi|giận|gây)`,
@@ -102,7 +103,7 @@ export const CLASSES: Record<string, Phrases> = {
     (đá banh|đá bóng|cầu lông|chạy bộ|leo núi|du lịch|xem phim|cày phim|bộ phim|đi chơi|đi nhậu|đi phượt|
       đám cưới|dọn nhà|chuyển nhà|đi bơi|đạp xe|pickleball|đọc truyện|trông con|thể dục|xem bóng)
     (họp lớp|ở nhà bị|nồi cá|nấu ăn|làm bánh|coi phim|coi đá|xem đá|chơi game|giảm cân|thi đại học|karaoke)
-    (coi phim|=phim|rửa chén|rửa bát|đọc tiểu thuyết)`,
+    (coi phim|trong phim|tập phim|rửa chén|rửa bát|đọc tiểu thuyết)`,
   task: `
     (báo cáo|dự án|hồ sơ|hợp đồng|đơn hàng|lô hàng|bản vẽ|giáo án|kế hoạch|đề án|tài liệu|chứng từ|hóa đơn|
       sổ sách|bảng lương|báo giá|tờ khai|quyết toán|thiết kế|tính năng|số liệu|bệnh án|bản thảo|bản dịch|
@@ -115,7 +116,8 @@ export const CLASSES: Record<string, Phrases> = {
     (họp|giao ban|daily $|họp hành)
     (hội nghị|hội ý|hội đồng sư phạm|sinh hoạt chuyên môn|sinh hoạt chi bộ)
     (hội trường|họp giao ban|chào cờ|buổi planning|planning #|retro|sinh hoạt tổ|sinh hoạt khoa|sơ kết|
-      quán triệt|trực tuyến)`,
+      quán triệt|trực tuyến)
+    hội chẩn`,
   system: `
     (hệ thống|phần mềm|máy|mạng|chuyền|cổng|web|app)
     (server|wifi|điện|=lò|xe nâng|cẩu|máy in|máy chủ|tài khoản|đường truyền|=gas|thang máy|băng chuyền|vpn|
@@ -216,7 +218,7 @@ export const CLASSES: Record<string, Phrases> = {
     thua (thằng|đứa|con|cả|xa), (cuối|chót|bét) bảng, thiếu (đồng cảm|tôn trọng|kiên nhẫn)
     (bản nháp|ăn hại|nhìn như|nghe như|đọc như), (vô duyên|rỗng tuếch|nhạt nhẽo|thiếu lửa|đơ như)
     (làm xuống|sa sút|xuống phong độ|chểnh mảng|lơ là|quá thấp|quá chậm|quá kém)
-    (lung tung|mờ nhạt|còn hơn $)`,
+    (lung tung|mờ nhạt|còn hơn $), như (robot|cái máy|con vẹt|trả bài)`,
   upset: `
     (bực|=tức|=ức|=cay|=chán|=nản|ức chế|điên|phát điên|khóc|tủi|=buồn|ấm ức|trời ơi|haizz|haiz|huhu|toang|
       stress|chịu luôn|bó tay|hết nói|khổ|ngán|😩|😤|😡|🙂|😭)`,

@@ -61,7 +61,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (đáng lẽ|lẽ ra) [phải] (nộp|giao|gửi|xong), hẹn ~1 giờ (lấy|giao|nhận|tới)
         (hai|ba|bốn|năm|sáu|bảy|tám|chín|mười|#) giờ [sáng|chiều|tối|trưa] [mai|nay] [phải|là] (trình|trả bài|
           trả|nộp|giao|gửi|diễn)
-        (mai|mốt) [là] (diễn|xe tới|xe lấy|thi|mở bán|lên hàng)`,
+        (mai|mốt) [là] (diễn|xe tới|xe lấy|thi|mở bán|lên hàng)
+        # giờ ~3 (tới|đến|lấy|chạy) mà`,
       unfinished: `
         mới ~2 (được|xong) (nửa|một nửa|#|một phần|có|phân nửa|một|hai|ba|vài|mỗi|cái)
         (chưa xong|còn nguyên|ngổn ngang|trắng trơn|trắng tinh|chữ nào|giờ mới|dở dang|còn thiếu|còn cả|
@@ -143,7 +144,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       không hết việc, thiếu (#|hai|ba|một|mấy) (người|bạn|@occupation)
       (mọi thứ|mọi việc|tất cả|việc) [đều|cứ] (dồn|đổ) [hết] (lên|vào|về|cho)
       việc cứ (thêm|tới|đến|tăng|đẻ|về), việc [ở] đâu [mà|ra] (lắm|nhiều)
-      (về|tới|đến|vô) nhanh hơn (tay|sức|mình)`,
+      (về|tới|đến|vô) nhanh hơn (tay|sức|mình)
+      (tuyến|đơn|lượng khách|sĩ số|bệnh nhân|việc) tăng gấp (đôi|ba) (vì|mà|trong khi)`,
     concepts: {
       volume: `
         ## [nghìn|ngàn|cái|bộ] (@unit|@task|ticket|task|người|hộ|tấn|khối|con|căn|cuốc|toa|trang|tin|phần|mâm|
@@ -181,7 +183,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
           không kịp|không ngơi|không ngớt|không xong|sao nổi|gì nổi|sao hết|hụt hơi|ná thở|tắt thở|ngạt thở|
           xoay không|chịu không thấu|muốn điên|phát điên|tẩu hỏa|rối tung|bù đầu|chưa được ngồi|chưa được ăn|
           chưa hột cơm|ăn vội|ăn đứng)
-        không biết (làm|bắt đầu) (cái nào|từ đâu|gì trước), như con thoi`,
+        không biết (làm|bắt đầu) (cái nào|từ đâu|gì trước), như con thoi
+        (định mức|bình thường|mọi khi|quy định|tối đa) (có|chỉ|là) #`,
     },
     exceptions: `
       (@system|thang máy|xe|điện|server|cầu|aptomat|motor|trạm) ~3 quá tải
@@ -261,7 +264,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (làm|sửa|soạn|viết|chấm|nhập|gửi|duyệt|check) ~1 (@task|bài|số|điểm|đơn)
         (deploy|hotfix|fix bug), (huy động|điều động|triệu tập)
         (điện thoại công việc|tin nhắn công việc|xếp lịch|mail công việc)
-        (lên|ở) vp`,
+        (lên|ở) vp, bị (gọi|kêu|réo) (đi|lên|vô|vào|dậy)`,
       scheduledEnd: `
         (tan|hết|ra|xong) (học|ca|làm|giờ|trực|sở|tầm) ~2 (#|ba|bốn|năm|sáu|hai|rồi|mà)
         (đáng lẽ|lẽ ra|đáng ra|đúng ra|tưởng được về|chuẩn bị về|sắp về|định về|xách túi|xách cặp|
@@ -270,7 +273,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       overrun: `
         (tới|đến|tận|gần|hơn) @night, (@night|# giờ|giờ này) [#] (mới|còn|vẫn)
         mới (được về|về tới|về đến|dắt xe|ra khỏi|=rời|được nghỉ|được thả|lết về)
-        (ở lại|giữ lại|bắt ở|nán lại), (lố|quá|trễ|thêm) (#|hai|ba|mấy|cả) tiếng`,
+        (ở lại|giữ lại|bắt ở|nán lại), (lố|quá|trễ|thêm) (#|hai|ba|mấy|cả) tiếng, xong về (còn|lại)`,
       sacrifice: `
         (lỡ|bỏ|trễ|mất|hủy|bể|hụt) [bữa|cả|luôn] (cơm tối|cơm nhà|sinh nhật|hẹn|kèo|chuyến xe cuối|đón con|
           giờ đón)
@@ -315,9 +318,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
     concepts: {
       meeting: `
         @meeting
-        (tham luận|phát biểu|đọc slide|đọc báo cáo|ngồi nghe báo cáo|ngồi nghe đọc|google meet|cuộc call|
-          cái call|ngồi call|phòng họp|hội thảo|tổng kết|chủ trì|biểu quyết|thảo luận|bàn bạc|ngồi bàn|
-          brainstorm)
+        (tham luận|phát biểu|đọc báo cáo|ngồi nghe báo cáo|ngồi nghe đọc|google meet|cuộc call|cái call|
+          ngồi call|phòng họp|hội thảo|tổng kết|chủ trì|biểu quyết|thảo luận|bàn bạc|ngồi bàn|brainstorm)
         (daily gì|buổi daily|daily #|buổi review|trưa review|chiều review|review phương án)
         (call|meet|zoom) (với|cùng)`,
       excess: `
@@ -377,7 +379,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (#|năm|mười|vài) phút [lại] bị (ping|gọi|hỏi|réo|nhắn|tag)
       không ~2 liền mạch
       @alert ~1 (nhảy|kêu|rung|báo|đổ) (cả|suốt|hoài|miết)
-      bị hỏi (#|cả chục|mấy chục) (câu|lần)`,
+      bị hỏi (#|cả chục|mấy chục) (câu|lần)
+      là có người (thò đầu|ló đầu|gõ cửa|vô hỏi|vào hỏi|tới hỏi)`,
     concepts: {
       source: `
         @alert
@@ -451,8 +454,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         một cổ hai tròng|thầy bói xem voi)`,
     likely: `
       (mơ hồ|mập mờ|mù mờ|chung chung), @khong rõ ràng, cứ làm đi, tự (hiểu|đoán|bơi)
-      không biết (bắt đầu từ đâu|đường nào), của (mình|ai) hay, @noOne (phân|biết ai|chốt|quyết)
-      (hết|không) biết ~5 (nào|ai) $
+      không biết (bắt đầu từ đâu|đường nào), của (mình|ai) hay (của|là|bên|phòng|ai)
+      @noOne (phân|biết ai|chốt|quyết), (hết|không) biết ~5 (nào|ai) $
       (sáng|hôm qua) ~1 (bảo|kêu|nói) ... (chiều|nay) ~1 (bảo|kêu|nói)
       (bảo|nói|kêu) không phải ý
       @noOne (nói|bảo|chỉ|giao) [cho] mình (phải làm gì|làm gì|làm cái gì)
@@ -467,7 +470,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (2|3|4|hai|ba|bốn) (bản|kiểu|mẫu|lệnh) ~3 khác nhau cho
       không (nói|chỉ|bảo) (sai|sửa|lỗi|thiếu) (đâu|gì|chỗ nào|ở đâu)
       @noOne (nói|biết|giải thích) @brief, @brief ~1 (không hiểu nổi|khó hiểu|đánh đố)
-      mỗi (lần|ngày|hôm|tuần) ~2 (một|1) (kế hoạch|@brief|câu trả lời|ý|lệnh)`,
+      mỗi (lần|ngày|hôm|tuần) ~2 (một|1) (kế hoạch|@brief|câu trả lời|ý|lệnh)
+      (@boss|@occupation) (bảo|kêu) ~3 $ (@boss|@occupation) (bảo|kêu)`,
     concepts: {
       instruction: `
         @brief
@@ -585,6 +589,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
     },
     exceptions: `
       (kẹt|tắc) (xe|đường|mũi|cống|thang|giấy), (mong|trông) (chờ|đợi), =treo (lên|tường|bảng|ở)
-      (làm|gửi|đưa|giao|trình|nộp|để|mua) ~2 =cho, (bị|dành|chuẩn bị) =cho`,
+      (làm|gửi|đưa|giao|trình|nộp|để|mua) ~2 =cho, (bị|dành|chuẩn bị) =cho
+      (chờ|đợi) (tạnh|xe buýt|cơm|con|đèn đỏ|thang máy|lương|tết)`,
   },
 };
