@@ -111,6 +111,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       await Promise.all([
         signedIn && nextSync(page),
         signedIn &&
+          onboarded &&
           page.waitForEvent('requestfinished', {
             predicate: (request) => request.url().endsWith('/billing/proof'),
             timeout: 0,
