@@ -9,16 +9,15 @@ import { Icon } from '../../components/Icon';
 import { Row, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useDayName } from '../../hooks/useFormats';
-import { useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { DIMENSION_LOOKS } from './looks';
 
 const WIDTH = 240;
-const HEIGHT = 228;
+const HEIGHT = 216;
 const CENTRE = WIDTH / 2;
 const RADIUS = 90;
 const ICON = 20;
-const LABEL_WIDTH = 96;
-const LABEL_HEIGHT = 48;
+const LABEL_WIDTH = 160;
 
 function corner(dimension: Dimension, score: number): [x: number, y: number] {
   const angle = (2 * Math.PI * DIMENSIONS.indexOf(dimension)) / DIMENSIONS.length;
@@ -39,7 +38,12 @@ export function ScoreShape({ attempt, previous }: Result): ReactNode {
   const before = { stroke: colors.secondary, strokeWidth: 1.5, strokeDasharray: '4 4' };
   return (
     <>
-      <View accessible role="img" aria-label={t('assessment.result.chart')} style={styles.chart}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('assessment.result.chart')}
+        style={[styles.chart, !cramped && styles.labelledChart]}
+      >
         <Svg width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round">
           <Path d={SCALE.map((ring) => outline(() => ring)).join('')} stroke={colors.line} />
           <Path
@@ -52,12 +56,12 @@ export function ScoreShape({ attempt, previous }: Result): ReactNode {
         </Svg>
         {DIMENSIONS.map((dimension) => {
           const { glyph, tint } = DIMENSION_LOOKS[dimension];
-          const [left, top] = corner(dimension, TOP_SCORE + (cramped ? 0.9 : 1.4));
+          const [left, top] = corner(dimension, TOP_SCORE + 0.9);
           return (
             <View key={dimension} style={[styles.label, { left, top }]}>
               <Icon glyph={glyph} size={ICON} color={colors.tints[tint].ink} fixed />
               {!cramped && (
-                <Text size="caption" quiet>
+                <Text size="caption" quiet style={top < CENTRE ? styles.nameAbove : styles.nameBelow}>
                   {t(`assessment.dimensions.${dimension}.name`)}
                 </Text>
               )}
@@ -95,15 +99,16 @@ function Key({ line, name }: { line: PathProps; name: string }): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
+  labelledChart: { marginVertical: space.lg },
   label: {
     position: 'absolute',
     alignItems: 'center',
-    justifyContent: 'center',
     width: LABEL_WIDTH,
-    minHeight: LABEL_HEIGHT,
     marginLeft: -LABEL_WIDTH / 2,
-    marginTop: -LABEL_HEIGHT / 2,
+    marginTop: -ICON / 2,
   },
+  nameAbove: { position: 'absolute', bottom: ICON },
+  nameBelow: { position: 'absolute', top: ICON },
   legend: { justifyContent: 'center' },
   key: { maxWidth: '100%' },
 });

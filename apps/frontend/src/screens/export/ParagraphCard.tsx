@@ -15,26 +15,25 @@ interface Props {
 /** One paragraph of the preview, as a checkbox that includes it in the shared text. */
 export function ParagraphCard({ paragraph: { kind, text }, isIncluded, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
-  const [firstLine, ...otherLines] = text.split('\n');
+  const lines = text.split('\n');
   // The list of skills is the only paragraph whose first line is not a title.
   const hasTitle = kind !== 'skills';
-  const body = hasTitle ? otherLines.join('\n') : text;
+  const bodyLines = isIncluded ? lines.slice(hasTitle ? 1 : 0) : [t('exporting.omitted')];
   return (
     <Card role="checkbox" aria-checked={isIncluded} onPress={onToggle}>
       <Row folds top>
         <CheckMark isChecked={isIncluded} />
-        <Stack gap="none" fill>
+        <Stack gap="sm" fill>
           {hasTitle && (
             <Text strong quiet={!isIncluded}>
-              {firstLine}
+              {lines[0]}
             </Text>
           )}
-          {!isIncluded && (
-            <Text size="small" quiet>
-              {t('exporting.omitted')}
+          {bodyLines.map((line, index) => (
+            <Text key={index} size="small" quiet={!isIncluded}>
+              {line}
             </Text>
-          )}
-          {isIncluded && body !== '' && <Text size="small">{body}</Text>}
+          ))}
         </Stack>
       </Row>
     </Card>

@@ -52,7 +52,7 @@ export function CalendarDay({ day, today, loggedDay, onPress }: Props): ReactNod
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { alignItems: 'center', paddingTop: space.xs },
+  cell: { alignItems: 'center', paddingVertical: space.xs },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
