@@ -33,9 +33,11 @@ export function ListRow({
   onPress,
   children,
 }: Props): ReactNode {
-  const { colors, cramped } = useTheme();
+  const { colors, cramped, wordsOnly } = useTheme();
   const start = leading ?? (icon && <IconTile glyph={icon} tint={tint} />);
-  const end = trailing ?? (onPress && <Icon glyph={ChevronRightIcon} />);
+  // Without `start` the chevron stays beside the text, which needs the full width at the largest sizes.
+  const hasChevron = Boolean(onPress) && (Boolean(start) || !wordsOnly);
+  const end = trailing ?? (hasChevron && <Icon glyph={ChevronRightIcon} />);
   const endsAbove = cramped && Boolean(start);
   const content = (
     <>
