@@ -38,10 +38,11 @@ function buildSegments(text: string, spans: readonly PreviewSpan[]): Segment[] {
   return segments;
 }
 
-/** Runs the masking rules once, so that adding or removing a word costs only a search for the added words. */
+/** Runs the masking rules once, so that adding a word costs only one search for that word. */
 export function createPreviewBuilder(input: Omit<MaskInput, 'addedWords'>): PreviewBuilder {
   const detectedSpans = findMaskSpans(input);
   const plainText = toPlainText(input.text);
+  const spanCache = new Map<string, PreviewSpan[]>();
 
   function findWordSpans(addedWord: string): PreviewSpan[] {
     // `findAddedWord` returns offsets into `plainText.text`, and `sources` maps them to `input.text`.
@@ -53,12 +54,18 @@ export function createPreviewBuilder(input: Omit<MaskInput, 'addedWords'>): Prev
     }));
   }
 
+  function getWordSpans(word: string): PreviewSpan[] {
+    const spans = spanCache.get(word) ?? findWordSpans(word);
+    spanCache.set(word, spans);
+    return spans;
+  }
+
   return {
     buildPreview(addedWords) {
-      const segments = buildSegments(input.text, [...detectedSpans, ...addedWords.flatMap(findWordSpans)]);
+      const segments = buildSegments(input.text, [...detectedSpans, ...addedWords.flatMap(getWordSpans)]);
       return { segments, maskedText: segments.map(({ text }) => text).join('') };
     },
-    countMatches: (word) => findWordSpans(word).length,
+    countMatches: (word) => getWordSpans(word).length,
   };
 }
 

@@ -28,7 +28,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   countOfLimit: '{{used}} / {{limit}}',
   overLimit_one: '{{count}} character too many',
-  overLimit_other: '{{count}} characters too many',
+  overLimit_other: '{{count, number}} characters too many',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   entries_one: '{{count}} entry',

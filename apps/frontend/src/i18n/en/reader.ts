@@ -32,6 +32,7 @@ export const reader = {
     paste: 'Or paste the text',
     fileText: 'Text of the file',
     placeholder: 'Paste it here',
+    shorten: 'Nothing was cut. Remove the parts that matter least, then carry on.',
     privacy: 'Nothing is sent until you have checked it on the next step.',
     next: 'Mask and preview',
     replace: {

@@ -27,7 +27,7 @@ export const common = {
   draftFailed: 'Chưa lưu được nháp',
   labelled: '{{label}}: {{value}}',
   countOfLimit: '{{used}} / {{limit}}',
-  overLimit_other: 'Đang thừa {{count}} ký tự',
+  overLimit_other: 'Đang thừa {{count, number}} ký tự',
   days_other: '{{count}} ngày',
   entries_other: '{{count}} ghi chép',
   leave: {

@@ -27,6 +27,7 @@ export const reader = {
     paste: 'Hoặc dán nội dung',
     fileText: 'Nội dung của tệp',
     placeholder: 'Dán vào đây',
+    shorten: 'Nội dung vẫn còn nguyên. Hãy xóa bớt những phần ít quan trọng rồi tiếp tục.',
     privacy: 'Chưa có gì được gửi đi cho đến khi bạn xem lại ở bước sau.',
     next: 'Che và xem trước',
     replace: {

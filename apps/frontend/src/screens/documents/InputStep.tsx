@@ -1,4 +1,4 @@
-import { isFilled } from '@desktide/shared/rules/text';
+import { fitsLimit, isFilled } from '@desktide/shared/rules/text';
 import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -114,7 +114,11 @@ export function InputStep({ input: { kind, text, file }, isMasking, onChange, on
         scrollEnabled
         style={styles.input}
       />
-      <Notice icon={ShieldCheckIcon} text={t('reader.input.privacy')} />
+      {fitsLimit(text, TEXT_LIMITS.document) ? (
+        <Notice icon={ShieldCheckIcon} text={t('reader.input.privacy')} />
+      ) : (
+        <Notice text={t('reader.input.shorten')} />
+      )}
     </Screen>
   );
 }
