@@ -11,8 +11,8 @@ import { Text } from './Text';
 
 const SHOWN_MS = { done: 2500, problem: 6000 };
 
-/** Clear of the tab bar and of a screen's main button. */
-const ABOVE_BOTTOM = 88;
+/** Clear of a screen's main button, and of the tab bar with the player bar on top of it. */
+const BOTTOM_OFFSET = 132;
 
 export function ToastHost(): ReactNode {
   const { toasts } = useApp();
@@ -29,7 +29,7 @@ export function ToastHost(): ReactNode {
   }, [toast, toasts]);
 
   return (
-    <View role="status" style={[styles.place, { bottom: insets.bottom + ABOVE_BOTTOM }]}>
+    <View role="status" style={[styles.place, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       {toast && (
         <Arrive key={toast.text} style={styles.toast}>
           {!wordsOnly && (
