@@ -45,7 +45,7 @@ export interface Services {
   tick(): void;
   /** Shows a web page over the app. */
   openPage(url: string): Promise<unknown>;
-  /** Discards partial downloads, so call it once per session. */
+  /** Discards partial downloads, so it must not be called while a download is running. */
   openFileStore(userId: string): FileStore;
   createAudioOutput(onEvent: (event: AudioEvent) => void): AudioOutput;
   /** Tells of each error and rejection that nothing caught. */

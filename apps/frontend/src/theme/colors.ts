@@ -94,7 +94,7 @@ export function buildPlayerPalette(background: string): Palette {
     card: 'rgba(255, 255, 255, 0.16)',
     line: 'rgba(255, 255, 255, 0.24)',
     text: '#FFFFFF',
-    secondary: 'rgba(255, 255, 255, 0.78)',
+    secondary: '#D2D6DB',
     accent: '#FFFFFF',
     onAccent: background,
     tints: { ...DARK.tints, danger: { ink: '#FFFFFF', ground: 'rgba(255, 255, 255, 0.16)' } },

@@ -111,9 +111,12 @@ export const LOTUS: Artwork = {
   ),
 };
 
-const RAIN_PATH = Array.from({ length: 60 }, (_, index) => {
-  const x = (index * 53) % 244;
-  const y = 16 + ((index * 37) % 176);
+const GOLDEN_RATIO = 1.618;
+
+// Golden-ratio steps spread the drops evenly without a visible grid.
+const RAIN_PATH = Array.from({ length: 70 }, (_, index) => {
+  const x = Math.round(index * GOLDEN_RATIO * 240) % 240;
+  const y = index * 3;
   return `M${x} ${y}l-3 10`;
 }).join('');
 

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useJournal } from '../../hooks/useApp';
 import { useLanguage } from '../../hooks/useFormats';
-import { formatPlaybackTime } from '../../i18n/playbackTime';
 import { radius, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { IconButton } from '../Button';
 import { CoverArt } from '../covers/CoverArt';
@@ -27,13 +26,12 @@ export function PlayerBar({ track }: { track: LibraryItem }): ReactNode {
   const { cramped } = useTheme();
   const styles = useStyles();
   const { title } = localizeItem(track, useLanguage());
-  const durationSec = track.durationSec ?? 0;
   return (
     <View style={styles.bar}>
-      <PositionLine durationSec={durationSec} />
+      <PositionLine durationSec={track.durationSec ?? 0} />
       <Row gap="xs" style={styles.row}>
         <Tappable
-          aria-label={t('common.labelled', { label: t('player.nowPlaying'), value: title })}
+          accessibilityHint={t('player.openHint')}
           onPress={() => navigation.navigate('Player')}
           style={styles.track}
         >
@@ -42,7 +40,7 @@ export function PlayerBar({ track }: { track: LibraryItem }): ReactNode {
             <Text size="small" strong numberOfLines={2} maxScale={MAX_TEXT_SCALE}>
               {title}
             </Text>
-            <StatusText durationSec={durationSec} />
+            <StatusText />
           </Stack>
         </Tappable>
         <PlayButton track={track} size={TOUCH} />
@@ -52,8 +50,7 @@ export function PlayerBar({ track }: { track: LibraryItem }): ReactNode {
   );
 }
 
-// The position changes twice a second, so only these two components subscribe to it.
-
+/** A component of its own, so that position updates do not re-render the rest of the bar. */
 function PositionLine({ durationSec }: { durationSec: number }): ReactNode {
   const styles = useStyles();
   const positionSec = useStore(useJournal().player.state, (state) => Math.floor(state.positionSec));
@@ -65,15 +62,17 @@ function PositionLine({ durationSec }: { durationSec: number }): ReactNode {
   );
 }
 
-function StatusText({ durationSec }: { durationSec: number }): ReactNode {
+function StatusText(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { positionSec, failure } = useStore(useJournal().player.state);
+  const status = useStore(useJournal().player.state, (state) => (state.failure ? 'failed' : state.status));
   return (
-    <Text size="caption" color={failure ? colors.danger : colors.secondary} maxScale={MAX_TEXT_SCALE}>
-      {failure
-        ? t('player.interrupted')
-        : `${formatPlaybackTime(positionSec)} / ${formatPlaybackTime(durationSec)}`}
+    <Text
+      size="caption"
+      color={status === 'failed' ? colors.danger : colors.secondary}
+      maxScale={MAX_TEXT_SCALE}
+    >
+      {t(`player.status.${status}`)}
     </Text>
   );
 }

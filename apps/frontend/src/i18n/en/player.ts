@@ -1,5 +1,6 @@
 export const player = {
-  nowPlaying: 'Now playing',
+  status: { loading: 'Loading', playing: 'Now playing', paused: 'Paused', failed: 'Couldn’t play' },
+  openHint: 'Opens the player',
   play: 'Play',
   pause: 'Pause',
   next: 'Next track',
@@ -9,5 +10,4 @@ export const player = {
   minimize: 'Hide the player',
   position: 'Position in the track',
   positionValue: '{{position}} of {{duration}}',
-  interrupted: 'Couldn’t play',
 };

@@ -1,5 +1,6 @@
 export const player = {
-  nowPlaying: 'Đang nghe',
+  status: { loading: 'Đang tải', playing: 'Đang phát', paused: 'Đã tạm dừng', failed: 'Chưa phát được' },
+  openHint: 'Mở trình phát',
   play: 'Phát',
   pause: 'Tạm dừng',
   next: 'Bài tiếp theo',
@@ -9,5 +10,4 @@ export const player = {
   minimize: 'Thu nhỏ trình phát',
   position: 'Vị trí trong bài',
   positionValue: '{{position}} trên {{duration}}',
-  interrupted: 'Chưa phát được',
 };

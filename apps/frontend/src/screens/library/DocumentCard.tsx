@@ -7,13 +7,13 @@ import { Card } from '../../components/Card';
 import { DownloadIcon, LockIcon, RefreshCwIcon, ShareIcon, TrashIcon, XIcon } from '../../components/icons';
 import { Row, Stack, Wrap } from '../../components/layout';
 import { ItemDetails } from '../../components/library/ItemDetails';
-import { FailureNotice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 import { useRemoveDownload, useTransfer } from '../../hooks/useDownload';
 import { useItemAccess } from '../../hooks/useLibrary';
+import { useTheme } from '../../theme';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
 export function DocumentCard({ item, index }: { item: LocalizedItem; index: number }): ReactNode {
@@ -38,6 +38,7 @@ function DocumentActions({ item }: { item: LocalizedItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloads } = useJournal();
+  const { colors } = useTheme();
   const { isLocked, requireAccess } = useItemAccess(item);
   const transfer = useTransfer(item);
   const handleRemove = useRemoveDownload(item);
@@ -58,7 +59,7 @@ function DocumentActions({ item }: { item: LocalizedItem }): ReactNode {
 
   if (transfer?.status === 'running') {
     return (
-      <Row>
+      <Row folds>
         <Stack gap="xs" fill>
           <Wrap apart>
             <Text size="small" strong>
@@ -82,7 +83,9 @@ function DocumentActions({ item }: { item: LocalizedItem }): ReactNode {
   if (transfer?.status === 'failed') {
     return (
       <>
-        <FailureNotice failure={transfer.failure} />
+        <Text role="alert" aria-live="assertive" size="small" color={colors.danger}>
+          {t(`failure.${transfer.failure}`)}
+        </Text>
         <Button look="tinted" icon={RefreshCwIcon} label={t('library.download.retry')} onPress={handleOpen} />
       </>
     );
