@@ -62,11 +62,11 @@ test('an entry deleted on another device is left out of the export', async () =>
   await syncInOrder(deviceB, deviceA, deviceB);
 
   const voice = { t: createI18n('en').t, formats: formatsFor('en') };
-  const paragraphs = await deviceB.journal.exporter
-    .text({ purpose: 'everything', first: TODAY, last: TODAY }, voice)
+  const document = await deviceB.journal.exporter
+    .queryDocument({ purpose: 'everything', first: TODAY, last: TODAY }, voice)
     .read();
-  expect(paragraphs.join()).toContain('Not deleted');
-  expect(paragraphs.join()).not.toContain('v1');
+  expect(JSON.stringify(document)).toContain('Not deleted');
+  expect(JSON.stringify(document)).not.toContain('v1');
 });
 
 test('an edit wins over its parent version on a device whose clock is two hours slow', async () => {
