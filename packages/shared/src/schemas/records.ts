@@ -127,9 +127,10 @@ export function isRecordType(type: string): type is RecordType {
 
 /**
  * Why a body cannot be stored, on the device and on the server alike. Bodies are checked and never
- * rewritten, so the types and fields of a newer app pass through whole.
+ * rewritten, so the types and fields of a newer app pass through whole. A known `upperBoundBytes` of the
+ * body's JSON saves serialising it again.
  */
-export function refusalOf(type: string, body: unknown): Refusal | null {
-  if (jsonBytes(body) > RECORD_BYTES) return 'record_too_large';
+export function refusalOf(type: string, body: unknown, upperBoundBytes = Infinity): Refusal | null {
+  if (upperBoundBytes > RECORD_BYTES && jsonBytes(body) > RECORD_BYTES) return 'record_too_large';
   return isRecordType(type) && !BODY_SCHEMAS[type].safeParse(body).success ? 'invalid_record' : null;
 }

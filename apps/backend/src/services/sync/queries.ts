@@ -29,7 +29,7 @@ export async function storeLater(db: Database, userId: string, versions: Version
     select owner.id, pushed.id, type, updated_at, body, bytes, base + place
     from owner, rows from (
       jsonb_to_recordset(${`[${texts.join()}]`}) as (id uuid, type text, "updatedAt" bigint, body jsonb),
-      unnest(${sql.param(texts.map((text) => Buffer.byteLength(text)))}::int[])
+      unnest(${sql.param(versions.map(({ byteCount }) => byteCount))}::int[])
     ) with ordinality as pushed (id, type, updated_at, body, bytes, place)
     on conflict (user_id, id) do update
     set (type, updated_at, body, bytes, seq) =

@@ -2,7 +2,7 @@ import { type Refusal, refusalOf } from '@desktide/shared/schemas/records';
 import { type SyncRecord, syncRecord, type SyncReply } from '@desktide/shared/schemas/sync';
 
 /** A pushed record that is fit to store, with its JSON. */
-export type Version = SyncRecord & { json: string };
+export type Version = SyncRecord & { json: string; byteCount: number };
 
 /** How JSON writes NUL and a lone surrogate. An escaped backslash is matched so as to be stepped over. */
 const ESCAPES = /\\(?:\\|u0000|ud[89a-f]..)/g;
@@ -12,14 +12,14 @@ const MENDED: Record<string, string> = { '\\\\': '\\\\', '\\u0000': '' };
 function mend(record: SyncRecord): Version {
   const sent = JSON.stringify(record);
   const json = sent.replace(ESCAPES, (escape) => MENDED[escape] ?? '\ufffd');
-  return { ...(json === sent ? record : JSON.parse(json)), json };
+  return { ...(json === sent ? record : JSON.parse(json)), json, byteCount: Buffer.byteLength(json) };
 }
 
 function judge(candidate: unknown): Version | Refusal {
   const record = syncRecord.safeParse(candidate).data;
   if (!record) return 'invalid_record';
   const version = mend(record);
-  return (version.body && refusalOf(version.type, version.body)) ?? version;
+  return (version.body && refusalOf(version.type, version.body, version.byteCount)) ?? version;
 }
 
 /** Parts a push into records to store, one version of each, and records that are refused. */
