@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { NotebookPenIcon, PencilIcon, TrashIcon } from '../../components/icons';
@@ -49,20 +50,22 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
         />
       }
       footer={
-        <Wrap>
-          <Button
-            grow={1}
-            look="tinted"
-            icon={PencilIcon}
-            label={t('common.edit')}
-            onPress={() => navigation.navigate(isCheckIn ? 'CheckIn' : 'Reflection', { editId: entry.id })}
-          />
-          {isCheckIn ? (
-            <Button grow={3} icon={NotebookPenIcon} label={t('entry.reflect')} onPress={reflect} />
-          ) : (
-            <ShareStory reflection={entry} />
-          )}
-        </Wrap>
+        <DoubleTapGuard>
+          <Wrap>
+            <Button
+              grow={1}
+              look="tinted"
+              icon={PencilIcon}
+              label={t('common.edit')}
+              onPress={() => navigation.navigate(isCheckIn ? 'CheckIn' : 'Reflection', { editId: entry.id })}
+            />
+            {isCheckIn ? (
+              <Button grow={3} icon={NotebookPenIcon} label={t('entry.reflect')} onPress={reflect} />
+            ) : (
+              <ShareStory reflection={entry} />
+            )}
+          </Wrap>
+        </DoubleTapGuard>
       }
     >
       <EntryFields entry={entry} />
