@@ -1,7 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { runSql, urlOfDatabase } from '../dev/server/postgres';
+import { withConnection } from '@desktide/backend/core/database';
+import { urlOfDatabase } from '../dev/server/postgres';
 import { ROOT } from './support/builds';
 import { chromiumOptions } from './support/chromium';
 
@@ -29,7 +30,7 @@ function run(command: string, args: string[], count: (report: unknown) => typeof
 
 try {
   chromiumOptions();
-  await runSql(urlOfDatabase('postgres'), 'select 1');
+  await withConnection(urlOfDatabase('postgres'), (client) => client.query('select 1'));
 } catch (error) {
   console.error((error as Error).message);
   process.exit(1);
