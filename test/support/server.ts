@@ -1,5 +1,5 @@
 import type { AppOptions } from '@desktide/backend/app';
-import { openDatabase } from '@desktide/backend/core/database';
+import { openDatabase, withConnection } from '@desktide/backend/core/database';
 import { createLog } from '@desktide/backend/core/log';
 import { createSmtpMailer, type Mail } from '@desktide/backend/core/mail';
 import { shippedFolder } from '@desktide/backend/paths';
@@ -19,13 +19,15 @@ export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
  * The real app on a free loopback port, with a database and an SMTP inbox of its own. Give `webRoot` to serve
  * a web build from the same origin, `now` to set the clock, or a service as `undefined` to leave it out.
  * It publishes the catalogue in `contentDirectory`, which defaults to the starter set.
+ * `sqlDump` is restored into the database before the migrations run.
  */
-export async function startTestServer(overrides: Partial<AppOptions> = {}) {
+export async function startTestServer(overrides: Partial<AppOptions> = {}, sqlDump?: string) {
   const mails: Mail[] = [];
   const logLines: string[] = [];
   let skipped = 0;
 
   const database = await createTestDatabase();
+  if (sqlDump) await withConnection(database.url, (client) => client.query(sqlDump));
   const inbox = await startInbox((mail) => mails.push(mail));
   const log = createLog('info', { write: (line) => logLines.push(line) });
   const db = await openDatabase(database.url, log);
