@@ -14,6 +14,12 @@ export const CODE_LABELS = wordList(`
   abn, acn, ein, npi, vat, tax
   mã, mã số, mã tin, mst, mã số thuế, mssv, mã sinh viên, số doanh nghiệp, đkkd, gpkd, cmnd, cccd, căn cước
   công dân, tài khoản, stk, hợp đồng, chứng chỉ, giấy phép, số hiệu, bhxh
+  policy, tender, reg, cert, quyết định
+`);
+
+/** After these, a number is a code however it is grouped. */
+export const JOB_CODE_LABELS = wordList(`
+  job code, job id, job ref, job reference, posting, requisition, our ref, mã tin, mã vị trí, mã hồ sơ
 `);
 
 export const DIGIT_WORDS = wordList(`

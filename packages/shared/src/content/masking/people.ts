@@ -26,6 +26,9 @@ export const VIETNAMESE_GIVEN_NAMES = wordList(`
   Quốc, Quý, Quyên, Quỳnh, Sang, Sơn, Tài, Tâm, Tân, Thái, Thắng, Thanh, Thảo, Thế, Thị, Thiện, Thịnh, Thu
   Thuận, Thương, Thùy, Tiến, Toàn, Trâm, Trân, Trang, Trí, Trinh, Trọng, Trúc, Trung, Trường, Tú, Tuấn, Tùng
   Tuyền, Tuyết, Uyên, Văn, Việt, Vinh, Vũ, Vy, Xuân, Yến
+  Ái, Bá, Cảnh, Chính, Đại, Danh, Đào, Doanh, Đông, Gấm, Hợp, Huấn, Khiêm, Lệ, Liễu, Lợi, Lực, Luyến, Nương
+  Phi, Phụng, Quyết, Sinh, Sương, Sỹ, Thạch, Thắm, Thơ, Thoa, Thông, Thục, Tín, Tình, Triết, Tuệ, Tường, Vi
+  Vượng
 `);
 
 /** After any other syllable, a capitalised "Thi" is the middle name Thị. */
@@ -72,7 +75,11 @@ export const GIVEN_NAMES = wordList(`
   Abby, Barb, Becca, Becky, Bev, Brad, Cathy, Deb, Debbie, Doug, Eddie, Ellie, Fred, Geoff, Jackie, Jen, Jess
   Jill, Jimmy, Jo, Jon, Kathy, Larry, Liz, Maggie, Mandy, Meg, Mick, Ollie, Pam, Pete, Phil, Poppy, Rick, Ron
   Rosie, Shane, Steph, Sue, Terry, Todd, Trish, Vicky, Zach
+  Ahmad, Arun, Constance, Felicity, Imran, Logan, Marek, Mason, Ngozi, Noor, Priyanka, Siti, Verity, Walt
 `);
+
+/** Everyday words that are a family name after a given name. */
+export const OCCUPATIONAL_SURNAMES = wordList(`Carpenter, Driver, English, Gardener, Head, Nurse, Senior`);
 
 /** Written in lower case inside a name. */
 export const NAME_PARTICLES = wordList(`
@@ -83,6 +90,7 @@ export const TITLES = wordList(`
   Mr, Mrs, Ms, Miss, Mx, Mdm, Sister, Dr, Prof, Professor, Sir, Dame, Rev, Capt, Sgt, ThS, Th.S, TS, PGS, GS
   BS, KS, CKI, CKII, BSCKI, BSCKII, Engr, Atty, Fr, Assoc, Shri, Smt, DS, LS, KTS, NCS, Lt, Col, Cllr, Herr
   Frau, Mme, Sra
+  Adv, Pastor, Puan, Datuk, Maj
 `);
 
 /** Without accents these are everyday words too ("chỉ", "có"), so they count only before a Vietnamese name. */
@@ -91,6 +99,7 @@ export const KIN_TITLES = wordList(`anh, chị, ông, bà, thầy, cô`);
 /** More often something else, so they also need a family name, a job title or a contact. */
 export const DOUBTFUL_KIN_TITLES = wordList(`
   a, a., c, c., e, e., chú, bác, thím, sếp, em, bạn, bác sĩ, tiến sĩ, thạc sĩ, luật sư
+  bé, cháu
 `);
 
 /** Words in which the second syllable only looks like a kin title. */
@@ -110,7 +119,13 @@ export const OWN_NAME_LABELS = wordList(`
   tên tôi là, tôi tên, tên em là, em tên là, tên lót, chữ lót, họ lót, họ đệm, bút danh, nghệ danh, biệt danh
   tên khai sinh, maiden name, pen name, stage name, forenames, họ tên cha, họ tên bố, họ tên mẹ, họ và tên cha
   họ và tên bố, họ và tên mẹ
+  name as in passport, your name, full_name, first_name, last_name
 `);
+
+/** These announce a name even with no colon, in the middle of a line. */
+export const UNAMBIGUOUS_NAME_LABELS = wordList(
+  `full name, first name, last name, surname, họ tên, họ và tên`,
+);
 
 /** Labels of forms, which may have no colon. */
 export const FORM_LABELS = wordList(
@@ -134,6 +149,8 @@ export const INTRODUCTIONS = wordList(`
   my name is, my name's, known as, i go by, tên là, tên tôi là, tên em là, tên mình là, tôi tên, em tên
   mình tên, ask for, speak to, speak with, talk to, chat with, chat to, attention of, referred by
   supervised by, mentored by, recommended by, under chef, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
+  have known, a word with, call me, goes by, prepared by, interviewed by, signed by, taught by, hay gọi là
+  thường gọi là, gọi mình là, gọi em là, hẹn với
 `);
 
 /** In a sentence, a name often follows these, and so does an employer or a job title. */
@@ -143,6 +160,7 @@ export const PERSON_CUES = wordList(`
   reported to, led by, signed, written by, vitae of, resume of, cv of, tôi là, em là, mình là, liên hệ
   liên hệ với, lh, gặp, gọi, nhắn, inbox, ib, zalo, gửi cho, gửi về, gửi tới, đồng nghiệp, tôi, em
   presenting, introducing, meet, profile of, recommend, cc, whatsapp, hồ sơ của, alo
+  put forward, addressed to, name is, đôi nét về, hỏi, tên, chủ xưởng, chủ quán, phụ huynh
 `);
 
 /** The writer's name comes next. */

@@ -11,6 +11,7 @@ export const ADDRESS_LABELS = wordList(`
 export const HOME_CUES = wordList(`
   location, home, live at, live in, lives at, living at, living in, reside at, residing at, based at
   sống tại, sống ở, trú tại, ngụ tại, ở tại, hiện ở, hiện ở tại, đang ở, đang ở tại, nhà ở
+  home is, staying at, stay at, ở trọ, nhà tại, nhà riêng
 `);
 
 /** After these, a house number and any two names are enough. */
@@ -46,6 +47,7 @@ export const UNITS = wordList(`
   flat, unit, apt, apartment, suite, ste, room, floor, level, block, blk, lot, plot, house, villa, shop, no
   alley, lane, số, số nhà, sn, nhà, căn, căn hộ, phòng, tầng, lầu, lô, tòa, dãy, tổ, đội, khối, khu, kp, km, app
   apto, piso
+  kiot, ki ốt, sạp, biệt thự, liền kề, shophouse, door no, stand, erf
 `);
 
 /** Followed by a name, and smaller than a district. */
@@ -67,6 +69,7 @@ export const DISTRICT_SUFFIXES = wordList(`district, dist, city, town, province,
 export const ADDRESS_JOINERS = wordList(`
   khu công nghiệp, khu chế xuất, khu công nghệ cao, khu vực, bis, upon, de, del, des, du, la, das, dos, dei
   della
+  y
 `);
 
 export const REGIONS = wordList(`

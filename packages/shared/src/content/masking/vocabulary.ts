@@ -56,6 +56,7 @@ export const JOB_WORDS = wordList(`
   lái xe, tài xế, đầu bếp, bếp trưởng, bếp phó, pha chế, phục vụ, bảo vệ, thủ kho, công nhân, biên tập
   biên dịch, phiên dịch, tư vấn, tổng giám đốc, cán bộ, chủ nhiệm, hướng dẫn, giao dịch, điều phối, cộng tác
   chỉ huy
+  kế toán trưởng, cửa hàng trưởng, chỉ huy trưởng, đội trưởng, ca trưởng, học viên, kỹ thuật viên
 `);
 
 /** The name of an employer or a school ends with one of these. */
@@ -69,6 +70,8 @@ export const ORGANISATION_SUFFIXES = wordList(`
   scholarship, school, services, society, software, solicitors, solutions, sons, staffing, store, stores
   studio, studios, systems, team, technologies, theatre, trading, trucking, trust, university, ventures
   bursary, cup, festival, fund, marathon, medal, week
+  primary, secondary, elementary, kitchen, salon, dental, surgery, homecare, garage, plumbing, catering
+  farms, games, press, garment, method, search, technique, architects
 `);
 
 /** What is named after one of these is a body or a landmark, even when it bears a person's name. */
@@ -79,6 +82,8 @@ export const ORGANISATION_PREFIXES = wordList(`
   học bổng, giải thưởng, cuộc thi, câu lạc bộ, công trình, dự án, công viên, sân bay, bảo hiểm, chứng khoán
   phân phối, bảo tàng, nhà hát, điện máy, nhà xuất bản, nxb, tạp chí, tòa soạn, khu nghỉ dưỡng, khu du lịch
   thẩm mỹ viện, nhà xe, tiệm vàng, nông trường
+  cà phê, tiệm bánh, quán ăn, trà sữa, nội thất, vận tải, địa ốc, bất động sản, dệt may, xưởng may, salon
+  htx, đại lý
 `);
 
 /** Large employers and recruitment agencies whose whole name is a person's. */
@@ -93,10 +98,20 @@ export const EPONYMOUS_EMPLOYERS = wordList(`
 /** Right before a name, these make it a place or a thing. */
 export const LANDMARKS = wordList(`
   the, saint, st, st., trường, cầu, đường, phố, phường, quận, cảng, quỹ, kcn, giải, viện, xưởng, chuyên
+  hầm chui, cao tốc, đại lộ, chung cư, tòa nhà
 `);
 
 export const ORGANISATION_LABELS = wordList(`
   employer, company, client, school, organisation, organization, công ty, đơn vị, trường
+  product, project, brand, vessel, firm, agency, university, sản phẩm, dự án, thương hiệu, khách hàng
+  cơ quan, nơi công tác, chủ đầu tư, đối tác
+`);
+
+/** Words that carry a sentence on, and so end a name or an address typed in lower case. */
+export const SENTENCE_WORDS = wordList(`
+  and, but, or, in, on, at, for, from, with, by, if, as, is, was, has, have, will, would
+  who, which, where, when, here, i, i'm, im, my, near, since, after, before, until, looking, thanks, please, pls
+  hoặc, và, với, nhé, ạ, xin, muốn, năm nay, hiện tại, hiện đang, đang tìm, cần tìm, tìm việc, quê, sn, tuổi, sđt, lh, gặp, gọi, ở
 `);
 
 /** Letters after a name. */
@@ -104,7 +119,7 @@ export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ce
 
 /** Fields of work, tools and other words that are often capitalised and are nobody's name. */
 export const OTHER_WORDS = wordList(`
-  pm, clients, customers, patients, students, suppliers, targets, users, managers, engineers, directors
+  pm, clients, customers, patients, suppliers, targets, users
   abap, autocad, azure, bim, cnc, crm, devops, erp, fico, fmcg, fullstack, hgv, hse, hvac, ios, mep, oracle
   php, qc, sap
   anytime, daytime, direct, evening, evenings, fax, home, landline, main, preferred, switchboard, weekends
@@ -131,4 +146,5 @@ export const OTHER_WORDS = wordList(`
   kinh tế, thương mại, dịch vụ, vận hành, vận tải, truyền thông, chất lượng, du lịch, giao tiếp, đàm phán
   tổ chức, văn phòng, tiếng anh, tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập
   độc thân, trân trọng, cảm ơn
+  employer, europass, online, residence, slide, subject, report, hello, hey, cập nhật, i'm, i've, meet, ask
 `);

@@ -38,7 +38,7 @@ const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${ADDRESS_WORD}(?: ${
 
 const NUMBER = String.raw`(?<![\w.,/:-])#?(?:[A-Z]{1,2}(?:\d{0,2}\.)?)?\d{1,5}(?:[Bb]is|[A-Za-z]\d?)?(?:[/-]\w{1,5}){0,3}`;
 const NOT_A_DATE = String.raw`(?!(?:\d\d?[/-]){0,2}(?:19[5-9]|20[0-3])\d\b)`;
-const UNIT_ID = String.raw`\b(?!So [A-Z]\b)${UNIT}\.? ?(?:#?[A-Z]{0,3}[.-]?\d|[A-Z]\b)`;
+const UNIT_ID = String.raw`\b(?!So [A-Z]\b)${UNIT}\.? ?(?:#?[A-Z]{0,3}[.-]?\d|\b[A-Z]\b)`;
 
 const STREET = new RegExp(
   [
@@ -72,7 +72,7 @@ const LOCALITY = new RegExp(
   [
     String.raw`^(?:${anyOf(places.LOCALITY_PREFIXES)} |${STREET_PREFIX} |P\. ?|P(?=\d))(?:so |khu )?[A-Z\d]`,
     String.raw`^[A-Z\d].* (?:${anyOf(places.LOCALITY_SUFFIXES)}|${STREET_TYPE}|[Ff]loor)$`,
-    String.raw`^(?:Ward|Hamlet) \d`,
+    String.raw`^(?:Ward|Hamlet) \d|^[A-Z][a-z]+-(?:cho|machi|ku|shi|gu)\b`,
   ].join('|'),
 );
 const NUMBER_AND_NAME = new RegExp(String.raw`(?<![Tt]op )${NOT_A_DATE}${NUMBER}((?: [A-Z][A-Za-z]*){2})`);

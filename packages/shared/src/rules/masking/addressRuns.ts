@@ -6,12 +6,15 @@ import { anyOf, matched, textAfter, textBefore } from './patterns';
 import { isAllVietnamese } from './vocabulary';
 
 const AFTER_HOME_CUE = new RegExp(String.raw`\b${anyOf(HOME_CUES)}:?\s$`);
-const AFTER_PLACE_CUE = new RegExp(String.raw`\b${anyOf(PLACE_CUES, ADDRESS_LABELS)}:?\s$`);
+const AFTER_PLACE_CUE = new RegExp(String.raw`\b${anyOf(HOME_CUES, PLACE_CUES, ADDRESS_LABELS)}:?\s$`);
 const UNFINISHED_LINE = /(?:,| (?!street|road|floor|ward|district|city|province)[a-z]+)\n$/;
 
 /** How much each kind of part says that a run of them is an address. */
 const WEIGHTS = { street: 3, postcode: 3, spot: 2, locality: 1, area: 1, name: 0.5, other: 0 };
 const ENOUGH_WEIGHT = 3;
+/** A hamlet has no streets, so its name and one wider place are a whole address. */
+const HAMLET = /^(?:thon|ap|xom|khom) /i;
+const HAMLET_WEIGHT = 2;
 /** How many unknown parts, such as a village and a town, may stand between two that are recognised. */
 const MOST_UNKNOWN = 3;
 const MOST_PARTS = 12;
@@ -78,14 +81,15 @@ export function findInRun(text: string, run: AddressPart[], labelledEnds: Set<nu
     const isLabelled = labelledEnds.has(first.end);
     if (!isLabelled && (isUnknown(first) || first.kind === 'area')) return [];
     const parts = gather(text, run.slice(index, index + MOST_PARTS));
-    if (!isLabelled && weigh(parts) < ENOUGH_WEIGHT && !isNumberedAddress(text, parts)) return [];
-    // With no house number, what comes just before is the town or the name of the house.
+    const minWeight = HAMLET.test(textAfter(text, first.start, 8)) ? HAMLET_WEIGHT : ENOUGH_WEIGHT;
+    if (!isLabelled && weigh(parts) < minWeight && !isNumberedAddress(text, parts)) return [];
+    // With no house number, or with "The", what comes just before is the town or the name of the house.
     const previous = run[index - 1];
     const hasName =
-      first.kind !== 'street' &&
-      first.kind !== 'spot' &&
+      previous?.kind === 'name' &&
       !opensLine(text, first) &&
-      previous?.kind === 'name';
+      ((first.kind !== 'street' && first.kind !== 'spot') ||
+        text.slice(previous.start, previous.end).includes('The '));
     return [{ start: (hasName ? previous : first).start, end: parts.at(-1)?.end ?? first.end }];
   });
 }

@@ -8,16 +8,17 @@ import {
 } from '../../content/masking/places';
 import type { Span } from '../text';
 import { findColumnAddresses } from './addressColumns';
+import { findAddressesInProse, trimAtHeading } from './addressesInProse';
 import { ABBREVIATION, findPartRuns, POSTCODE, REGION, SPOT } from './addressParts';
 import { findHomeAreas, findInRun } from './addressRuns';
 import { CELL_EDGES, isBesideContact, labelPattern, readValue, startsCell } from './layout';
-import { isFamiliarName } from './nameShape';
+import { isFamiliarName, titleLength } from './nameShape';
 import { anyOf, matched, spanAt, textAfter, textBefore } from './patterns';
-import { mentions, NEVER_PLACES } from './vocabulary';
+import { JOBS, mentions, NEVER_PLACES } from './vocabulary';
 
 const LONGEST = 200;
 const LABEL = labelPattern(
-  String.raw`(?:${anyOf(['address'])}(?: [Ll]ine)?|(?!Add|add)${anyOf(ADDRESS_LABELS)}(?: [a-z]{1,6}){0,4})`,
+  String.raw`(?:${anyOf(['address'])}(?: [Ll]ine| in(?: \w{2,12}){1,2})?|(?!Add|add)${anyOf(ADDRESS_LABELS)}(?: [a-z]{1,6}){0,4}(?:(?<= tai| o)(?: [A-Z]\w{1,10}){1,2})?)`,
 );
 const NOT_POSTAL = /\b(?:ip|ipv\d|mac|e-?mail|mail|web|website|url|facebook|linkedin|wallet|keynote)\b/i;
 const SENTENCE_END = new RegExp(String.raw`(?<!${ABBREVIATION}|\b(?:St|Rd|Ave))\. (?=[A-Z])|$`);
@@ -103,12 +104,44 @@ function extendToRegion(text: string, span: Span): Span {
     : span;
 }
 
+const TRAILING_POSTCODE = /^(?:,| -)? (?:\d{3} ?\d{3}|\d{5})(?=[,.]?(?:\n|\t| \|))/;
+
+function extendToPostcode(text: string, { start, end }: Span): Span {
+  return { start, end: end + matched(TRAILING_POSTCODE, textAfter(text, end, 16)).length };
+}
+
+const MAX_LINES_ABOVE = 4;
+const PLACE_LINE = /^[A-Z\d][\w'-]*(?:,? (?:[a-z]{1,4} )?[A-Z][\w'-]*){0,4},?$/;
+
+function isPlaceLine(line: string): boolean {
+  const isPerson = isFamiliarName(line) || titleLength(line) > 0;
+  const isOtherText = mentions(line, JOBS) || mentions(matched(/[^,]*,?$/, line), NEVER_PLACES);
+  return PLACE_LINE.test(line) && !isPerson && !isOtherText && !SENTENCE_OR_DATE.test(line);
+}
+
+/** A postal block with no house number is read upwards from its postcode, over the house and village names. */
+function extendToBlockStart(text: string, span: Span): Span {
+  const [before, address] = [textBefore(text, span.start, LONGEST), text.slice(span.start, span.end)];
+  if (!before.endsWith('\n') || !POSTCODE.test(address) || /\d/.test(address.replace(POSTCODE, '')))
+    return span;
+  // The first line in reach is cut short or, at the top of the text, the writer's name.
+  const lines = before.trim().split('\n').slice(1).slice(-MAX_LINES_ABOVE);
+  const placeLines = lines.slice(lines.map(isPlaceLine).lastIndexOf(false) + 1);
+  return { start: placeLines.reduce((start, line) => start - line.length - 1, span.start), end: span.end };
+}
+
 export function findAddresses(text: string, isCv: boolean): Span[] {
   const labelled = findLabelled(text, isCv);
   const labelledEnds = new Set(labelled.map(({ end }) => end));
   const unlabelled = findPartRuns(text).flatMap((run) => [
-    ...findInRun(text, run, labelledEnds).map((span) => extendToRegion(text, span)),
+    ...findInRun(text, run, labelledEnds).map((span) => extendToBlockStart(text, extendToRegion(text, span))),
     ...(isCv ? findHomeAreas(text, run) : []),
   ]);
-  return [...labelled, ...unlabelled, ...findWholeCells(text, isCv), ...findColumnAddresses(text)];
+  return [
+    ...labelled,
+    ...unlabelled,
+    ...findWholeCells(text, isCv),
+    ...findColumnAddresses(text),
+    ...findAddressesInProse(text),
+  ].map((span) => extendToPostcode(text, trimAtHeading(text, span)));
 }

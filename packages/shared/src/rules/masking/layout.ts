@@ -37,10 +37,24 @@ export function labelPattern(label: string): RegExp {
 
 /** What a label introduces: the rest of its cell, up to the next label. */
 export function readValue(after: string): string {
-  return /^.*[^\s.,(/~-]/.exec(after.slice(0, after.search(VALUE_END)))?.[0] ?? '';
+  return /^.*[^\s.,("/~-]/.exec(after.slice(0, after.search(VALUE_END)))?.[0] ?? '';
 }
+
+const CONTACT_LABEL = anyOf([
+  'tel',
+  'phone',
+  'mobile',
+  'cell',
+  'email',
+  'sđt',
+  'đt',
+  'điện thoại',
+  'zalo',
+  'qua',
+  'số',
+]);
 
 /** A contact that comes straight after a name. */
 export const REACHED_AT = new RegExp(
-  String.raw`^(?: directly)?(?:,?\s(?:at|on|via|qua)\s|[\s(<,:|-]{0,3})${CONTACT}`,
+  String.raw`^(?: directly)?(?:,?\s(?:at|on|via|qua)\s|[\s(<,:|-]{0,3}|[ (,-]{1,3}(?:${CONTACT_LABEL}[.:]? ?){1,3})${CONTACT}`,
 );

@@ -7,7 +7,7 @@ import { isVietnamese, wordsOf } from './vocabulary';
 const SITE = String.raw`\b${anyOf(PROFILE_SITES)}`;
 const HANDLE =
   /(?<=[/@]|: |\/in\/\n|\.com\/\n)(?:live:)?[\w%](?:-\n(?=[a-z\d])|[\w%.-]){0,60}[\w%](?![\w%-]|[.:]?\/\S|\.\w)|(?<![\w%-])[\w%-]{3,60}(?=[./]\w)/g;
-const PERSONAL_PROFILE = /linkedin(?:\.com)?:? ?\/(?:in|pub)\/\n?$/i;
+const PERSONAL_PROFILE = /linkedin(?:\.com)?:? ?\/(?:in|pub)\/\n?$|\b(?:t\.me|calendly\.com)\/$/i;
 const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: )@?$`);
 const IN_LINK = new RegExp(
   String.raw`(?:(?:\.[a-z]{2}\S*|:/|\bin|${SITE}|\s)/\n?|@\n?|www\.|${SITE}: )$`,
@@ -25,7 +25,14 @@ function hasTrace(handle: string, traces: Set<string>): boolean {
       if (traces.has(letters.slice(start, end))) return true;
     }
   }
-  return traces.has(letters);
+  return traces.has(letters) || wordsOf(handle).some((word) => word.length > 3 && traces.has(word));
+}
+
+const PROFILE_LINK = new RegExp(String.raw`${SITE}\.\w{2,3}/(?:in/|@)?(?!company/)([\w.-]{4,60})`, 'g');
+
+/** The handles of profile links, which spell a name as a mailbox does. */
+export function findProfileHandles(text: string): string[] {
+  return Array.from(text.matchAll(PROFILE_LINK), (match) => match[1] ?? '');
 }
 
 /** The parts of links that spell one of the names, and the handles of a CV's own profiles. */

@@ -24,7 +24,7 @@ const FIELD_END = new RegExp(
 const LOWER_CASE_NAME = /^[a-z'-]+(?: [a-z'-]+){1,3}/;
 /** "Smith, Jonathan" and "CHEUNG Ka-ho, Anson". */
 const FAMILY_NAME_FIRST = /^\S+$|^[A-Z]{2,} [A-Z][a-z]/;
-const GIVEN_NAMES_LAST = /^, ([A-Z][\w-]{2,}(?: [A-Z]\w*\.?){0,2})(?= ?[\n\t|(]| - )/;
+const GIVEN_NAMES_LAST = /^, ([A-Z][\w-]{2,}(?: [A-Z]\w*\.?){0,2})(?= ?[\n\t|(]| - |, [A-Z]\.?[A-Z])/;
 
 function sectionOpenedBy(line: string): Section | undefined {
   const heading = matched(/^[^:]*/, line);

@@ -1,15 +1,32 @@
 import type { Span } from '../text';
+import type { Mention } from './mention';
 import { couldBeName, GIVEN_NAMES, isFamiliarName, namesOrganisation, readName } from './nameShape';
 import { matched, spanAt, textAfter, textBefore } from './patterns';
+import { isVietnamese, wordsOf } from './vocabulary';
+
+/** The full names of people so far known by one word: "Bronwen Pryce" for "Bronwen", "Hunter Page" for "Mr Page". */
+export function findFullForms(text: string, candidates: Mention[], found: Span[]): Span[] {
+  const nameWords = found.map(({ start, end }) => wordsOf(text.slice(start, end)));
+  const foundEnds = new Set(found.map(({ end }) => end));
+  const completed = new Set(nameWords.filter(({ length }) => length > 1).flat());
+  const shortForms = new Set(nameWords.flat().filter((word) => !completed.has(word) && !isVietnamese(word)));
+  return candidates.filter(
+    ({ name, before, end }) =>
+      !foundEnds.has(end) && !/at $/.test(before) && wordsOf(name).some((word) => shortForms.has(word)),
+  );
+}
 
 /** A second name beside the first: "DO THI CAM TIEN (Tina Do)", "Lim Wei Xuan, Desmond". */
-export function findAlias(text: string, { end }: Span): Span[] {
+export function findAlias(text: string, { start, end }: Span): Span[] {
   const after = textAfter(text, end);
   const opening = matched(/^(?: ?\("?| "|, | \/ )/, after);
   if (!opening) return [];
   const alias = readName(after.slice(opening.length));
   const isClosed = /^[)"\n]/.test(after.slice(opening.length + alias.length));
-  const isName = GIVEN_NAMES.has(alias.toLowerCase()) || (opening !== ', ' && isFamiliarName(alias));
+  const nameWords = wordsOf(text.slice(start, end));
+  const hasSharedWord = couldBeName(alias) && wordsOf(alias).some((word) => nameWords.includes(word));
+  const isName =
+    GIVEN_NAMES.has(alias.toLowerCase()) || (opening !== ', ' && (hasSharedWord || isFamiliarName(alias)));
   return isClosed && isName ? [spanAt(end + opening.length, alias)] : [];
 }
 
@@ -20,7 +37,7 @@ const LONGEST_LIST = 6;
 const AUTHORS_BEFORE = new RegExp(String.raw`\b(?:${AUTHOR}${GAP}){0,${LONGEST_LIST}}${AUTHOR}(?=${GAP}$)`);
 const GAP_BEFORE = new RegExp(`${GAP}$`);
 const AUTHOR_NEXT = new RegExp(`^${AUTHOR}`);
-const GAP_NEXT = new RegExp(`^${GAP}`);
+const GAP_NEXT = new RegExp(String.raw`^(?: \([^()\n]{1,36}\))?${GAP}`);
 
 function findEarlier(text: string, start: number): Span[] {
   const before = textBefore(text, start);
@@ -31,12 +48,14 @@ function findEarlier(text: string, start: number): Span[] {
 }
 
 function findNext(text: string, end: number): Span | undefined {
-  const gap = matched(GAP_NEXT, textAfter(text, end, 8));
+  const gap = matched(GAP_NEXT, textAfter(text, end, 48));
   if (!gap) return undefined;
   const rest = textAfter(text, end + gap.length);
   const author = matched(AUTHOR_NEXT, rest);
   const name = author || readName(rest);
-  const isName = author ? couldBeName(name) : isFamiliarName(name);
+  // In "Ana Ruiz (Chair), Signe Dahl (HR)", the same brackets mark the same kind of item.
+  const isParallel = gap.includes('(') && name.includes(' ') && rest.startsWith(' (', name.length);
+  const isName = author || isParallel ? couldBeName(name) : isFamiliarName(name);
   return isName && !namesOrganisation('', rest.slice(name.length))
     ? spanAt(end + gap.length, name)
     : undefined;

@@ -21,10 +21,19 @@ function readWords(text: string): Word[] {
   }));
 }
 
+/** A name as written and, unless it is Vietnamese, its first and last words alone. */
+function listNameForms(name: string[]): string[][] {
+  const [first = '', last = ''] = [name[0], name.at(-1)];
+  return name.length < 2 || name.every(isVietnamese) || first.length < 2 || last.length < 2
+    ? [name]
+    : [name, [first, last]];
+}
+
 /** The whole name again, in any case, run together or broken over lines. */
 function findWhole(words: Word[], names: string[][]): Span[] {
   const wholes = new Set(
     names
+      .flatMap(listNameForms)
       .filter((name) => name.join('').length > (name.length > 1 ? 3 : 8))
       .map((name) => name.join(''))
       .filter((whole) => !isVietnamese(whole)),

@@ -16,21 +16,24 @@ import {
 
 export const COMMON_FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES);
 export const GIVEN_NAMES = foldedSet(people.GIVEN_NAMES);
-const FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES, people.OTHER_FAMILY_NAMES);
+export const FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES, people.OTHER_FAMILY_NAMES);
 const VIETNAMESE_GIVEN_NAMES = foldedSet(people.VIETNAMESE_GIVEN_NAMES);
 const WORDS_BEFORE_THI = foldedSet(people.WORDS_BEFORE_THI);
+const OCCUPATIONAL_SURNAMES = foldedSet(people.OCCUPATIONAL_SURNAMES);
 const PLACES = foldedSet(REGIONS);
 
 export const TITLE = String.raw`${anyOf(people.TITLES)}(?:\. ?| )`;
 const TITLES = new RegExp(
-  String.raw`^(?:${TITLE}|(?:Ong|Ba|Thay|Co|Chi|anh|chi|ong|ba|thay|co|chu|bac) (?=[A-Z]))*`,
+  String.raw`^(?:${TITLE}|(?:Ong|Ba|Thay|Co|Chi|anh|chi|ong|ba|thay|co|chu|bac|be) (?=[A-Z]))*`,
 );
-const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St)\.(?= [A-Z])|(?:d'|al-|el-)?[A-Z](?:(?:-|'(?!s\b))?[A-Za-z]){0,40}\b)`;
+const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St|Ng|T[hr])\.(?= [A-Z])|(?:d'|al-|el-)?[A-Z](?:(?:-|'(?!s\b))?[A-Za-z]){0,40}\b)`;
 const CAPITALISED = new RegExp(
-  String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')}) ){0,2}(?:"[A-Z][a-z]+" )?${WORD}){0,7}`,
+  String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')})[ \n]){0,2}(?:"[A-Z][a-z]+" )?${WORD}){0,7}`,
 );
 const ABSTRACT_NOUN =
-  /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|ist|ness|ical|ives?|ance|holders|'ll|'re)$/;
+  /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|(?<!q[uv]|chr)ist|ness|ical|ives?|ance|holders|'ll|'re)$/;
+const PLACE_ENDING =
+  / (?:street|road|avenue|farm|cottage|building|towers?|estate|village|city|county|valley)$/i;
 const LONGEST_NAME = 5;
 
 export function titleLength(text: string): number {
@@ -46,15 +49,20 @@ function isVietnameseName(words: string[]): boolean {
   return ordinary < 0 || words.length < LONGEST_NAME || COMMON_FAMILY_NAMES.has(family);
 }
 
+function hasOccupationalSurname(words: string[]): boolean {
+  return words.length === 2 && GIVEN_NAMES.has(words[0] ?? '') && OCCUPATIONAL_SURNAMES.has(words[1] ?? '');
+}
+
 /** The capitalised words that open the text, up to the first that is known to be no name. */
 export function readName(text: string): string {
   const capitalised = CAPITALISED.exec(text)?.[0];
   if (!capitalised) return '';
   // Among Vietnamese words, "la" and "de" belong to the sentence.
-  const run = isAllVietnamese(capitalised) ? capitalised.replace(/ [a-z].*/, '') : capitalised;
+  const run = isAllVietnamese(capitalised) ? capitalised.replace(/ [a-z][^]*/, '') : capitalised;
   const pieces = run.split(' ');
   const endsClause = !/^ [a-z]/.test(text.slice(run.length));
   if (isVietnameseName(wordsOf(run)) && (endsClause || hasGivenNames(run))) return run;
+  if (hasOccupationalSurname(wordsOf(run))) return run;
   // An everyday phrase may start with the last capital and go on in lower case.
   const words = text.toLowerCase().split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
   const stop = findPhrase(words, ORDINARY);
@@ -68,8 +76,9 @@ export function isPlace(name: string): boolean {
 /** Nothing says that these words are not a name. */
 export function couldBeName(name: string): boolean {
   const words = wordsOf(name);
-  if (words.length === 0 || words.length > LONGEST_NAME + 2 || isPlace(name)) return false;
-  if (isVietnameseName(words)) return true;
+  if (words.length === 0 || words.length > LONGEST_NAME + 2 || isPlace(name) || PLACE_ENDING.test(name))
+    return false;
+  if (isVietnameseName(words) || hasOccupationalSurname(words)) return true;
   if (findPhrase(words, ORDINARY) >= 0 || words.every((word) => word.length < 2)) return false;
   return !words.slice(GIVEN_NAMES.has(words[0] ?? '') ? 2 : 0).some((word) => ABSTRACT_NOUN.test(word));
 }
@@ -81,10 +90,25 @@ export function isFamiliarName(name: string): boolean {
   const [first = '', last = ''] = [words[0], words.at(-1)];
   return (
     isVietnameseName(words) ||
-    GIVEN_NAMES.has(first) ||
-    COMMON_FAMILY_NAMES.has(first) ||
+    (GIVEN_NAMES.has(first) &&
+      (words.length === 2 || !isAllVietnamese(name) || COMMON_FAMILY_NAMES.has(last))) ||
+    (COMMON_FAMILY_NAMES.has(first) &&
+      words.slice(1).some((word) => isVietnamese(word) || GIVEN_NAMES.has(word))) ||
     COMMON_FAMILY_NAMES.has(last)
   );
+}
+
+const PERSONAL_FORM = new RegExp(
+  [
+    String.raw`[a-z] (?:von|van|bint?[ie]?|dos|[A-Z]\.) `,
+    String.raw`[a-z] (?:[A-Z][a-z]{2,}-|O'|Mc)[A-Z][a-z]{2,}$`,
+    String.raw` [A-Z][a-z]{2,}(?:sk[aiy]|wicz|enko|escu|[eo]vic|[eo]va?|sson|dottir|q[uv]ist|poulos|ez)$`,
+  ].join('|'),
+);
+
+/** A particle, a middle initial, a double-barrelled family name or an ending that family names have. */
+export function hasPersonalForm(name: string): boolean {
+  return PERSONAL_FORM.test(name);
 }
 
 /** A Vietnamese name whose family name is rare or left out. */
@@ -95,21 +119,29 @@ export function hasGivenNames(name: string): boolean {
 }
 
 const LANDMARK = new RegExp(String.raw`\b${anyOf(LANDMARKS)} $`);
-const ORGANISATION_LABEL = new RegExp(String.raw`\b${anyOf(ORGANISATION_LABELS)}(?: name)?: $`, 'i');
+const ORGANISATION_LABEL = new RegExp(
+  String.raw`\b${anyOf(ORGANISATION_LABELS)}(?: name)?(?:: |:?\t| \| )$`,
+  'i',
+);
 const PARTNERSHIP = /^ (?:& (?![A-Z][a-z]+,? [A-Z]\.)|Co\b)/;
+
+const CLAUSE_BOUNDARY =
+  /[^A-Za-z&. ]|(?<!St)\.| (?:voi|gap|la|boi|hoac|gui|lien he|xac nhan|gioi thieu|tham khao|tham chieu)(?= )/i;
+
+/** Without accents, the last syllable of a role can read as a landmark: "ung vien", "bep truong". */
+function endsWithRole(clause: string): boolean {
+  const words = wordsOf(clause);
+  return words.length > 1 && [-2, -3].some((start) => ORDINARY.has(words.slice(start).join(' ')));
+}
 
 /** Employers, schools and streets bear people's names: "Dai hoc Ton Duc Thang", "Harold Finch & Partners". */
 export function namesOrganisation(before: string, after: string): boolean {
-  const clause =
-    before
-      .slice(-40)
-      .split(/[^A-Za-z&. ]|(?<!St)\./)
-      .at(-1) ?? '';
+  const clause = before.slice(-40).split(CLAUSE_BOUNDARY).at(-1) ?? '';
   const rest = /^(?:,? (?:Inc|Ltd|LL[CP])\b|(?: [A-Z][\w']*){0,3})/.exec(after)?.[0] ?? '';
   return (
     PARTNERSHIP.test(after) ||
     clause.endsWith('& ') ||
-    LANDMARK.test(clause) ||
+    (LANDMARK.test(clause) && !endsWithRole(clause)) ||
     ORGANISATION_LABEL.test(before) ||
     (/\b[Tt]ruong \w/.test(clause) && !mentions(clause, JOBS)) ||
     mentions(clause, ORGANISATION_PREFIXES) ||

@@ -1,13 +1,20 @@
+import { EPONYMOUS_EMPLOYERS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
 import { buildEmailOwnerTest } from './emailOwner';
-import { findNamesInLinks } from './links';
-import { findAlias, findCompanions } from './nameNeighbours';
+import { findNamesInLinks, findProfileHandles } from './links';
+import { findNameCandidates } from './nameCandidates';
+import { findAlias, findCompanions, findFullForms } from './nameNeighbours';
+import { guessOwner } from './nameOwner';
 import { findRepeats } from './nameRepeats';
 import { findAnnouncedNames, findLabelledNames } from './namesByCue';
 import { findNamesByLayout } from './namesByLayout';
 import { couldBeName, isClosedUpHeading, isFamiliarName, readName, titleLength } from './nameShape';
 import { findInformalNames } from './namesInformal';
 import { findNamesInProse } from './namesInProse';
+import { findNamesInTables } from './namesInTables';
+import { findJoinedNames } from './namesJoined';
+import { findUncapitalisedNames } from './namesUncapitalised';
+import { foldedSet } from './patterns';
 import { isAllVietnamese } from './vocabulary';
 
 interface NameClues {
@@ -15,6 +22,8 @@ interface NameClues {
   likelyName: string;
   emails: string[];
 }
+
+const EMPLOYERS = foldedSet(EPONYMOUS_EMPLOYERS);
 
 function readLikelyName(largest: string): string {
   const text = largest.trim().replace(/\s/g, ' ');
@@ -26,24 +35,40 @@ function readLikelyName(largest: string): string {
 }
 
 export function findNames(text: string, { isCv, likelyName, emails }: NameClues): Span[] {
-  const ownsEmail = buildEmailOwnerTest(emails);
+  const ownsEmail = buildEmailOwnerTest([...emails, ...(isCv ? findProfileHandles(text) : [])]);
   const textOf = ({ start, end }: Span): string => text.slice(start, end);
   // The largest text of a job ad is its title or its employer.
   const largest = isCv ? readLikelyName(likelyName) : '';
   const labelled = findLabelledNames(text);
-  const inProse = findNamesInProse(text, ownsEmail);
+  const candidates = findNameCandidates(text);
+  const inProse = findNamesInProse(candidates, ownsEmail);
   // Further down, such a name may be a referee's.
   const isOwnerKnown =
     largest !== '' ||
     [...labelled, ...inProse.filter((span) => ownsEmail(textOf(span)))].some(
       ({ start }) => start < text.length / 3,
     );
-  const found = [
+  // A known employer's name is a person's only when it matches an e-mail or opens a CV.
+  const inferred = [...inProse, ...findNamesByLayout(text, { isCv, ownsEmail, isOwnerKnown })].filter(
+    (span) =>
+      !EMPLOYERS.has(textOf(span).toLowerCase()) ||
+      ownsEmail(textOf(span)) ||
+      (isCv && span.start === text.search(/\w/)),
+  );
+  const direct = [
     ...labelled,
-    ...inProse,
+    ...inferred,
     ...findAnnouncedNames(text),
     ...findInformalNames(text),
-    ...findNamesByLayout(text, { isCv, ownsEmail, isOwnerKnown }),
+    ...(isCv ? findJoinedNames(text, ownsEmail) : []),
+    ...findNamesInTables(text),
+    ...findUncapitalisedNames(text, ownsEmail),
+  ];
+  const people = candidates.filter(({ name }) => !EMPLOYERS.has(name.toLowerCase()));
+  const found = [
+    ...direct,
+    ...findFullForms(text, people, direct),
+    ...(isCv && !isOwnerKnown ? guessOwner(text, people, direct, ownsEmail) : []),
   ].flatMap((span) => [span, ...findAlias(text, span)]);
   const names = [...new Set([largest, ...found.map(textOf)])];
   const repeats = findRepeats(text, names);

@@ -48,8 +48,10 @@ function isLikelyPerson(mention: CuedMention): boolean {
   if (isFamiliarName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
   if (/^(?:gap|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
   if (!name.includes(' ')) {
-    // One capitalised word may only open a sentence, so the contact must come right after it.
-    return /[a-z]/.test(name) && REACHED_AT.test(after);
+    // One capitalised word may only open a sentence, so it needs a contact right after it or "I'm" before it.
+    return (
+      /[a-z]/.test(name) && (REACHED_AT.test(after) || (/^i'm /i.test(cue) && /^(?:,| from )/.test(after)))
+    );
   }
   const isShapedLikeName =
     !isAllVietnamese(name) || (/:|^(?:hi|hello|dear) /i.test(cue) && hasGivenNames(name));
@@ -77,7 +79,12 @@ const FALSE_KIN_TITLE = new RegExp(String.raw`\b${anyOf(people.FALSE_KIN_TITLES)
 /** With a capital, a kin title may open any sentence or sit inside a name, as in Ho Chi Minh. */
 function followsKinTitle(mention: CuedMention): boolean {
   const { before, cue, name, after } = mention;
-  if (!isAllVietnamese(name) || FALSE_KIN_TITLE.test(before.slice(-10) + cue) || isPlace(cue + name))
+  const isForeignFullName = /^(?:ong|ba) /i.test(cue) && /[a-z] [A-Z]/.test(name) && isPerson(mention);
+  if (
+    !(isAllVietnamese(name) || isForeignFullName) ||
+    FALSE_KIN_TITLE.test(before.slice(-10) + cue) ||
+    isPlace(cue + name)
+  )
     return false;
   if (KIN_TITLES.has(cue.trim())) return true;
   // A degree is usually followed by its subject: "Bac si Nhi khoa", "Thac si Luat".
@@ -106,6 +113,15 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
   [cuePattern(people.INTRODUCTIONS), isPerson],
   [cuePattern(people.PERSON_CUES), isLikelyPerson],
   [labelPattern(anyOf(people.PERSON_LABELS)), followsPersonLabel],
+  [
+    /^(?:Hi|Hello|Hey|Dear|Kia ora) (?!All|Every|There|Folks|Guys|Friends|Colleagues|Sirs?\b)/gm,
+    (mention) => isPerson(mention) && /^[,!\n]/.test(mention.after),
+  ],
+  [
+    /(?:\b(?:[Mm]y|[Oo]ur|[Hh]is|[Hh]er)(?: old| former| late| elder| younger)? |\()(?:son|daughter|wife|husband|mum|mother|dad|father|sister|brother|aunt|uncle|cousin|niece|nephew|neighbou?r|boss),? /g,
+    isPerson,
+  ],
+  [cuePattern(people.UNAMBIGUOUS_NAME_LABELS, String.raw`(?:\(s\))? `), isPerson],
   [/\b(?:I|Toi), /g, (mention) => isPerson(mention) && mention.after.startsWith(',')],
   [
     cuePattern(people.SIGN_OFFS, String.raw`(?:[,.!:)]\s|\n)(?:\([^()\n]{1,40}\)\n){0,2}`),

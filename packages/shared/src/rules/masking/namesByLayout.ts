@@ -18,6 +18,7 @@ import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, wordsOf } from './vo
 const TOP_LINES = 8;
 const CONTACT_NEXT = new RegExp(String.raw`^[\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\s?)?${CONTACT}`);
 const CONTACT_IN_BLOCK = new RegExp(String.raw`^(?:.*\n){0,3}.*${CONTACT}`);
+const CONTACT_IN_LINE = new RegExp(`^.*${CONTACT}`);
 const AFTER_PHONE = new RegExp(String.raw`${MARKS.PHONE} ?(?:\(|- )$`);
 const DATE_RANGE = /\b(?:19|20)\d\d ?(?:-|to|den) ?(?:(?:\w{1,9}[ /])?(?:19|20)\d\d|now|present|nay)\b/i;
 const PAGE_FURNITURE = /^[ |,/-]{1,3}(?:cv|resume|curriculum vitae|(?:page|trang|p\.) ?\d+)\b/i;
@@ -45,6 +46,7 @@ function isContactPerson(field: NameField): boolean {
   if (startsCell(before) && CONTACT_NEXT.test(after) && isFamiliarName(name) && hasGivenNames(name))
     return true;
   if ((section !== 'referees' && !CONTACT_IN_BLOCK.test(after)) || !isFullName(name)) return false;
+  if (section !== 'referees' && isInJobEntry(field) && !CONTACT_IN_LINE.test(after)) return false;
   const separator = matched(/\b\W*$/, before);
   const previous =
     before
@@ -53,7 +55,7 @@ function isContactPerson(field: NameField): boolean {
       .at(-1) ?? '';
   const followsJob = mentions(previous, JOBS) && /^[\s|,]*$/.test(separator);
   const hasDetails = precedesJob(field) || CONTACT_NEXT.test(after);
-  if (isFamiliarName(name)) return !followsJob || hasDetails;
+  if (isFamiliarName(name)) return (!followsJob && !separator.includes(';')) || hasDetails;
   if (followsJob) return false;
   if (line > 0 && REACHED_AT.test(matched(/^.*/, after))) return true;
   if (!startsCell(before) && !separator.includes(':')) return false;
@@ -80,12 +82,40 @@ function isSignature(field: NameField): boolean {
   const { name, before, after, line } = field;
   if (line < 2 || !isFullName(name)) return false;
   const label = matched(/\n[\w ]{1,30}: $/, before);
-  if (mentions(label.split(' ').slice(-2).join(' '), JOBS) || /\b(?:nguoi|gui)\b/i.test(label)) return true;
+  if (
+    mentions(
+      label
+        .replace(/ of .*/, ': ')
+        .split(' ')
+        .slice(-2)
+        .join(' '),
+      JOBS,
+    ) ||
+    /\b(?:nguoi|gui)\b/i.test(label)
+  )
+    return true;
   if (line < 3 || !startsCell(before)) return false;
   const linesLeft = after.split('\n').length - 2;
   if (after === '\n' && isFamiliarName(name) && wordsOf(name).length > 2 && hasGivenNames(name)) return true;
   return (
     precedesJob(field) && !isDated(field) && (isFamiliarName(name) || (linesLeft < 3 && after.endsWith('\n')))
+  );
+}
+
+/** A Vietnamese letter ends with the signer's post in capitals, then their name. */
+function isBelowSignerPost({ name, before, after }: NameField): boolean {
+  if (after !== '\n' || !name.includes(' ')) return false;
+  return isAllVietnamese(name) && mentions(matched(/\n[A-Z. ]+\n$/, before), JOBS);
+}
+
+/** "ring me (Dorota) on [PHONE]" */
+function isInBracketsBeforeContact({ name, before, after }: NameField): boolean {
+  const isName = GIVEN_NAMES.has(name.toLowerCase()) || hasGivenNames(name) || /\bme \($/.test(before);
+  return (
+    isName &&
+    /\b[a-z]+ \($/.test(before) &&
+    after.startsWith(')') &&
+    REACHED_AT.test(matched(/^.*/, after.slice(1)))
   );
 }
 
@@ -162,6 +192,7 @@ export function findNamesByLayout(text: string, { isCv, isOwnerKnown, ownsEmail 
     ...(owner ? [owner] : []),
     ...(isCv ? findWrappedOwner(text, ownsEmail) : []),
     ...fields.filter(isCv ? isInFooter : isSignature),
+    ...fields.filter((field) => isBelowSignerPost(field) || isInBracketsBeforeContact(field)),
     ...fields.filter(isContactPerson).filter(isNotEmployer),
   ];
 }

@@ -1,9 +1,8 @@
-import { COMMON_FAMILY_NAMES, VIETNAMESE_GIVEN_NAMES } from '../../content/masking/people';
 import type { Span } from '../text';
 import { CONTACT, REACHED_AT } from './layout';
 import { type Mention, readMention } from './mention';
 import { couldBeName, GIVEN_NAMES, hasGivenNames, isFamiliarName, namesOrganisation } from './nameShape';
-import { anyOf, MARKS, spanAt } from './patterns';
+import { MARKS, spanAt } from './patterns';
 import { isAllVietnamese, mentions, ORGANISATION_SUFFIXES } from './vocabulary';
 
 const PHONE_OR_EMAIL = `[${MARKS.PHONE}${MARKS.EMAIL}]`;
@@ -35,8 +34,8 @@ function isContactName(mention: Mention): boolean {
   );
 }
 
-const LOWER_CASE_NAME = String.raw`(?!(?:tiet|nhanh|anh|chi|em|qua|goi|lh|nhe|nha|mail)\b)([a-z]+(?: [a-z]+)??)`;
-const LOWER_CASE_TITLE = String.raw`(?:anh|chi|mr|ms|mrs|gap|(?<=(?:lh|he|zalo|goi|gap|ib|hoac) |\()(?:[ace]|em|co|chu))\.? `;
+const LOWER_CASE_NAME = String.raw`(?!(?:tiet|nhanh|anh|chi|em|qua|goi|lh|nhe|nha|mail|hoac|theo|so|sdt|zalo)\b)([a-z]+(?: [a-z]+)??)`;
+const LOWER_CASE_TITLE = String.raw`(?:anh|(?<![Dd]ia )chi|mr|ms|mrs|gap|(?<=(?:lh|he|zalo|goi|gap|ib|hoac) |\()(?:[ace]|em|co|chu))\.? `;
 const NAME_THEN_CONTACT = new RegExp(
   String.raw`\b(${LOWER_CASE_TITLE})${LOWER_CASE_NAME}(?: (?:qua|so|sdt|dt|zalo)){0,2}[ :(-]{1,3}${CONTACT}`,
   'g',
@@ -45,20 +44,10 @@ const PHONE_THEN_NAME = new RegExp(
   String.raw`(${MARKS.PHONE}[ ,(-]{1,3}(?:gap )?${LOWER_CASE_TITLE})${LOWER_CASE_NAME}(?= nh[ae]\b| de |[^\w ]|$)`,
   'g',
 );
-const INTRODUCTION_THEN_NAME = new RegExp(
-  String.raw`\b((?:ten|(?:ten|em|toi|minh) la) )(${anyOf(COMMON_FAMILY_NAMES)}(?: ${anyOf(VIETNAMESE_GIVEN_NAMES)}\b){1,3})`,
-  'gi',
-);
-const POSSESSIVE_THEN_NAME = /\b(my (?:name is|[a-z]+) )(([a-z]+)(?: (?!will |would |from )[a-z]{4,})?)\b/g;
 
-/** With no capitals, only the words around a name mark it: "lh chi huong 0933 …", "my manager ruth kerr". */
+/** With no capitals, only the words around a name mark it: "lh chi huong 0933 …". */
 function findLowerCaseNames(text: string): Span[] {
-  const matches = [
-    ...text.matchAll(NAME_THEN_CONTACT),
-    ...text.matchAll(PHONE_THEN_NAME),
-    ...text.matchAll(INTRODUCTION_THEN_NAME),
-    ...[...text.matchAll(POSSESSIVE_THEN_NAME)].filter(({ 3: givenName = '' }) => GIVEN_NAMES.has(givenName)),
-  ];
+  const matches = [...text.matchAll(NAME_THEN_CONTACT), ...text.matchAll(PHONE_THEN_NAME)];
   return matches.flatMap(({ 1: cue = '', 2: name = '', index }) =>
     couldBeName(name) ? [spanAt(index + cue.length, name)] : [],
   );

@@ -1,4 +1,10 @@
-import { CODE_LABELS, CURRENCIES, DIGIT_WORDS, PHONE_LABELS } from '../../content/masking/contacts';
+import {
+  CODE_LABELS,
+  CURRENCIES,
+  DIGIT_WORDS,
+  JOB_CODE_LABELS,
+  PHONE_LABELS,
+} from '../../content/masking/contacts';
 import type { Span } from '../text';
 import { anyOf, MARKS, spanAt, spansOf, textAfter, textBefore } from './patterns';
 
@@ -39,6 +45,7 @@ function endsWithLabel(labels: string[]): RegExp {
 
 const PHONE_LABEL = endsWithLabel(PHONE_LABELS);
 const CODE_LABEL = endsWithLabel(CODE_LABELS);
+const JOB_CODE_LABEL = endsWithLabel(JOB_CODE_LABELS);
 const SHORT_LABEL =
   /(?:☎|(?<![\w/])[tmpc] ?[:.]|[\n\t|] ?(?:[tmp]|home|work|office|day|daytime|evening|direct))[\s:]{0,2}$/i;
 const IN_BRACKETS = /^\([2-9]\d{2,3} \d(?!000)\d{3}\)/;
@@ -65,8 +72,11 @@ const TAX_CODE_LABEL = /\b(?:mst|thue|nghiep|dkkd|gpkd|so) $/i;
 function isCode(number: string, before: string): boolean {
   // With no colon, "VAT" or "account" may only be the last word before a mobile number.
   if (MOBILE.test(number) && /\w $/.test(before) && !TAX_CODE_LABEL.test(before)) return false;
+  if (JOB_CODE_LABEL.test(before)) return true;
   return (
-    /^(?!\d{3,4}-\d{3}-\d{3,4}$)[\d-]+$/.test(number) && /[\w:#.] ?$/.test(before) && CODE_LABEL.test(before)
+    /^(?!\d{3,4}-\d{3}-\d{3,4}$)[\d-]+$/.test(number) &&
+    /[\w:#.](?:[ \t]| \| )?$/.test(before) &&
+    CODE_LABEL.test(before)
   );
 }
 
@@ -125,7 +135,8 @@ function readPhone(before: string, text: string): string | undefined {
 function isInsideCode(before: string, rest: string): boolean {
   return (
     /^(?!0[35789]\d(?:[ .]?\d){7}\b)\d/.test(rest) &&
-    /(?:\d[.,/-]|\b[A-Z]{2,5}-)$/.test(before) &&
+    (/(?:\d[.,/-]|\b[A-Z]{2,5}-)$/.test(before) ||
+      (/\b[A-Z]{2,4}$/.test(before) && /^(?!84)[1-9]\d{6}/.test(rest))) &&
     !PHONE_LABEL.test(before)
   );
 }

@@ -1,4 +1,6 @@
+import { FIELD_LABELS, REFEREE_HEADINGS, SECTION_HEADINGS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
+import { anyOf } from './patterns';
 
 /**
  * The text as the rules read it: no accents, one kind of dash, quote, bullet and line end, a tab for a
@@ -70,9 +72,46 @@ function shrinkGap(gap: string): string {
   return (gap.includes('\n') ? '\n' : isWide ? '\t' : ' ').padEnd(gap.length, DROPPED);
 }
 
+/** What forms and data files put between a label and its value: `name = "…"`, `"name": "…"`, `Name ..... …`. */
+const LABEL_SEPARATOR = /(?<=[A-Za-z).])(?: ?= ?"?|": ?"?|: "|\{|:? ?[._]{4,80} ?)(?=[\w+(])/g;
+/** What stands between two cells in place of a bullet: an HTML tag, a closing brace, an arrow or a tilde. */
+const CELL_SEPARATOR = /<\/?[a-z][a-z\d]{0,11} ?\/?>|\}|(?<= )(?:~|[-=>]>|\/\/|::)(?= )/g;
+
+function unifySeparators(text: string): string {
+  return text
+    .replace(/\}\{/g, ` ${DROPPED}`)
+    .replace(LABEL_SEPARATOR, ({ length }) => ': '.slice(0, length).padEnd(length, DROPPED))
+    .replace(CELL_SEPARATOR, ({ length }) => '|'.padEnd(length, DROPPED));
+}
+
+const LINE_OPENER = anyOf(FIELD_LABELS, SECTION_HEADINGS, REFEREE_HEADINGS, [
+  'name',
+  'email',
+  'phone',
+  'mobile',
+  'address',
+  'sđt',
+]);
+const JOINED_LINE = new RegExp(
+  String.raw`(?:[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]))(?=${LINE_OPENER}(?::| [A-Z\d+]))`,
+  'g',
+);
+
+/** Puts back the line end that a paste dropped before a label or a heading: "Jane DoePhone: …". */
+function restoreLineEnds({ text, sources }: PlainText): PlainText {
+  const indexes = new Set(Array.from(text.matchAll(JOINED_LINE), ({ index }) => index));
+  if (indexes.size === 0) return { text, sources };
+  return {
+    text: text.replace(JOINED_LINE, '$&\n'),
+    sources: sources.flatMap((source, index) => (indexes.has(index) ? [source, source] : [source])),
+  };
+}
+
 export function toPlainText(original: string): PlainText {
-  const { text, sources } = foldCharacters(original);
-  const flagged = text.replace(LETTER_SPACED, closeUp).replace(/\s{2,}/g, shrinkGap);
+  const { text, sources } = restoreLineEnds(foldCharacters(original));
+  const flagged = unifySeparators(text)
+    .replace(LETTER_SPACED, closeUp)
+    .replace(/\s{2,}/g, shrinkGap);
   return {
     text: flagged.replace(ACCENTS, ''),
     sources: sources.filter((_, index) => flagged[index] !== DROPPED),

@@ -13,6 +13,7 @@ export const NEVER_PLACES = foldedSet(
   lists.REFEREE_HEADINGS,
   lists.FIELD_LABELS,
   lists.JOB_WORDS,
+  lists.JOB_WORDS.filter((word) => word.length > 4 && !word.includes(' ')).map((word) => `${word}s`),
   lists.ORGANISATION_PREFIXES,
   lists.ORGANISATION_SUFFIXES,
   lists.CREDENTIALS,
