@@ -50,6 +50,15 @@ test('before the seventh day, what has come up is noticed and is no pattern', ()
   expect(findings).toMatchObject({ daysToGo: 3, patterns: [], noticed: [{ tag: 'overload', count: 4 }] });
 });
 
+test('noticed tags are ordered by count, and then by recency', () => {
+  const { noticed } = find(
+    logged([9], ['overload']),
+    logged([0], ['mistake']),
+    logged([8, 8], ['criticism']),
+  );
+  expect(tagsIn(noticed)).toEqual(['criticism', 'mistake', 'overload']);
+});
+
 test('of two patterns as frequent, the one with the lower mood comes first, and then the more recent', () => {
   const quiet = logged(range(10, 15), [], 4);
   expect(

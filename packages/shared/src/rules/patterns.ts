@@ -29,7 +29,7 @@ export interface Findings {
   daysToGo: number;
   /** What matters most comes first. */
   patterns: Recurrence[];
-  /** What has come up without being a pattern. */
+  /** Tags that occur without being a pattern, in descending order of `count`. */
   noticed: Recurrence[];
   /** What weighed on the 30 days before and is a pattern no longer. */
   eased: Recurrence[];
@@ -61,6 +61,7 @@ export function findPatterns(entries: readonly Logged[], daysEverLogged: number,
     else if (daysToGo === 0 && trend === 'eased' && !isLifting(tag)) findings.eased.push(recurrence);
     else if (count > 0) findings.noticed.push(recurrence);
   }
+  findings.noticed.sort((a, b) => b.count - a.count);
   return findings;
 }
 
