@@ -25,7 +25,7 @@ export const NURSE: Story = {
         eventType: 'workload',
         title: 'Một mình hai phòng khám',
         moment:
-          'Đầu giờ chị Hạnh hỏi: "Em coi luôn phòng 5 được không?". Mình đáp "Dạ được" theo thói quen. Tới trưa thì hồ sơ chất thành chồng, mình chạy qua chạy lại, hộp cơm để tới ba giờ chiều vẫn còn nguyên.',
+          'Đầu giờ chị Hạnh hỏi: "Em coi luôn phòng 5 được không?" Mình đáp "Dạ được" theo thói quen. Tới trưa thì hồ sơ chất thành chồng, mình chạy qua chạy lại, hộp cơm để tới ba giờ chiều vẫn còn nguyên.',
         values: ['quality', 'balance'],
         valueNote: 'Mình muốn mỗi người bệnh được dặn dò tử tế trước khi ra về.',
         takeaway:
@@ -139,7 +139,7 @@ export const NURSE: Story = {
         moment:
           'Mình lấy ven cho một cụ bà hai lần chưa được, tay bắt đầu run. Chị Hạnh bước tới, không giành kim, chỉ chườm ấm tay cụ rồi nói nhỏ: "Em thử lại chỗ này". Lần thứ ba thì được.',
         values: ['trust', 'growth'],
-        takeaway: 'Lần tới gặp ven khó, mình sẽ chườm ấm và dừng một nhịp thở trước khi làm.',
+        takeaway: 'Lần tới gặp ven khó, mình sẽ chườm ấm và hít thở một nhịp trước khi làm.',
         tried: 'Thử với một bác chạy thận, được ngay lần đầu.',
       },
     ],

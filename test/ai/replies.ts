@@ -59,11 +59,11 @@ const en = {
 };
 
 const vi: typeof en = {
-  chat: 'Mình đã xem trước những ngày khó khăn nhất của bạn, được dẫn ở bên dưới. Khi đặt cạnh nhau, chúng cho thấy điều đang đè nặng lên bạn rõ hơn từng ngày riêng lẻ.\n\nKhi đọc lại, bạn hãy tìm khoảnh khắc khiến mỗi ngày trở nên nặng nề. Lần tới gặp khoảnh khắc ấy, hãy nói sớm điều bạn cần thay vì gánh một mình.',
+  chat: 'Mình bắt đầu từ những ngày khó khăn nhất của bạn, có ghi chép kèm bên dưới. Đọc liền các ngày ấy, bạn sẽ thấy rõ hơn điều gì đang làm mình nặng lòng.\n\nBạn thử tìm xem mỗi hôm bắt đầu nặng nề từ lúc nào. Lần sau gặp lúc như vậy, hãy nói sớm điều bạn cần thay vì gánh một mình.',
   workload: {
     name: 'Việc nhiều hơn thời gian',
     detail:
-      'Những ngày này, thời gian của bạn bị các yêu cầu bên ngoài chi phối, còn rất ít chỗ cho kế hoạch riêng.',
+      'Những ngày này, bạn phải chạy theo yêu cầu của người khác, chẳng còn mấy thời gian cho việc đã định.',
   },
   people: {
     name: 'Những cuộc trò chuyện khó quên',
@@ -71,16 +71,16 @@ const vi: typeof en = {
   },
   self: {
     name: 'Đòi hỏi nhiều ở bản thân',
-    detail: 'Những ngày này, áp lực chuyển thành sự hoài nghi, lo lắng hoặc mệt mỏi.',
+    detail: 'Những ngày này, áp lực khiến bạn nghi ngờ bản thân, lo lắng hoặc mệt mỏi.',
   },
   low: { name: 'Mệt mỏi', detail: 'Đây là những ngày tâm trạng của bạn xuống thấp nhất.' },
   even: {
     name: 'Giữ được nhịp',
     detail: 'Những ngày này không làm bạn kiệt sức, cũng không khiến bạn phấn chấn.',
   },
-  high: { name: 'Hài lòng', detail: 'Những ngày này diễn ra tốt đẹp. Hãy để ý xem chúng có điểm gì chung.' },
+  high: { name: 'Hài lòng', detail: 'Những ngày này diễn ra tốt đẹp. Bạn thử để ý xem có điểm gì chung.' },
   struggle:
-    'Có vẻ bạn nhận ra áp lực từ sớm nhưng lại nói ra khá muộn. Lúc đó không còn nhiều điều để thương lượng, nên bạn tự gánh phần còn thiếu và bước vào ngày hôm sau với ít sức hơn.',
+    'Có vẻ bạn nhận ra áp lực từ sớm nhưng lại nói ra khá muộn. Lúc đó đã khó thương lượng, nên bạn tự gánh phần còn thiếu và hôm sau lại đuối hơn.',
   actions: [
     {
       name: 'Báo rủi ro sớm',
@@ -93,7 +93,7 @@ const vi: typeof en = {
     },
     {
       name: 'Chủ động khép lại ngày làm việc',
-      reason: 'Một điểm dừng rõ ràng giúp ngày khó khăn không kéo sang hôm sau.',
+      reason: 'Dừng việc dứt khoát thì cái mệt hôm nay không kéo sang hôm sau.',
       steps: [
         'Chọn giờ về ngay khi bắt đầu ngày làm việc.',
         'Dành năm phút cuối để ghi việc đầu tiên của ngày mai.',
@@ -106,13 +106,13 @@ const vi: typeof en = {
     'Quan sát một đồng nghiệp làm tốt và ghi lại một điều họ làm.',
     'Chọn một tình huống nhẹ nhàng hôm nay để thử.',
     'Sau đó, dành hai phút ghi lại điều đã xảy ra.',
-    'Hỏi một người bạn tin tưởng xem họ nhận thấy gì.',
+    'Hỏi một người đáng tin xem họ nhận thấy gì.',
     'Thử lại trong một tình huống quan trọng hơn một chút.',
   ],
   jd: 'Vị trí này cần một người theo được công việc từ đầu đến cuối, phối hợp tốt với các nhóm khác và giải thích rõ các quyết định.',
-  cv: 'CV này trình bày kinh nghiệm của bạn rõ ràng. Nó sẽ thuyết phục hơn nếu mỗi vị trí có một kết quả cụ thể.',
+  cv: 'CV này trình bày kinh nghiệm của bạn rõ ràng. Hồ sơ sẽ thuyết phục hơn nếu mỗi vị trí có một kết quả cụ thể.',
   fit: (skills) =>
-    `Kỹ năng mạnh nhất của bạn là ${skills}. Hãy nêu chúng trước và chuẩn bị một câu chuyện ngắn cho mỗi kỹ năng. Với yêu cầu bạn chưa có, hãy nói bạn sẽ học bằng cách nào.`,
+    `Kỹ năng mạnh nhất của bạn là ${skills}. Hãy nêu những thế mạnh này trước, mỗi kỹ năng kèm một câu chuyện ngắn. Với yêu cầu bạn chưa đáp ứng, hãy nói bạn sẽ học bằng cách nào.`,
   noSkills: 'Bạn chưa thêm kỹ năng nào. Hãy thêm vài kỹ năng trong Hành trình để xem mức độ phù hợp.',
   talkingPoints: [
     'Kể về một lần bạn hoàn thành công việc dưới áp lực, và điều bạn đã chọn gác lại.',

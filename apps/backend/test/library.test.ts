@@ -50,7 +50,7 @@ describe('listing', () => {
       type: 'audio',
       titleVi: 'Triều xuống',
       titleEn: 'Low tide',
-      descriptionVi: 'Sóng chậm rãi vỗ vào một bãi biển vắng.',
+      descriptionVi: 'Sóng vỗ chầm chậm trên bãi biển vắng.',
       descriptionEn: 'Slow waves on an empty beach.',
       cover: 'sun-over-waves',
       url: '/library/low-tide/file',

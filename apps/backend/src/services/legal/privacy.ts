@@ -44,15 +44,15 @@ export const PRIVACY: LegalText = {
       ],
       [
         'Dữ liệu nằm ở đâu',
-        'Trên thiết bị của bạn, và trên máy chủ của chúng tôi để đồng bộ. Dữ liệu không được mã hóa đầu cuối, nên về mặt kỹ thuật người vận hành máy chủ có thể đọc được. Chúng tôi chỉ dùng dữ liệu để cung cấp ứng dụng. Địa chỉ email được chuyển cho nhà cung cấp dịch vụ thư để gửi mã đăng nhập.',
+        'Trên thiết bị của bạn, và trên máy chủ của chúng tôi để đồng bộ. Dữ liệu không được mã hóa đầu cuối, nên về mặt kỹ thuật người vận hành máy chủ có thể đọc được. Chúng tôi chỉ dùng dữ liệu để vận hành ứng dụng. Địa chỉ email được chuyển cho nhà cung cấp dịch vụ thư để gửi mã đăng nhập.',
       ],
       [
         'Tính năng AI',
-        `Không có gì được gửi đến nhà cung cấp AI cho đến khi bạn đồng ý và yêu cầu. Khi đó, trợ lý và phần phân tích gửi các ghi chép trong ${AI_CONTEXT_DAYS} ngày gần nhất cùng đoạn trò chuyện gần đây. Phần gợi ý bước gửi tên chủ đề. Phần đọc tài liệu gửi danh sách kỹ năng và văn bản đã che mà bạn xác nhận; tệp gốc không bao giờ rời khỏi thiết bị.`,
+        `Dữ liệu chỉ được gửi đến nhà cung cấp AI khi bạn đã đồng ý và yêu cầu. Khi đó, trợ lý và phần phân tích gửi các ghi chép trong ${AI_CONTEXT_DAYS} ngày gần nhất cùng đoạn trò chuyện gần đây. Phần gợi ý các bước gửi tên chủ đề. Phần đọc JD và CV gửi danh sách kỹ năng và nội dung đã che thông tin cá nhân, sau khi bạn xác nhận; tệp gốc không bao giờ rời khỏi thiết bị.`,
       ],
       [
-        'Báo cáo sự cố',
-        'Báo cáo sự cố gồm loại lỗi, vị trí lỗi trong mã nguồn, phiên bản ứng dụng và nền tảng. Báo cáo không chứa nội dung bạn viết và không gắn với tài khoản. Để hạn chế lạm dụng, chúng tôi giữ một dạng đã xáo trộn của địa chỉ IP trong khoảng một giờ.',
+        'Báo cáo sự cố và nhật ký hệ thống',
+        'Báo cáo sự cố gồm loại lỗi, vị trí lỗi trong mã nguồn, phiên bản ứng dụng và nền tảng. Báo cáo không chứa nội dung bạn viết và không gắn với tài khoản. Để hạn chế lạm dụng, chúng tôi lưu địa chỉ IP của bạn ở dạng đã xáo trộn trong khoảng một giờ.',
       ],
       [
         'Xuất và xóa dữ liệu',

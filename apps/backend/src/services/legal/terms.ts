@@ -35,19 +35,19 @@ export const TERMS: LegalText = {
     sections: [
       [
         'Tài khoản của bạn',
-        'Khi dùng Desktide, bạn đồng ý với các điều khoản này. Mỗi tài khoản dành cho một người. Ai đọc được email của bạn cũng có thể đăng nhập thay bạn, vì vậy hãy giữ hộp thư an toàn.',
+        'Khi dùng Desktide, bạn đồng ý với các điều khoản này. Mỗi tài khoản dành cho một người. Ai đọc được email của bạn cũng có thể đăng nhập vào tài khoản của bạn, vì vậy hãy giữ hộp thư an toàn.',
       ],
       [
         'Nội dung bạn viết',
-        'Những gì bạn viết thuộc về bạn. Bạn cho phép chúng tôi lưu trữ và xử lý nội dung đó chỉ để cung cấp ứng dụng. Hãy lưu ý quy định của nơi làm việc trước khi ghi lại thông tin mật.',
+        'Những gì bạn viết thuộc về bạn. Bạn cho phép chúng tôi lưu trữ và xử lý nội dung đó chỉ để vận hành ứng dụng. Hãy lưu ý quy định của nơi làm việc trước khi ghi lại thông tin mật.',
       ],
       [
         'Premium',
-        'Premium là gói đăng ký theo tháng hoặc năm, do cửa hàng ứng dụng thu phí theo mức giá hiển thị trước khi mua. Gói tự động gia hạn, trừ khi bạn hủy trong cửa hàng ít nhất 24 giờ trước khi hết kỳ. Việc hoàn tiền do cửa hàng xử lý. Xóa tài khoản không hủy gói đăng ký. Khi Premium kết thúc, bạn vẫn giữ mọi thứ đã viết.',
+        'Premium là gói đăng ký theo tháng hoặc năm, do cửa hàng ứng dụng thu phí theo mức giá hiển thị trước khi mua. Gói tự động gia hạn, trừ khi bạn hủy trong cửa hàng ít nhất 24 giờ trước khi hết kỳ. Việc hoàn tiền do cửa hàng xử lý. Việc xóa tài khoản không hủy gói đăng ký. Khi Premium hết hạn, bạn vẫn giữ mọi thứ đã viết.',
       ],
       [
         'Không thay thế tư vấn chuyên môn',
-        'Các tình huống lặp lại, bài tự đánh giá và câu trả lời của AI chỉ giúp bạn nhìn lại và có thể sai. Đó không phải là tư vấn y tế, tâm lý, pháp lý hay nghề nghiệp.',
+        'Những điều lặp lại, bài tự đánh giá và câu trả lời của AI chỉ giúp bạn nhìn lại và có thể sai. Đó không phải là tư vấn y tế, tâm lý, pháp lý hay nghề nghiệp.',
       ],
       [
         'Sử dụng hợp lý',

@@ -2,7 +2,7 @@ export const ai = {
   consent: {
     title: 'Trước khi dùng AI',
     message:
-      'Khi bạn yêu cầu, Desktide gửi những nội dung sau đến nhà cung cấp AI. Bạn có thể tắt trong Cài đặt.',
+      'Khi bạn yêu cầu, Desktide gửi những nội dung sau đến nhà cung cấp AI. Bạn có thể tắt AI trong Cài đặt.',
     entries: {
       title: 'Trợ lý và phân tích',
       detail: 'Các ghi chép đã lưu trong {{days}} ngày qua và đoạn trò chuyện gần đây. Không gửi bản nháp.',
@@ -10,7 +10,8 @@ export const ai = {
     steps: { title: 'Gợi ý các bước', detail: 'Chỉ tên chủ đề.' },
     documents: {
       title: 'Đọc JD và CV',
-      detail: 'Kỹ năng của bạn và văn bản đã che mà bạn xác nhận. Không gửi tệp gốc.',
+      detail:
+        'Kỹ năng của bạn và nội dung đã che thông tin cá nhân, sau khi bạn xác nhận. Không gửi tệp gốc.',
     },
     agree: 'Đồng ý và tiếp tục',
     decline: 'Để sau',
@@ -19,7 +20,7 @@ export const ai = {
   },
   reading: 'Đang đọc ghi chép của bạn',
   sources: {
-    title: 'Ghi chép đã dùng',
+    title: 'Ghi chép AI đã dùng',
     link_other: 'Dựa trên {{count}} ghi chép',
     deleted_other: '{{count}} ghi chép đã bị xóa sau đó',
   },

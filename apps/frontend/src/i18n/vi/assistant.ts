@@ -2,7 +2,7 @@ export const assistant = {
   title: 'Trợ lý AI',
   welcome: {
     title: 'Hỏi nhật ký của bạn',
-    text: 'Trợ lý trả lời từ ghi chép của bạn trong {{days}} ngày qua, và cho biết đã dựa vào ghi chép nào.',
+    text: 'Trợ lý trả lời dựa trên những gì bạn viết trong {{days}} ngày qua, kèm các ghi chép đã dùng.',
   },
   startersTitle: 'Bạn thử hỏi',
   starters: {

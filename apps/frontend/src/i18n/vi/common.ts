@@ -56,6 +56,6 @@ export const common = {
   },
   openFailed: {
     title: 'Chưa mở được nhật ký',
-    text: 'Chưa có gì bị xóa. Bạn kiểm tra xem máy còn chỗ trống không rồi thử lại nhé.',
+    text: 'Không có gì bị xóa. Bạn kiểm tra xem máy còn dung lượng không rồi thử lại nhé.',
   },
 };

@@ -8,7 +8,7 @@ export const exporting = {
     review: {
       name: 'Cho kỳ đánh giá',
       detail:
-        'Bài suy ngẫm, cột mốc, chủ đề đã xong, điểm tự đánh giá và kỹ năng. Không kèm tâm trạng, nhãn hay ghi nhanh.',
+        'Bài suy ngẫm, cột mốc, chủ đề đã hoàn thành, điểm tự đánh giá và kỹ năng. Không kèm tâm trạng, nhãn hay ghi nhanh.',
       heading: 'Ghi chép cho kỳ đánh giá',
     },
     everything: {
@@ -31,7 +31,7 @@ export const exporting = {
   omitted: 'Không đưa vào',
   share: 'Chia sẻ',
   empty: {
-    title: 'Khoảng này chưa có gì để xuất',
+    title: 'Thời gian này chưa có gì để xuất',
     action: 'Chọn lại',
   },
   sections: {
@@ -55,6 +55,6 @@ export const exporting = {
     takeaway: 'Điều rút ra',
     outcome: 'Kết quả',
   },
-  tried: 'Đã thử vào {{date}}',
+  tried: 'Đã thử ngày {{date}}',
   shareStory: 'Chia sẻ chuyện này',
 };

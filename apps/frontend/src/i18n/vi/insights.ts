@@ -2,8 +2,8 @@ export const insights = {
   mood: {
     title: 'Tâm trạng',
     span: 'Khoảng thời gian',
-    average_other: 'Trung bình {{mood}} · {{count}} ngày',
-    summary: 'Tâm trạng trên thang 5, từ {{first}} đến {{last}}. {{days}}.',
+    average_other: 'Trung bình {{mood}} · đã ghi {{count}} ngày',
+    summary: 'Tâm trạng theo thang điểm 5, từ {{first}} đến {{last}}. {{days}}.',
     empty: 'Tâm trạng của bạn sẽ hiện ở đây',
     showAll: 'Xem từng ngày',
     showFewer: 'Thu gọn',
@@ -14,9 +14,9 @@ export const insights = {
   eased: 'Điều đã dịu bớt',
   row: {
     rising: 'dạo này nhiều hơn',
-    eased: 'trước đó là {{before}}',
+    eased: 'kỳ trước có {{before}}',
     mood: 'tâm trạng {{mood}}/5',
-    last: 'gần nhất {{date}}',
+    last: 'lần cuối {{date}}',
   },
   waiting: {
     title_other: 'Ghi thêm {{count}} ngày để thấy điều lặp lại',

@@ -26,12 +26,12 @@ export const journey = {
   empty: {
     entry: {
       title: 'Hành trình bắt đầu từ đây',
-      text: 'Mỗi ngày bạn ghi lại sẽ có một chỗ trên dòng thời gian này.',
+      text: 'Những ngày bạn ghi lại sẽ lần lượt hiện trên dòng thời gian này.',
       action: 'Ghi nhanh',
     },
     reflection: {
       title: 'Chưa có bài suy ngẫm nào',
-      text: 'Đó sẽ là những câu chuyện bạn mang theo vào buổi đánh giá hay phỏng vấn.',
+      text: 'Mỗi bài là một câu chuyện để bạn kể trong kỳ đánh giá hay buổi phỏng vấn.',
       action: 'Suy ngẫm sâu',
     },
     milestone: {
@@ -46,7 +46,7 @@ export const journey = {
     },
     topic: {
       title: 'Chưa hoàn thành chủ đề nào',
-      text: 'Rèn luyện xong một chủ đề, bạn sẽ thấy nó ở đây.',
+      text: 'Chủ đề nào bạn rèn luyện xong sẽ hiện ở đây.',
       action: 'Đến mục Rèn luyện',
     },
   },

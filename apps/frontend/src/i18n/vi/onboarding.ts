@@ -1,11 +1,11 @@
 export const onboarding = {
-  card: 'Thẻ {{card}} trên {{total}}',
+  card: 'Trang {{card}} trên {{total}}',
   purpose: 'Mỗi ngày một chút',
-  purposeText: 'Vài tuần ghi lại cho thấy điều mà từng ngày khó nhận ra.',
+  purposeText: 'Ghi vài tuần, bạn sẽ thấy điều thường ngày khó nhận ra.',
   privacy: 'Nhật ký là của bạn',
   privacyText: 'Cứ viết cả những điều bạn không nói trong cuộc họp.',
   points: {
-    log: { title: 'Ghi lại một ngày', text: 'Ghi nhanh một dòng, hoặc suy ngẫm kỹ.' },
+    log: { title: 'Ghi lại một ngày', text: 'Ghi nhanh một dòng, hoặc suy ngẫm sâu.' },
     see: { title: 'Thấy điều lặp lại', text: 'Bắt đầu hiện ra sau bảy ngày ghi chép.' },
     tell: { title: 'Kể chuyện của mình', text: 'Có sẵn ví dụ thật cho kỳ đánh giá tới.' },
     yours: { title: 'Người dùng khác không thấy', text: 'Không bảng tin, quảng cáo hay theo dõi.' },

@@ -16,7 +16,7 @@ export const premium = {
   renewal: 'Tự động gia hạn. Hủy lúc nào cũng được.',
   restore: 'Khôi phục gói đã mua',
   terms:
-    'Phí được tính vào tài khoản cửa hàng khi bạn xác nhận. Gói tự gia hạn mỗi kỳ với cùng mức giá, trừ khi bạn hủy trong cửa hàng ít nhất 24 giờ trước khi hết kỳ. Khi hết Premium, mọi điều bạn đã viết vẫn còn.',
+    'Phí được tính vào tài khoản cửa hàng ứng dụng khi bạn xác nhận. Gói tự gia hạn mỗi kỳ với cùng mức giá, trừ khi bạn hủy trong cửa hàng ít nhất 24 giờ trước khi hết kỳ. Khi hết Premium, mọi điều bạn đã viết vẫn còn.',
   comparison: {
     title: 'Mỗi gói có gì',
     free: 'Miễn phí',
@@ -26,18 +26,18 @@ export const premium = {
       journal: 'Ghi nhanh và suy ngẫm',
       patterns: 'Điều lặp lại và tự đánh giá',
       timeline: 'Dòng thời gian và chủ đề tự tạo',
-      starterLibrary: '3 bản âm thanh và các mục miễn phí',
+      starterLibrary: '3 bài nghe thư giãn và các mục miễn phí',
       assistant: 'Trợ lý AI',
       analysis: 'AI phân tích và gợi ý các bước',
       reader: 'Đọc JD và CV',
-      fullLibrary: 'Đủ 10 bản âm thanh và cả thư viện',
+      fullLibrary: 'Đủ 10 bài nghe và toàn bộ thư viện',
     },
   },
   outcomes: {
     active: 'Premium đã được kích hoạt',
     cancelled: 'Đã hủy giao dịch. Bạn không bị tính phí.',
     expired: 'Gói đăng ký đó đã hết hạn. Bạn chọn một gói để dùng tiếp nhé.',
-    nothingToRestore: 'Tài khoản cửa hàng này chưa có gói nào để khôi phục.',
+    nothingToRestore: 'Tài khoản cửa hàng ứng dụng này chưa có gói nào để khôi phục.',
   },
   continue: 'Tiếp tục',
   ended: 'Premium đã hết hạn ngày {{date}}. Ghi chép, trò chuyện và phân tích của bạn vẫn còn nguyên.',
@@ -49,6 +49,6 @@ export const premium = {
     activeUntil: 'Dùng đến {{date}}',
     endedOn: 'Premium đã hết hạn ngày {{date}}',
     manage: 'Quản lý gói đăng ký',
-    manageDetail: 'Đổi hoặc hủy gói trong cửa hàng',
+    manageDetail: 'Đổi hoặc hủy trong cửa hàng ứng dụng',
   },
 };

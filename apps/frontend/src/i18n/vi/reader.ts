@@ -1,6 +1,6 @@
 export const reader = {
   title: 'Đọc JD và CV',
-  invitation: 'Xem một vị trí hợp với kỹ năng của bạn đến đâu',
+  invitation: 'So kỹ năng của bạn với vị trí muốn ứng tuyển',
   kinds: { cv: 'CV', jd: 'Mô tả công việc' },
   start: 'Đọc tài liệu',
   saved: 'Phân tích đã lưu',
@@ -28,7 +28,7 @@ export const reader = {
     fileText: 'Nội dung của tệp',
     placeholder: 'Dán vào đây',
     shorten: 'Nội dung vẫn còn nguyên. Hãy xóa bớt những phần ít quan trọng rồi tiếp tục.',
-    privacy: 'Chưa có gì được gửi đi cho đến khi bạn xem lại ở bước sau.',
+    privacy: 'Nội dung chỉ được gửi sau khi bạn xem lại ở bước tiếp theo.',
     next: 'Che và xem trước',
     replace: {
       title: 'Thay nội dung hiện có?',
@@ -67,6 +67,6 @@ export const reader = {
       message: 'Bản phân tích và nội dung đã che sẽ bị xóa khỏi mọi thiết bị của bạn.',
     },
     missing: 'Bản phân tích này đã bị xóa',
-    disclaimer: 'AI có thể sai. Bạn hãy đối chiếu với tài liệu.',
+    disclaimer: 'AI có thể sai. Bạn nên đối chiếu với tài liệu.',
   },
 };

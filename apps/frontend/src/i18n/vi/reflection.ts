@@ -10,7 +10,7 @@ export const reflection = {
   moment: {
     question: 'Ai đã nói gì, làm gì?',
     label: 'Khoảnh khắc đó',
-    placeholder: 'Kể lại một khoảnh khắc, như máy quay ghi lại',
+    placeholder: 'Kể một khoảnh khắc, đúng như mắt thấy tai nghe',
     mood: 'Sau đó bạn thấy sao? (không bắt buộc)',
   },
   values: {

@@ -7,7 +7,7 @@ export const skill = {
   example: 'Ví dụ: Lập kế hoạch',
   repeated: 'Bạn đã có kỹ năng “{{name}}”. Mở kỹ năng đó trong danh sách để đổi mức.',
   level: 'Mức độ',
-  standing: '{{name}} · mức {{level}} trên {{top}}',
+  standing: '{{name}} · mức {{level}}/{{top}}',
   levels: {
     '1': { name: 'Mới bắt đầu', meaning: 'Tôi đang học những điều cơ bản' },
     '2': { name: 'Đang quen dần', meaning: 'Tôi làm được khi có người hỗ trợ' },

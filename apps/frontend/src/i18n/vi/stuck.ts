@@ -8,11 +8,11 @@ export const stuck = {
   start: 'Phân tích ghi chép',
   again: 'Phân tích lại',
   struggle: 'Chỗ bạn hay vướng',
-  situations: 'Tình huống hay gặp',
-  emotions: 'Cảm xúc hay trở lại',
+  situations: 'Tình huống lặp lại',
+  emotions: 'Cảm xúc lặp lại',
   actions: 'Bạn có thể thử',
   noEntries: {
     title: 'Chưa có gì để phân tích',
-    text: 'Bạn chưa có ghi chép nào trong {{days}} ngày qua. Hãy ghi lại vài ngày rồi quay lại nhé.',
+    text: 'Bạn chưa có ghi chép nào trong {{days}} ngày qua. Bạn ghi vài ngày rồi quay lại nhé.',
   },
 };

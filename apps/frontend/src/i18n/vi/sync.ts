@@ -3,7 +3,7 @@ export const sync = {
   running: 'Đang đồng bộ',
   done: 'Đã đồng bộ xong',
   paused: 'Đồng bộ đang tạm dừng',
-  unsent_other: '{{count}} thay đổi chờ gửi',
+  unsent_other: '{{count}} thay đổi chờ đồng bộ',
   offline: 'Bạn đang ngoại tuyến. Mọi thứ vẫn được lưu trên máy này.',
   unreachable: 'Máy chủ chưa phản hồi. Ứng dụng sẽ tự thử lại.',
   outdated: 'Một phần nhật ký được ghi bằng bản Desktide mới hơn. Hãy cập nhật ứng dụng để xem.',
@@ -25,7 +25,7 @@ export const sync = {
     fields: {
       note: 'Ghi chú',
       title: 'Tiêu đề',
-      moment: 'Khoảnh khắc',
+      moment: 'Khoảnh khắc đó',
       valueNote: 'Điều quan trọng',
       takeaway: 'Điều rút ra',
       followUpNote: 'Kết quả khi thử',

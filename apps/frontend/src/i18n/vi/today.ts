@@ -4,7 +4,7 @@ export const today = {
     afternoon: 'Chào buổi chiều',
     evening: 'Chào buổi tối',
   },
-  streak_other: 'Chuỗi ngày: {{count}} ngày',
+  streak_other: 'Chuỗi {{count}} ngày liên tiếp',
   question: 'Hôm nay đi làm thế nào?',
   reflect: 'Suy ngẫm sâu',
   entries: 'Ghi chép hôm nay',

@@ -17,19 +17,19 @@ export const VIETNAMESE: Catalogue = {
     aim: 'Điều khó nói thì nói sớm, và nói tử tế',
     steps: [
       'Viết ra một điều bạn còn ngại nói, và cần nói với ai',
-      'Tả sự việc và ảnh hưởng của nó trong hai câu, không dùng “lúc nào cũng” hay “chẳng bao giờ”',
+      'Nêu sự việc và ảnh hưởng trong hai câu, không dùng “lúc nào cũng” hay “chẳng bao giờ”',
       'Xin mười phút nói chuyện riêng, nói ra điều đó rồi hỏi họ thấy thế nào',
       'Một tuần sau, nói với họ một điều đã tốt lên',
     ],
   },
   boundaries: {
     name: 'Giữ ranh giới công việc',
-    aim: 'Để ngày làm việc có lúc kết thúc',
+    aim: 'Hết giờ làm là được nghỉ',
     steps: [
       'Chọn giờ về ngay từ sáng và báo cho một đồng nghiệp',
       'Tắt thông báo công việc trọn một buổi tối',
       'Nói “Để mình xem lại rồi báo nhé” trước khi nhận thêm việc',
-      'Với một việc được nhờ sát giờ về, hẹn rõ mấy giờ ngày mai bạn sẽ làm',
+      'Khi được nhờ việc sát giờ về, hẹn rõ mấy giờ ngày mai sẽ làm',
       'Ghi ra việc đầu tiên của ngày mai rồi về đúng giờ',
     ],
   },
@@ -48,7 +48,7 @@ export const VIETNAMESE: Catalogue = {
     name: 'Giữ sự tập trung',
     aim: 'Lấy lại thời gian từ họp hành và tin nhắn',
     steps: [
-      'Trong một buổi sáng, ghi lại mỗi lần bị ngắt quãng và do đâu',
+      'Trong một buổi sáng, ghi lại mỗi lần bị gián đoạn và lý do',
       'Dành 30 phút cho đúng một việc, không mở tin nhắn',
       'Khi bị cắt ngang, hẹn giờ trao đổi rồi làm nốt việc đang dở',
       'Trước khi nhận lời họp, hỏi xem cuộc họp cần chốt điều gì',
@@ -70,7 +70,7 @@ export const VIETNAMESE: Catalogue = {
     name: 'Nhờ giúp đúng lúc',
     aim: 'Lên tiếng trước khi loay hoay quá lâu',
     steps: [
-      'Ghi tên ba người bạn có thể nhờ, và mỗi người giỏi việc gì',
+      'Ghi tên ba người có thể giúp bạn, kèm thế mạnh của từng người',
       'Bí quá 30 phút thì hỏi một người, kèm những cách bạn đã thử',
       'Nhắc lại một việc bạn đang chờ, nói rõ cần gì và khi nào',
       'Kể cho người từng giúp bạn biết kết quả ra sao',
@@ -79,7 +79,7 @@ export const VIETNAMESE: Catalogue = {
   },
   'managing-up': {
     name: 'Làm việc với cấp trên',
-    aim: 'Để hai bên bớt bất ngờ về nhau',
+    aim: 'Hiểu ý nhau hơn, không ai bị bất ngờ',
     steps: [
       'Ghi lại lần bất đồng gần nhất, chỉ kể sự việc, không đoán ý',
       'Hỏi sếp xem tháng này sếp lo nhất điều gì',
@@ -89,25 +89,25 @@ export const VIETNAMESE: Catalogue = {
     ],
   },
   'visible-work': {
-    name: 'Để công sức được nhìn thấy',
+    name: 'Để công sức được ghi nhận',
     aim: 'Cho mọi người biết bạn đã làm gì, có ích ra sao',
     steps: [
       'Trước khi về, ghi một việc bạn đã xong và việc đó giúp được ai',
-      'Gắn cho một kết quả một con số, hoặc so sánh trước và sau',
+      'Nêu một kết quả bằng con số, hoặc so sánh trước và sau',
       'Phát biểu một lần trong mười phút đầu cuộc họp',
       'Chia sẻ một kết quả với nhóm, nói rõ phần của bạn và ai đã giúp',
       'Nói với sếp một việc bạn muốn được giao',
     ],
   },
   setbacks: {
-    name: 'Học từ lần vấp',
+    name: 'Học từ vấp ngã',
     aim: 'Giữ lại điều có ích từ một sai sót hay lời chê',
     steps: [
       'Khi bị phê bình, thở ra một hơi rồi xin một ví dụ cụ thể',
       'Tách một lời phê bình thành phần đúng và phần chưa đúng',
       'Nhận một sai sót bằng hai câu: chuyện gì đã xảy ra và bạn đang sửa thế nào',
       'Thêm một bước kiểm tra để lần sau phát hiện kịp lỗi đó',
-      'Viết ra điều bạn sẽ nói với một người bạn mắc đúng lỗi ấy',
+      'Viết ra lời bạn sẽ nói nếu bạn thân của mình mắc đúng lỗi ấy',
     ],
   },
   confidence: {
@@ -116,7 +116,7 @@ export const VIETNAMESE: Catalogue = {
     steps: [
       'Kể ra ba việc giờ bạn làm được mà năm ngoái thì chưa',
       'Lưu một lời cảm ơn hay lời khen vào chỗ bạn hay nhìn thấy',
-      'Khi nghi ngờ bản thân, ghi một sự việc ủng hộ và một sự việc phản bác ý nghĩ đó',
+      'Khi nghi ngờ bản thân, ghi một dẫn chứng cho thấy ý nghĩ đó đúng, và một dẫn chứng ngược lại',
       'Hỏi một đồng nghiệp thân xem họ tin cậy bạn ở việc gì',
       'Tự quyết một việc nhỏ trong phận sự mà không hỏi thêm ai',
     ],
@@ -125,11 +125,11 @@ export const VIETNAMESE: Catalogue = {
     name: 'Lấy lại sức',
     aim: 'Nghỉ trước khi cạn năng lượng',
     steps: [
-      'Ăn trưa xa chỗ làm việc, đủ 20 phút',
+      'Gác hẳn công việc để ăn trưa trọn 20 phút',
       'Xong một việc khó, đi bộ năm phút không cầm điện thoại',
       'Để ý giờ nào bạn hay đuối và xếp một việc nhẹ vào giờ đó',
       'Trên đường về, không nghe điện thoại hay đọc tin nhắn công việc',
-      'Nói với một người ở chỗ làm rằng bạn đang mệt, và điều gì sẽ giúp được',
+      'Nói với một người ở chỗ làm rằng bạn đang mệt và cần giúp gì',
     ],
   },
   'next-move': {
