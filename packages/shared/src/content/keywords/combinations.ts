@@ -17,6 +17,7 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'movedEarlier + @anxious',
     'haste + unfinished',
     'unfinished + @soon + @anxious',
+    'unfinished + @clockTime + @anxious',
     'haste + @soon + @task',
   ],
   overload: [
@@ -27,7 +28,6 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'understaffing + strain',
     'extraWork + strain',
     'understaffing + understaffing + !@calm',
-
     'strain + strain',
   ],
   'after-hours': [
@@ -64,7 +64,6 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'standstill + outage',
     'outage + dependency',
     'dependency + provider + duration',
-
     'standstill + provider + duration',
   ],
   'manager-friction': [
@@ -88,12 +87,7 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'complaint + client',
     'demand + client + excess',
   ],
-  criticism: [
-    'fault + assessment',
-    'fault + remark + ownWork + !@calm',
-    'assessment + @hurt',
-    'remark + ownWork + @hurt',
-  ],
+  criticism: ['fault + assessment', 'fault + remark + ownWork + !@calm', 'assessment + ownWork + @hurt'],
   overlooked: [
     'ownEffort + otherRecipient',
     'reward + otherRecipient',
@@ -106,7 +100,6 @@ export const COMBINATIONS: Record<Tag, string[]> = {
     'error + ownAction + !@calm',
     'error + remorse',
     'error + repair',
-
     'damage + remorse',
     'damage + repair',
     'remorse + repair',
@@ -157,6 +150,7 @@ export const FALLBACK_COMBINATIONS: Partial<Record<Tag, string[]>> = {
   'manager-friction': ['@upset + @boss + !@calm'],
   overlooked: ['otherRecipient + @upset', 'noResponse + @upset'],
   mistake: ['damage + !@conflict'],
+  'self-doubt': ['competence + @self + !@glad'],
   recognition: ['gesture + !@conflict'],
   learning: ['ability + @work'],
   progress: [
