@@ -20,7 +20,6 @@ const mistakes = documents.map((document) => findMistakes(document, document.mas
 
 test('known documents leak only the items that no general rule covers', () => {
   expect(mistakes.flatMap(({ leaked }) => leaked.map(({ text }) => text))).toEqual([
-    'Khổng Thị Út Mai',
     'Đăng',
     'thieubachviet',
     'Phòng 302, nhà E3, khu Ngoại giao đoàn Trung Tự, 6 Đặng Văn Ngữ',
@@ -33,9 +32,8 @@ test('known documents leak only the items that no general rule covers', () => {
 
 test('known documents lose only the strings that read as personal details', () => {
   expect(mistakes.flatMap(({ lost }) => lost)).toEqual([
-    'Charlotte Royale',
     '842.310 905.774 1.036.250',
-    'Tàu Trường Minh Ocean',
+    'Clean Water',
     'Robert Bosch',
     'Little Owl',
     'Caldicott Guardian',

@@ -44,5 +44,5 @@ export const DOMAIN_ENDINGS = wordList(`
 /** Sites where what follows the host is somebody's profile. */
 export const PROFILE_SITES = wordList(`
   linkedin, github, gitlab, facebook, fb, instagram, twitter, x, tiktok, behance, dribbble, medium, kaggle
-  skype, telegram
+  skype, telegram, artstation, vimeo, youtube, soundcloud, ig
 `);

@@ -90,7 +90,7 @@ export const TITLES = wordList(`
   Mr, Mrs, Ms, Miss, Mx, Mdm, Sister, Dr, Prof, Professor, Sir, Dame, Rev, Capt, Sgt, ThS, Th.S, TS, PGS, GS
   BS, KS, CKI, CKII, BSCKI, BSCKII, Engr, Atty, Fr, Assoc, Shri, Smt, DS, LS, KTS, NCS, Lt, Col, Cllr, Herr
   Frau, Mme, Sra
-  Adv, Pastor, Puan, Datuk, Maj
+  Adv, Pastor, Puan, Datuk, Maj, Cpt, HLV
 `);
 
 /** Without accents these are everyday words too ("chỉ", "có"), so they count only before a Vietnamese name. */
@@ -118,7 +118,7 @@ export const OWN_NAME_LABELS = wordList(`
   bí danh, ứng viên, tên ứng viên, họ tên ứng viên, họ và tên ứng viên, họ và tên khai sinh, tôi tên là
   tên tôi là, tôi tên, tên em là, em tên là, tên lót, chữ lót, họ lót, họ đệm, bút danh, nghệ danh, biệt danh
   tên khai sinh, maiden name, pen name, stage name, forenames, họ tên cha, họ tên bố, họ tên mẹ, họ và tên cha
-  họ và tên bố, họ và tên mẹ
+  họ và tên bố, họ và tên mẹ, chữ đệm và tên, tên thật
   name as in passport, your name, full_name, first_name, last_name
 `);
 

@@ -47,7 +47,7 @@ export const UNITS = wordList(`
   flat, unit, apt, apartment, suite, ste, room, floor, level, block, blk, lot, plot, house, villa, shop, no
   alley, lane, số, số nhà, sn, nhà, căn, căn hộ, phòng, tầng, lầu, lô, tòa, dãy, tổ, đội, khối, khu, kp, km, app
   apto, piso
-  kiot, ki ốt, sạp, biệt thự, liền kề, shophouse, door no, stand, erf
+  kiot, ki ốt, sạp, biệt thự, liền kề, shophouse, door no, flat no, house no, plot no, stand, erf
 `);
 
 /** Followed by a name, and smaller than a district. */

@@ -5,7 +5,7 @@ export const TOP_HEADINGS = wordList(`
   curriculum, vitae, cv, resume, cover, letter, application, personal, details, information, info, contact
   contacts, confidential, portfolio, candidate, applicant
   sơ yếu, lý lịch, hồ sơ, ứng viên, ứng tuyển, xin việc, đơn xin, thông tin, cá nhân, liên hệ, liên lạc
-  tự thuật, chủ nghĩa, khoa học, trích ngang, xã hội, kính gửi
+  tự thuật, chủ nghĩa, khoa học, trích ngang, xã hội, kính gửi, tờ khai, tìm việc, dự tuyển, năng lực
 `);
 
 /** It heads Vietnamese forms and letters. */
@@ -55,8 +55,16 @@ export const JOB_WORDS = wordList(`
   giảng viên, gia sư, sinh viên, thực tập, cử nhân, bác sĩ, dược sĩ, điều dưỡng, luật sư, lễ tân, thu ngân
   lái xe, tài xế, đầu bếp, bếp trưởng, bếp phó, pha chế, phục vụ, bảo vệ, thủ kho, công nhân, biên tập
   biên dịch, phiên dịch, tư vấn, tổng giám đốc, cán bộ, chủ nhiệm, hướng dẫn, giao dịch, điều phối, cộng tác
-  chỉ huy
+  chỉ huy, huấn luyện, phóng viên, cố vấn, thuyền trưởng, thuyền phó, hộ lý, tạp vụ, giúp việc, actor, actress
   kế toán trưởng, cửa hàng trưởng, chỉ huy trưởng, đội trưởng, ca trưởng, học viên, kỹ thuật viên
+  phó giám đốc, phó tổng giám, phó chủ tịch, phó hiệu trưởng
+`);
+
+/** These open a job title: "Forklift Operator". */
+export const JOB_MODIFIERS = wordList(`
+  bilingual, cabin, charge, claims, compliance, embedded, experienced, export, facilities, forklift, front
+  hydraulic, industrial, interior, internal, licensed, maintenance, procurement, qualified, security, site
+  structural, video
 `);
 
 /** The name of an employer or a school ends with one of these. */
@@ -69,21 +77,39 @@ export const ORGANISATION_SUFFIXES = wordList(`
   partners, pharmacy, plc, polytechnic, prize, properties, pte, pty, recruitment, resort, restaurant
   scholarship, school, services, society, software, solicitors, solutions, sons, staffing, store, stores
   studio, studios, systems, team, technologies, theatre, trading, trucking, trust, university, ventures
-  bursary, cup, festival, fund, marathon, medal, week
+  universiti, universitat, universite, universidad, institut, bursary, cup, festival, fund, marathon, medal, week
   primary, secondary, elementary, kitchen, salon, dental, surgery, homecare, garage, plumbing, catering
   farms, games, press, garment, method, search, technique, architects
+`);
+
+/** These end the name of a business too, but a street or a house may bear them: "The Old Dairy". */
+export const TRADE_SUFFIXES = wordList(`
+  aerospace, automotive, brewery, builders, collegiate, contracting, contractors, couriers, dairy, electrical
+  engineering, estates, finance, financial, furniture, grammar, haulage, healthcare, homes, hospice, infirmary
+  international, investments, joinery, laboratories, landscaping, mining, nursery, orchestra, pharmaceuticals
+  productions, publishing, realty, restaurants, retail, roofing, shipping, supermarket, textiles, transport
 `);
 
 /** What is named after one of these is a body or a landmark, even when it bears a person's name. */
 export const ORGANISATION_PREFIXES = wordList(`
   clb, ctcp, cty, thcs, thpt, tnhh, ubnd, công ty, cổ phần, tập đoàn, doanh nghiệp, chi nhánh, ngân hàng
-  đại học, đh, cao đẳng, học viện, trung cấp, tiểu học, mầm non, trung tâm, bệnh viện, phòng khám, nha khoa
+  đại học, đh, cao đẳng, học viện, trung cấp, trường tiểu học, trường mầm non, trung tâm, bệnh viện, phòng khám, nha khoa
   nhà thuốc, nhà hàng, khách sạn, cửa hàng, siêu thị, nhà sách, nhà máy, xí nghiệp, hợp tác xã, thương hiệu
   học bổng, giải thưởng, cuộc thi, câu lạc bộ, công trình, dự án, công viên, sân bay, bảo hiểm, chứng khoán
   phân phối, bảo tàng, nhà hát, điện máy, nhà xuất bản, nxb, tạp chí, tòa soạn, khu nghỉ dưỡng, khu du lịch
   thẩm mỹ viện, nhà xe, tiệm vàng, nông trường
   cà phê, tiệm bánh, quán ăn, trà sữa, nội thất, vận tải, địa ốc, bất động sản, dệt may, xưởng may, salon
-  htx, đại lý
+  htx, đại lý, văn phòng luật, khu di tích, hộ kinh doanh, phòng công chứng, phòng tập, gara
+`);
+
+/** With a capital and no job title before it, a trade opens the name of a business: "Cơ khí Ngô Gia Tự". */
+export const TRADES = wordList(`
+  anh ngữ, bánh kẹo, bao bì, cao su, chuyển phát, cơ điện, cơ khí, công nghệ, đầu tư, dịch vụ, điện lạnh
+  điện tử, đồ gỗ, du lịch, dược, dược phẩm, gạch men, giao hàng, giao nhận, giáo dục, giày da, gốm sứ, hải sản
+  hóa chất, in ấn, kho vận, logistics, lữ hành, may mặc, mỹ nghệ, nhôm kính, nhựa, nông sản, ô tô, quảng cáo
+  sản xuất, spa, taxi, thép, thời trang, thực phẩm, thương mại, thủy sản, trang sức, truyền thông, vàng bạc
+  vật liệu, viễn thông, xăng dầu, xây dựng, xây lắp, xe khách, xe máy, nhập khẩu, tiếp vận, đóng tàu
+  mầm non, tiểu học
 `);
 
 /** Large employers and recruitment agencies whose whole name is a person's. */
@@ -92,6 +118,7 @@ export const EPONYMOUS_EMPLOYERS = wordList(`
   John Lewis, Ted Baker, Paul Smith, Ralph Lauren, Hugo Boss, Michael Kors, Louis Vuitton, Kate Spade
   Oliver Wyman, Charles Schwab, Edward Jones, Raymond James, John Hancock, John Deere, Philip Morris
   Thomas Cook, William Hill, Tim Hortons, David Jones, David Lloyd, Harvey Norman, John Holland, James Hardie
+  Alexander Forbes, Ashok Leyland, Calvin Klein, Eddie Stobart, Fred Meyer, Grant Thornton, Laura Ashley
   Robert Bosch, Julius Baer, Nguyễn Kim, Trần Anh, Phan Vũ, Hoàng Anh Gia Lai, Mai Linh, Lê Bảo Minh
 `);
 
@@ -145,6 +172,6 @@ export const OTHER_WORDS = wordList(`
   đào tạo, khách hàng, phần mềm, dữ liệu, đồ họa, cơ khí, xây dựng, sản xuất, công nghệ, công việc, làm việc
   kinh tế, thương mại, dịch vụ, vận hành, vận tải, truyền thông, chất lượng, du lịch, giao tiếp, đàm phán
   tổ chức, văn phòng, tiếng anh, tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập
-  độc thân, trân trọng, cảm ơn
+  độc thân, trân trọng, cảm ơn, mầm non, tiểu học, an toàn
   employer, europass, online, residence, slide, subject, report, hello, hey, cập nhật, i'm, i've, meet, ask
 `);

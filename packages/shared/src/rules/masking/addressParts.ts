@@ -1,5 +1,6 @@
 import { PHONE_LABELS } from '../../content/masking/contacts';
 import * as places from '../../content/masking/places';
+import { FIELD_LABELS, SECTION_HEADINGS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
 import { CONTACT, isBesideContact, NEXT_LABEL } from './layout';
 import { anyOf, matched, textAfter, textBefore } from './patterns';
@@ -91,22 +92,31 @@ const AREA = new RegExp(
 function findSpot(part: string): number {
   const street = NUMBER_AND_NAME.exec(part);
   const streetStart = street && isAllVietnamese(street[1] ?? '') ? street.index : -1;
-  const starts = [part.search(SPOT), part.search(LOCALITY), part.search(STREET), streetStart].filter(
-    (start) => start >= 0,
-  );
+  const numberIndex = part.search(STREET);
+  // The words before a house number belong to the address only if they are a locality: "Rose Cottage 4 Mill Lane".
+  const localityIndex = (numberIndex > 0 ? part.slice(0, numberIndex - 1) : part).search(LOCALITY);
+  const starts = [part.search(SPOT), localityIndex, numberIndex, streetStart].filter((start) => start >= 0);
   return starts.length > 0 ? Math.min(...starts) : -1;
 }
 
 /** "3 Wall Street clients" counts something. */
 const COUNTED_THINGS = /^ [a-z]{4,}s\b/;
 
+/** How English writes the Vietnamese "to 12" and "duong N2". */
+const NUMBERED_GROUP = /^(?:group|quarter|road|street) [A-Z]?\d{1,3}[A-Z]?$/i;
+const DATE = /\bQ[1-4][ /]20\d\d\b|\b20[0-3]\d-20[0-3]\d\b|^\d\d?\/20[0-3]\d\b/;
+
 function kindOf(part: string, hasSpot: boolean, before: string, after: string): AddressPart['kind'] {
+  const words = wordsOf(part);
   if (STREET.test(part) && !/\b(?:an?|the|our) $/.test(before) && !COUNTED_THINGS.test(after)) {
     // "2019 Coronation Street" may be a dated credit, so it needs a contact or a wider place beside it.
-    return /^20[0-3]\d \D*$/.test(part) && !isBesideContact(before, after) ? 'spot' : 'street';
+    const isDatedCredit = /^20[0-3]\d \D*$/.test(part) && !isBesideContact(before, after);
+    // "02 Pho Giam doc" is a number of vacancies.
+    return isDatedCredit || (/^\d+ pho /i.test(part) && findPhrase(words, JOBS) === 0) ? 'spot' : 'street';
   }
   if (POSTCODE.test(part)) return 'postcode';
-  const words = wordsOf(part);
+  if (NUMBERED_GROUP.test(part)) return 'spot';
+  if (DATE.test(part)) return 'other';
   const ordinary = findPhrase(words, NEVER_PLACES);
   const isLocality = LOCALITY.test(part);
   if (ordinary >= 0) return isLocality && ordinary > 0 && !mentions(part, JOBS) ? 'locality' : 'other';
@@ -127,6 +137,12 @@ const UP_TO_POSTCODE = new RegExp(
 const UP_TO_STREET_TYPE = new RegExp(
   String.raw`^\d\S* (?:\S+ ){1,3}?${STREET_TYPE}(?: [NSEW]{1,2})?(?= [A-Z])`,
 );
+const UP_TO_REGION = new RegExp(
+  String.raw`^(?:${anyOf(places.DISTRICT_PREFIXES)}\.? ?)?${REGION}(?: City)?(?: ${NOT_A_DATE}\d[\d-]{3,7})?\b`,
+);
+export const HEADING = new RegExp(
+  String.raw` (?=[A-Z])${anyOf(SECTION_HEADINGS, FIELD_LABELS)}\b(?! ${STREET_TYPE}\b|,)`,
+);
 const YEAR = /\b(?:19[89]|20[0-3])\d ?[-)]/;
 
 /** Removes a neighbouring column's words from `part`: "65 Laurier Ave W Santini LLP, 2015-2018". */
@@ -138,6 +154,21 @@ function trimPart(part: string, after: string): string {
   return isJobEntry ? street : matched(UP_TO_POSTCODE, part) || part;
 }
 
+/** In text that lost its line ends, the last part of an address runs on into a heading or a job entry. */
+function trimRunOn(part: string, after: string): string {
+  const headingIndex = (part + after).search(HEADING);
+  const words = headingIndex > 0 ? part.slice(0, headingIndex) : part;
+  const region = matched(UP_TO_REGION, words);
+  const rest = words.slice(region.length);
+  const isRunOn =
+    region !== '' &&
+    /^ [A-Z\d]\S* \w/.test(rest) &&
+    !AREA.test(words) &&
+    !POSTCODE.test(words) &&
+    !LOCALITY.test(words);
+  return isRunOn ? region : words;
+}
+
 /** A wrapped sentence may break between a keyword and its name, leaving "duong" at the end of a line. */
 const PART_SEPARATOR = new RegExp(String.raw`^(?:\.? ?[,\n-][ \n]?|,? (?=[a-z])${KEYWORD}\n)$`);
 
@@ -145,7 +176,8 @@ const PART_SEPARATOR = new RegExp(String.raw`^(?:\.? ?[,\n-][ \n]?|,? (?=[a-z])$
 export function findPartRuns(text: string): AddressPart[][] {
   const runs: AddressPart[][] = [];
   for (const { 0: match, index } of text.matchAll(PART)) {
-    const words = trimPart(match, textAfter(text, index + match.length, 16));
+    const after = textAfter(text, index + match.length, 16);
+    const words = trimPart(text.endsWith(', ', index) ? trimRunOn(match, after) : match, after);
     const spot = findSpot(words);
     const start = index + Math.max(spot, 0);
     const end = index + words.length;

@@ -72,7 +72,10 @@ function isNumberedAddress(text: string, parts: AddressPart[]): boolean {
   if (first?.kind !== 'spot') return false;
   const nameCount = countVietnameseNames(text, parts);
   const isCued = AFTER_PLACE_CUE.test(textBefore(text, first.start, 20));
-  return isCued ? parts.length > 1 || nameCount > 0 : nameCount >= 3;
+  if (isCued) return parts.length > 1 || nameCount > 0;
+  const isWholeCell =
+    startsCell(textBefore(text, first.start)) && endsCell(textAfter(text, parts.at(-1)?.end ?? 0));
+  return nameCount >= (isWholeCell ? 2 : 3);
 }
 
 /** The addresses in a run. A labelled value that ends inside it is one, and may go on below. */

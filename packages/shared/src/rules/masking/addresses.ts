@@ -64,15 +64,10 @@ const WITH_REGION = new RegExp(String.raw`,.*, (?:TP\.? ?)?${REGION}$`);
 
 /** Among contacts, a row of names and numbers is an address in whatever language it is written. */
 function isRowOfPlaces(cell: string, before: string, after: string, isCv: boolean): boolean {
-  // The first word may be a unit that reads as something else: "Group 3", "Office 12".
-  if (!NAMES_ONLY.test(cell) || mentions(cell.replace(/^\w+ \d+,/, ''), NEVER_PLACES)) return false;
+  if (!NAMES_ONLY.test(cell) || mentions(cell, NEVER_PLACES)) return false;
   if (isFamiliarName(matched(/^[^,\d]*(?=,)/, cell))) return false;
   if (isCv && WITH_POSTCODE.test(cell)) return true;
-  const isNumbered =
-    (isCv || cell.search(SPOT) === 0) &&
-    startsCell(before) &&
-    NUMBERED_PLACE.test(cell) &&
-    !mentions(cell, NEVER_PLACES);
+  const isNumbered = (isCv || cell.search(SPOT) === 0) && startsCell(before) && NUMBERED_PLACE.test(cell);
   return (isNumbered || WITH_REGION.test(cell)) && isBesideContact(before, after.replace(/^\n\d{5} .*/, ''));
 }
 

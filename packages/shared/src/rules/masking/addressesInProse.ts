@@ -1,16 +1,13 @@
 import * as places from '../../content/masking/places';
-import { FIELD_LABELS, SECTION_HEADINGS, SENTENCE_WORDS } from '../../content/masking/vocabulary';
+import { SENTENCE_WORDS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
-import { POSTCODE, REGION } from './addressParts';
+import { HEADING, POSTCODE, REGION } from './addressParts';
 import { readValue } from './layout';
 import { anyOf, matched, spanAt, spansOf, textAfter } from './patterns';
 import { mentions, NEVER_PLACES } from './vocabulary';
 
 const MAX_ADDRESS_LENGTH = 120;
-const STREET_TYPE = anyOf(places.STREET_TYPES);
-const HEADING = new RegExp(
-  String.raw`(?<=.{12}) (?=[A-Z])${anyOf(SECTION_HEADINGS, FIELD_LABELS)}\b(?! ${STREET_TYPE}\b|,)`,
-);
+const MIN_ADDRESS_LENGTH = 12;
 
 const CLAUSE_END = new RegExp(String.raw` (?=[a-z])${anyOf(SENTENCE_WORDS)}\b|(?<=\w{3})\. |[^\w ,./'#-]|$`);
 
@@ -20,10 +17,9 @@ function readClause(text: string): string {
 
 /** Ends `span` before a heading, which follows after one space in text that lost its line ends. */
 export function trimAtHeading(text: string, { start, end }: Span): Span {
-  const offset = text.slice(start, end + 20).search(HEADING);
-  return offset < 0 || text[start + offset - 1] === ','
-    ? { start, end }
-    : { start, end: Math.min(end, start + offset) };
+  const offset = text.slice(start + MIN_ADDRESS_LENGTH, end + 20).search(HEADING);
+  const headingIndex = start + MIN_ADDRESS_LENGTH + offset;
+  return { start, end: offset < 0 || text[headingIndex - 1] === ',' ? end : Math.min(end, headingIndex) };
 }
 
 const INLINE_LABEL =
@@ -74,7 +70,7 @@ function findAfterCue(text: string): Span[] {
 
 const PLACE_NAME = String.raw`[A-Z][A-Za-z'.-]{1,30}(?: (?:(?:d[aeiou][ilnrs]?|della|l[ae]s?|van|am|y) ){0,2}[A-Z][A-Za-z'-]{1,30}){0,3}`;
 const HOUSE_NUMBER = String.raw`\d{1,4} ?[A-Za-z]?(?:[/-]\w{1,4})?`;
-const NUMERIC_POSTCODE = String.raw`(?:[A-Z]{1,2}-)?(?:\d{5}(?:-\d{3})?|\d{2,4}-\d{3}|\d{3} \d\d|(?!19|20[0-3])\d{4}(?:[A-Z]{2})?)`;
+const NUMERIC_POSTCODE = String.raw`(?:[A-Z]{1,2}-)?(?:\d{5}(?:-\d{3})?|\d{2,4}-\d{3}|\d{3} \d\d|(?!19|20[0-3])\d{4}(?: ?[A-Z]{2})?)`;
 const NUMBER_THEN_POSTCODE = new RegExp(
   String.raw`\b(?:${PLACE_NAME}(?: [a-z]{2,6}\.?)?,? ${HOUSE_NUMBER}|\d{1,3},? (?:[a-z]{2,9} ){1,3}(?:[dl]')?${PLACE_NAME})` +
     String.raw`(?:,? [\w. ]{1,16})?(?:, |,?\n)${NUMERIC_POSTCODE} ${PLACE_NAME}`,

@@ -6,9 +6,9 @@ import { isVietnamese, wordsOf } from './vocabulary';
 
 const SITE = String.raw`\b${anyOf(PROFILE_SITES)}`;
 const HANDLE =
-  /(?<=[/@]|: |\/in\/\n|\.com\/\n)(?:live:)?[\w%](?:-\n(?=[a-z\d])|[\w%.-]){0,60}[\w%](?![\w%-]|[.:]?\/\S|\.\w)|(?<![\w%-])[\w%-]{3,60}(?=[./]\w)/g;
+  /(?:(?<=[/@]|: |\/in\/\n|\.com\/\n)|(?<=Skype )(?=[a-z]{1,30}[._:\d]\w))(?:live:)?[\w%](?:-\n(?=[a-z\d])|[\w%.-]){0,60}[\w%](?![\w%-]|[.:]?\/\S|\.\w)|(?<![\w%-])[\w%-]{3,60}(?=[./]\w)/g;
 const PERSONAL_PROFILE = /linkedin(?:\.com)?:? ?\/(?:in|pub)\/\n?$|\b(?:t\.me|calendly\.com)\/$/i;
-const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: )@?$`);
+const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: |(?<=Skype) | (?=@))@?$`);
 const IN_LINK = new RegExp(
   String.raw`(?:(?:\.[a-z]{2}\S*|:/|\bin|${SITE}|\s)/\n?|@\n?|www\.|${SITE}: )$`,
   'i',
@@ -44,7 +44,10 @@ export function findNamesInLinks(text: string, names: string[], isCv: boolean): 
     const [before, after] = [textBefore(text, index, 48), textAfter(text, index + handle.length, 24)];
     const isProfile =
       PERSONAL_PROFILE.test(before) ||
-      (isCv && ANY_PROFILE.test(before) && !/^(?:[./]\w| [a-z])/.test(after));
+      (isCv &&
+        ANY_PROFILE.test(before) &&
+        !/^[./]\w/.test(after) &&
+        (before.endsWith('/') || !/^ [a-z]/.test(after)));
     const isLink = IN_LINK.test(before) || BEFORE_ENDING.test(after) || handle.includes('.');
     return isProfile || (isLink && hasTrace(handle, traces)) ? [spanAt(index, handle)] : [];
   });

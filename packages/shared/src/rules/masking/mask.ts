@@ -6,6 +6,7 @@ import { findNames } from './names';
 import { MARKS } from './patterns';
 import { findPhones } from './phones';
 import { toPlainText } from './plainText';
+import { joinWrappedLines, lowerLinkingWords } from './reflow';
 
 export type MaskType = 'NAME' | 'PHONE' | 'EMAIL' | 'ADDRESS';
 
@@ -52,6 +53,7 @@ export function findMaskSpans({ text, kind, likelyName, addedWords = [] }: MaskI
 
   const emails = take('EMAIL', findEmails(unread));
   const phones = take('PHONE', findPhones(unread));
+  unread = lowerLinkingWords(joinWrappedLines(unread));
   const addresses = take('ADDRESS', findAddresses(unread, isCv));
   const names = findNames(unread, {
     isCv,

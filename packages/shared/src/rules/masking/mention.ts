@@ -36,3 +36,16 @@ export function hasJobTitle({ after }: Mention): boolean {
 export function isDated({ before, after }: Mention): boolean {
   return /\b(?:19|20)\d\d\b/.test(before.slice(before.lastIndexOf('\n') + 1) + matched(/^.*\n?.*/, after));
 }
+
+export function precedesJob({ after }: Mention): boolean {
+  return mentions(matched(/^(?: \([^()\n]*\))?\W*[\w &'-]*/, after), JOBS);
+}
+
+const DATE_RANGE =
+  /\b(?:19|20)\d\d ?(?:-|to|den) ?(?:(?:\w{1,9}[ /.])?(?:19|20)\d\d|now|present|current|nay)\b/i;
+
+/** A name in the same column and line as a date range is an employer, even before any section heading. */
+export function isInJobEntry({ before, after }: Mention): boolean {
+  const cellStart = Math.max(before.lastIndexOf('\n'), before.lastIndexOf('\t')) + 1;
+  return DATE_RANGE.test(`${before.slice(cellStart)} ${matched(/^[^\t\n]*/, after)}`);
+}

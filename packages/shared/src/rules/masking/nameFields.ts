@@ -36,12 +36,12 @@ function sectionOpenedBy(line: string): Section | undefined {
 /** Large type breaks a name over two lines: "IMOGEN / FAIRWEATHER", "NGUYEN THI / MAI ANH". */
 function withSecondLine(name: string, after: string): string {
   const second = matched(/^\n([A-Za-z' -]+)\n/, after);
-  if (!second || /[a-z]/.test(name) !== /[a-z]/.test(second) || readName(second) !== second) return name;
+  if (!second || /[a-z]/.test(name) !== /[a-z]/.test(second)) return name;
   const joined = `${name}\n${second}`;
   const isHalf = isAllVietnamese(joined)
     ? isFamiliarName(joined) && (wordsOf(name).length < 3 || (name.includes('\n') && hasGivenNames(second)))
     : /^\S+\n(?:(?:van|von|de|del|di|al) )?\S+$/i.test(joined);
-  return isHalf && couldBeName(second) && couldBeName(joined)
+  return isHalf && readName(second) === second && couldBeName(second) && couldBeName(joined)
     ? withSecondLine(joined, after.slice(second.length + 1))
     : name;
 }
@@ -59,8 +59,7 @@ function readFirstField(text: string): string {
   if (couldBeName(given)) return `${name}, ${given}`;
   if (FIELD_END.test(after)) return withSecondLine(name, after);
   // A PDF table runs its cells together, so a job title or a date may follow after one space.
-  const changesCase = /^[A-Z'-]{3,} [A-Z. '-]{4,}$/.test(name) && /^ [A-Z][a-z]/.test(after);
-  return changesCase || (/^ [A-Z\d]/.test(after) && isFamiliarName(name)) ? name : '';
+  return /^ [A-Z\d]/.test(after) && isFamiliarName(name) ? name : '';
 }
 
 export function findNameFields(text: string): NameField[] {

@@ -1,63 +1,125 @@
 import type { Span } from '../text';
 import type { EmailOwnerTest } from './emailOwner';
-import { hasContact, type Mention } from './mention';
-import { hasGivenNames, hasPersonalForm, isFamiliarName, TITLE } from './nameShape';
-import { matched } from './patterns';
+import { isBesideContact, startsCell } from './layout';
+import { hasContact, isDated, isInJobEntry, type Mention, precedesJob, readMention } from './mention';
+import type { NameField } from './nameFields';
+import {
+  couldBeName,
+  hasGivenNames,
+  hasPersonalForm,
+  isClosedUpHeading,
+  isFamiliarName,
+  isFullName,
+  namesOrganisation,
+  TITLE,
+} from './nameShape';
+import { matched, textBefore } from './patterns';
 import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
 
+/** `line` and `section` are set when the words stand apart from the rest of their line. */
+type Candidate = Mention & Partial<NameField>;
+
+const TOP_LINE_COUNT = 8;
 const TOP_LENGTH = 150;
 const BODY_START = /\b(?:skills|experience|education|kinh nghiem|ky nang|hoc van)\b|\d{4} ?-/i;
-const MIN_SCORE = 2;
+const SELF_INTRODUCTION = /\b(?:i'm|i am|name is|meet|(?:toi|em|minh|ten) la|full name:|ho (?:va )?ten:)\s$/i;
 /** A word used as a person is: "Mr Page", "Hunter is", "Hunter's". */
 const SHORT_FORM = new RegExp(
   String.raw`\b${TITLE}([A-Z][\w-]+)|(?:\n|[.,] )([A-Z][a-z]+)(?:'s| is| has| was| [a-z]+(?:ed|s|nt)| da| la| co| tung) `,
   'g',
 );
 
-function scoreCandidate(text: string, mention: Mention, shortForms: Set<string>): number {
-  const { name, start, before, after } = mention;
+/** The more likely it is that another rule has found the owner, the more evidence a candidate needs. */
+const MIN_SCORES = { noNameFound: 3, otherNameFound: 5, ownerFound: 8 };
+/** Of the candidates with this much evidence the first wins, since referees come after the owner. */
+const CERTAIN_SCORE = MIN_SCORES.ownerFound;
+
+function isAtTop(text: string, { start, line, section }: Candidate): boolean {
+  if (line !== undefined) return section === 'top' && line < TOP_LINE_COUNT;
+  return start < TOP_LENGTH && !BODY_START.test(text.slice(0, start));
+}
+
+/** One word or lower case at the very top, as a design or letter spacing leaves a name. */
+function isBanner({ name, before, after, line = Infinity, section }: Candidate): boolean {
+  const isAlone = line < 2 && (section === 'top' || !/[a-z]/.test(name)) && /^(?:[\n\t]| [|-])/.test(after);
+  return (
+    isAlone && startsCell(before) && name.length > 4 && !isAllVietnamese(name) && !isClosedUpHeading(name)
+  );
+}
+
+/** A title and a name can share the first line with only a space between them, so any word may start the name. */
+function listHeadlineCandidates(text: string): Mention[] {
+  const headline = matched(/^.*/, text.slice(0, TOP_LENGTH));
+  return Array.from(headline.matchAll(/ (?=[A-Z])/g), ({ index }) => readMention(text, index + 1)).filter(
+    ({ name, before, after }) => {
+      const isName = isAllVietnamese(name)
+        ? isFamiliarName(name) && (hasGivenNames(name) || wordsOf(name).length < 4)
+        : couldBeName(name);
+      return isName && (mentions(before, JOBS) || /\bCV\b/.test(before)) && !namesOrganisation(before, after);
+    },
+  );
+}
+
+function scoreCandidate(text: string, candidate: Candidate, shortForms: Set<string>): number {
+  const { name, start, before, after, line, section } = candidate;
   const isVietnamese = isAllVietnamese(name);
+  const isTop = isAtTop(text, candidate);
+  const isOnFirstLine = isTop && start < TOP_LENGTH && !text.slice(0, start).includes('\n');
+  const isHeadline = line !== undefined && before.endsWith('\n');
   const signals: [isPresent: boolean, weight: number][] = [
-    [isFamiliarName(name), 2],
+    [isFamiliarName(name) || hasPersonalForm(name), 3],
     [isVietnamese && hasGivenNames(name), 2],
-    [wordsOf(name).some((word) => shortForms.has(word)), 3],
-    [hasPersonalForm(name), 2],
-    [
-      start < TOP_LENGTH &&
-        mentions(matched(/^\W*[A-Za-z ]+ $/, text.slice(0, start)), JOBS) &&
-        /[A-Z]\w+ $/.test(before),
-      3,
-    ],
-    [start < TOP_LENGTH && !BODY_START.test(text.slice(0, start)), 2],
-    [/[\n.!]\W*$/.test(before) && !/\w/.test(after), 2],
-    [hasContact(mention), 2],
-    [isVietnamese, -1],
-    [/\b(?:at|in|with|from|joined|near|tai|o|que) $/i.test(before), -4],
-    [/^\W{1,3}(?:\d\d?\/)?(?:19[89]|20[0-3])\d ?(?:-|to)/.test(matched(/^.*/, after)), -3],
+    [!isVietnamese && wordsOf(name).some((word) => shortForms.has(word)), 3],
+    [isTop, 3],
+    [isOnFirstLine, 2],
+    [!isTop && line !== undefined && line < 2, 1],
+    [isHeadline || (isTop && line !== undefined), 2],
+    [isHeadline && precedesJob(candidate), 3],
+    [hasContact(candidate) || (isHeadline && after.startsWith('\n') && isBesideContact('', after)), 3],
+    [/[\n.!]\W*$/.test(before) && !/\w/.test(after), 4],
+    [isVietnamese && !isHeadline && wordsOf(name).length < 3, -2],
+    [!isTop && /^ [A-Z]/.test(after), -2],
+    [!isFullName(name), -2],
+    [!isTop && isDated(candidate), -2],
+    [!isOnFirstLine && isInJobEntry(candidate), -5],
+    [section === 'referees' || /\b(?:at|in|with|from|joined|near|dear|tai|o|que) $/i.test(before), -6],
   ];
   return signals.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
 }
 
-/** A CV nearly always names its owner, so when no name in `found` can be theirs, the best candidate is taken. */
-export function guessOwner(
-  text: string,
-  candidates: Mention[],
-  found: Span[],
-  ownsEmail: EmailOwnerTest,
-): Span[] {
-  const fullNames = found.filter(({ start, end }) => /\s/.test(text.slice(start, end)));
-  const hasOwner =
-    found.some(({ start }) => start < TOP_LENGTH) ||
-    fullNames.some(({ start, end }) => ownsEmail(text.slice(start, end)));
-  if (hasOwner) return [];
+interface OwnerClues {
+  /** The names that other rules found. */
+  found: Span[];
+  /** A PDF's largest text names the owner. */
+  hasLikelyName: boolean;
+  ownsEmail: EmailOwnerTest;
+}
+
+function getMinScore(text: string, { found, hasLikelyName, ownsEmail }: OwnerClues): number {
+  // Further down, the owner of an e-mail may be a referee.
+  const isOwner = ({ start, end }: Span): boolean =>
+    SELF_INTRODUCTION.test(textBefore(text, start, 12)) ||
+    (start < text.length / 2 && ownsEmail(text.slice(start, end)));
+  if (hasLikelyName || found.some(isOwner)) return MIN_SCORES.ownerFound;
+  const hasFullName = found.some(({ start, end }) => /\s/.test(text.slice(start, end)));
+  return hasFullName ? MIN_SCORES.otherNameFound : MIN_SCORES.noNameFound;
+}
+
+/** A CV nearly always names its owner, so the best of `candidates` is taken. */
+export function findOwner(text: string, candidates: Candidate[], clues: OwnerClues): Span[] {
   const shortForms = new Set(
     Array.from(text.matchAll(SHORT_FORM), (match) => (match[1] ?? match[2] ?? '').toLowerCase()),
   );
-  // A full name found further down may be the owner's, so a second one needs more evidence.
-  const minScore = fullNames.length > 0 ? MIN_SCORE * 2 + 1 : MIN_SCORE;
-  return candidates
-    .map((mention) => ({ ...mention, score: scoreCandidate(text, mention, shortForms) }))
-    .filter(({ score }) => score >= minScore)
-    .sort((a, b) => b.score - a.score || a.start - b.start)
-    .slice(0, 1);
+  let owner: Span | undefined;
+  let bestScore = getMinScore(text, clues) - 1;
+  for (const candidate of [...candidates, ...listHeadlineCandidates(text)].sort(
+    (a, b) => a.start - b.start,
+  )) {
+    const { name } = candidate;
+    if (!isFullName(name) && !isFamiliarName(name) && !isBanner(candidate)) continue;
+    const score = scoreCandidate(text, candidate, shortForms);
+    if (score >= CERTAIN_SCORE) return [candidate];
+    if (score > bestScore) [owner, bestScore] = [candidate, score];
+  }
+  return owner ? [owner] : [];
 }

@@ -15,7 +15,8 @@ interface Word extends Span {
 
 function readWords(text: string): Word[] {
   return spansOf(text, WORD).map((span, index, spans) => ({
-    ...span,
+    start: span.start,
+    end: span.end,
     text: text.slice(span.start, span.end).toLowerCase(),
     isJoined: /^(?:[._-]|\.?\s)$/.test(text.slice(spans[index - 1]?.end ?? 0, span.start)),
   }));
@@ -38,11 +39,12 @@ function findWhole(words: Word[], names: string[][]): Span[] {
       .map((name) => name.join(''))
       .filter((whole) => !isVietnamese(whole)),
   );
+  const maxLength = [...wholes].reduce((max, { length }) => Math.max(max, length), 0);
   return words.flatMap(({ start }, index) => {
     const found: Span[] = [];
     let letters = '';
     for (const word of words.slice(index, index + MOST_WORDS)) {
-      if (letters && !word.isJoined) break;
+      if (letters.length >= maxLength || (letters && !word.isJoined)) break;
       letters += word.text;
       if (wholes.has(letters) && (letters !== word.text || letters.length > 5))
         found.push({ start, end: word.end });

@@ -1,7 +1,7 @@
 import * as people from '../../content/masking/people';
 import { REGIONS } from '../../content/masking/places';
-import { LANDMARKS, ORGANISATION_LABELS } from '../../content/masking/vocabulary';
-import { anyOf, foldedSet } from './patterns';
+import { LANDMARKS, ORGANISATION_LABELS, TRADES } from '../../content/masking/vocabulary';
+import { anyOf, foldedSet, matched } from './patterns';
 import {
   findPhrase,
   isAllVietnamese,
@@ -30,6 +30,8 @@ const WORD = String.raw`(?:(?:[A-Z]\.){1,3}(?![A-Za-z])|(?:M[AaDd]|St|Ng|T[hr])\
 const CAPITALISED = new RegExp(
   String.raw`^${WORD}(?: (?:(?:${people.NAME_PARTICLES.join('|')})[ \n]){0,2}(?:"[A-Z][a-z]+" )?${WORD}){0,7}`,
 );
+/** A name in upper case ends where mixed case starts: "JANE DOE Forklift Operator". */
+const UPPER_CASE_RUN = /^(?!(?:VAN|VON|DE|DI|AL) )[A-Z'-]{2,} [A-Z. '-]{3,}(?= [A-Z][a-z])/;
 const ABSTRACT_NOUN =
   /.{3}(?:tions?|sions?|ments?|ships?|ity|ics|ology|(?<!q[uv]|chr)ist|ness|ical|ives?|ance|holders|'ll|'re)$/;
 const PLACE_ENDING =
@@ -44,6 +46,10 @@ export function titleLength(text: string): number {
 function isVietnameseName(words: string[]): boolean {
   const [family = '', ...given] = words;
   if (words.length > LONGEST_NAME || !FAMILY_NAMES.has(family) || !given.every(isVietnamese)) return false;
+  const unknownCount = given.filter(
+    (word) => !VIETNAMESE_GIVEN_NAMES.has(word) && !FAMILY_NAMES.has(word),
+  ).length;
+  if (unknownCount > 2 && !COMMON_FAMILY_NAMES.has(family)) return false;
   const ordinary = findPhrase(words, ORDINARY);
   if (ordinary === 0) return given.length === 2 && findPhrase(given, ORDINARY) < 0;
   return ordinary < 0 || words.length < LONGEST_NAME || COMMON_FAMILY_NAMES.has(family);
@@ -58,13 +64,16 @@ export function readName(text: string): string {
   const capitalised = CAPITALISED.exec(text)?.[0];
   if (!capitalised) return '';
   // Among Vietnamese words, "la" and "de" belong to the sentence.
-  const run = isAllVietnamese(capitalised) ? capitalised.replace(/ [a-z][^]*/, '') : capitalised;
+  const run =
+    matched(UPPER_CASE_RUN, capitalised) ||
+    (isAllVietnamese(capitalised) ? capitalised.replace(/ [a-z][^]*/, '') : capitalised);
   const pieces = run.split(' ');
   const endsClause = !/^ [a-z]/.test(text.slice(run.length));
-  if (isVietnameseName(wordsOf(run)) && (endsClause || hasGivenNames(run))) return run;
-  if (hasOccupationalSurname(wordsOf(run))) return run;
   // An everyday phrase may start with the last capital and go on in lower case.
   const words = text.toLowerCase().split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
+  const isComplete =
+    endsClause || (hasGivenNames(run) && findPhrase(words.slice(pieces.length - 1), JOBS) !== 0);
+  if ((isComplete && isVietnameseName(wordsOf(run))) || hasOccupationalSurname(wordsOf(run))) return run;
   const stop = findPhrase(words, ORDINARY);
   return stop < 0 ? run : pieces.slice(0, stop).join(' ');
 }
@@ -118,13 +127,20 @@ export function hasGivenNames(name: string): boolean {
   return words.slice(words.length > 2 ? 1 : 0).every((word) => VIETNAMESE_GIVEN_NAMES.has(word));
 }
 
+/** Two or more capitalised words. Vietnamese ones with no known name among them are some other phrase. */
+export function isFullName(name: string): boolean {
+  return /^[A-Z].*\s/.test(name) && (!isAllVietnamese(name) || isFamiliarName(name) || hasGivenNames(name));
+}
+
 const LANDMARK = new RegExp(String.raw`\b${anyOf(LANDMARKS)} $`);
 const ORGANISATION_LABEL = new RegExp(
   String.raw`\b${anyOf(ORGANISATION_LABELS)}(?: name)?(?:: |:?\t| \| )$`,
   'i',
 );
-const PARTNERSHIP = /^ (?:& (?![A-Z][a-z]+,? [A-Z]\.)|Co\b)/;
+const PARTNERSHIP = /^ (?:& (?![A-Z][a-z]+,? [A-Z]\.)|Co\b|(?:va|VA) C(?:ong s|ONG S))/;
+const TRADE = new RegExp(String.raw`\b(?=[A-Z])${anyOf(TRADES)} $`);
 
+const MAX_CLAUSE_LENGTH = 40;
 const CLAUSE_BOUNDARY =
   /[^A-Za-z&. ]|(?<!St)\.| (?:voi|gap|la|boi|hoac|gui|lien he|xac nhan|gioi thieu|tham khao|tham chieu)(?= )/i;
 
@@ -136,16 +152,17 @@ function endsWithRole(clause: string): boolean {
 
 /** Employers, schools and streets bear people's names: "Dai hoc Ton Duc Thang", "Harold Finch & Partners". */
 export function namesOrganisation(before: string, after: string): boolean {
-  const clause = before.slice(-40).split(CLAUSE_BOUNDARY).at(-1) ?? '';
+  const line = before.slice(Math.max(before.lastIndexOf('\n') + 1, before.length - MAX_CLAUSE_LENGTH));
+  const clause = line.split(CLAUSE_BOUNDARY).at(-1) ?? '';
   const rest = /^(?:,? (?:Inc|Ltd|LL[CP])\b|(?: [A-Z][\w']*){0,3})/.exec(after)?.[0] ?? '';
   return (
     PARTNERSHIP.test(after) ||
     clause.endsWith('& ') ||
     (LANDMARK.test(clause) && !endsWithRole(clause)) ||
-    ORGANISATION_LABEL.test(before) ||
-    (/\b[Tt]ruong \w/.test(clause) && !mentions(clause, JOBS)) ||
+    ORGANISATION_LABEL.test(line) ||
+    ((/\b[Tt]ruong \w/.test(clause) || TRADE.test(clause)) && !mentions(clause, JOBS)) ||
     mentions(clause, ORGANISATION_PREFIXES) ||
-    mentions(rest, ORGANISATION_SUFFIXES)
+    (mentions(rest, ORGANISATION_SUFFIXES) && !mentions(rest, JOBS))
   );
 }
 

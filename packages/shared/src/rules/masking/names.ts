@@ -3,11 +3,12 @@ import type { Span } from '../text';
 import { buildEmailOwnerTest } from './emailOwner';
 import { findNamesInLinks, findProfileHandles } from './links';
 import { findNameCandidates } from './nameCandidates';
+import { findNameFields } from './nameFields';
 import { findAlias, findCompanions, findFullForms } from './nameNeighbours';
-import { guessOwner } from './nameOwner';
+import { findOwner } from './nameOwner';
 import { findRepeats } from './nameRepeats';
 import { findAnnouncedNames, findLabelledNames } from './namesByCue';
-import { findNamesByLayout } from './namesByLayout';
+import { findNamesByLayout, findWrappedOwner } from './namesByLayout';
 import { couldBeName, isClosedUpHeading, isFamiliarName, readName, titleLength } from './nameShape';
 import { findInformalNames } from './namesInformal';
 import { findNamesInProse } from './namesInProse';
@@ -39,36 +40,30 @@ export function findNames(text: string, { isCv, likelyName, emails }: NameClues)
   const textOf = ({ start, end }: Span): string => text.slice(start, end);
   // The largest text of a job ad is its title or its employer.
   const largest = isCv ? readLikelyName(likelyName) : '';
-  const labelled = findLabelledNames(text);
   const candidates = findNameCandidates(text);
-  const inProse = findNamesInProse(candidates, ownsEmail);
-  // Further down, such a name may be a referee's.
-  const isOwnerKnown =
-    largest !== '' ||
-    [...labelled, ...inProse.filter((span) => ownsEmail(textOf(span)))].some(
-      ({ start }) => start < text.length / 3,
-    );
+  const fields = findNameFields(text);
   // A known employer's name is a person's only when it matches an e-mail or opens a CV.
-  const inferred = [...inProse, ...findNamesByLayout(text, { isCv, ownsEmail, isOwnerKnown })].filter(
-    (span) =>
-      !EMPLOYERS.has(textOf(span).toLowerCase()) ||
-      ownsEmail(textOf(span)) ||
-      (isCv && span.start === text.search(/\w/)),
-  );
+  const isNotEmployer = (span: Span): boolean =>
+    !EMPLOYERS.has(textOf(span).toLowerCase()) ||
+    ownsEmail(textOf(span)) ||
+    (isCv && span.start === text.search(/\w/));
   const direct = [
-    ...labelled,
-    ...inferred,
+    ...findLabelledNames(text),
+    ...findNamesInProse(candidates, ownsEmail).filter(isNotEmployer),
+    ...findNamesByLayout(fields, isCv, ownsEmail).filter(isNotEmployer),
     ...findAnnouncedNames(text),
     ...findInformalNames(text),
-    ...(isCv ? findJoinedNames(text, ownsEmail) : []),
     ...findNamesInTables(text),
     ...findUncapitalisedNames(text, ownsEmail),
+    ...(isCv ? [...findJoinedNames(text, ownsEmail), ...findWrappedOwner(text, ownsEmail)] : []),
   ];
-  const people = candidates.filter(({ name }) => !EMPLOYERS.has(name.toLowerCase()));
+  const ownerCandidates = [...fields, ...candidates].filter(isNotEmployer);
   const found = [
     ...direct,
-    ...findFullForms(text, people, direct),
-    ...(isCv && !isOwnerKnown ? guessOwner(text, people, direct, ownsEmail) : []),
+    ...findFullForms(text, candidates.filter(isNotEmployer), direct),
+    ...(isCv
+      ? findOwner(text, ownerCandidates, { found: direct, hasLikelyName: largest !== '', ownsEmail })
+      : []),
   ].flatMap((span) => [span, ...findAlias(text, span)]);
   const names = [...new Set([largest, ...found.map(textOf)])];
   const repeats = findRepeats(text, names);

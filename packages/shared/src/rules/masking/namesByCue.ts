@@ -30,7 +30,7 @@ export function findLabelledNames(text: string): Span[] {
     const isWhole = couldBeName(value) || (isCertain && (!/^[A-Z]/.test(value) || wordsOf(value).length < 3));
     if (!isWhole && !label.includes(':')) return [];
     const name = isWhole ? value : readName(value);
-    return name ? [spanAt(start, name)] : [];
+    return name && !namesOrganisation('', value.slice(name.length)) ? [spanAt(start, name)] : [];
   });
 }
 
@@ -93,7 +93,7 @@ function followsKinTitle(mention: CuedMention): boolean {
   const opensValue = /^(?:Anh|Chi|Ong|Thay) /.test(cue) && /[:(] ?$/.test(before);
   const isBackedUp = !/^[A-Z]{2}/.test(cue) && (opensValue || hasContact(mention) || hasJobTitle(mention));
   const isInsideName = /^[A-Z]/.test(cue) && /\b(?!Zalo|Gap|Goi)[A-Z][a-z]+ $/.test(before);
-  return (isFamiliarName(name) || isBackedUp) && !isInsideName && !namesOrganisation(before, '');
+  return (isFamiliarName(name) || isBackedUp) && !isInsideName && !namesOrganisation(before, after);
 }
 
 /** "MS Access", "BS Biology" and "Elm Dr Tucson" only look like titles. */
@@ -108,9 +108,10 @@ function cuePattern(words: string[], ending = String.raw`\s`): RegExp {
 }
 
 const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
-  [new RegExp(String.raw`\b${TITLE}`, 'g'), followsTitle],
+  [new RegExp(String.raw`\b(?:${TITLE})+`, 'g'), followsTitle],
   [cuePattern([...people.KIN_TITLES, ...people.DOUBTFUL_KIN_TITLES], ' '), followsKinTitle],
   [cuePattern(people.INTRODUCTIONS), isPerson],
+  [/\/s\/ /g, isPerson],
   [cuePattern(people.PERSON_CUES), isLikelyPerson],
   [labelPattern(anyOf(people.PERSON_LABELS)), followsPersonLabel],
   [
@@ -139,10 +140,8 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
 /** Names that a title, a label or a turn of phrase announces. */
 export function findAnnouncedNames(text: string): Span[] {
   return CUES.flatMap(([pattern, accepts]) =>
-    Array.from(text.matchAll(pattern), ({ 0: cue, index }) => ({
-      ...readMention(text, index + cue.length),
-      cue,
-      before: textBefore(text, index),
-    })).filter((mention) => mention.name && accepts(mention)),
+    Array.from(text.matchAll(pattern), ({ 0: cue, index }) =>
+      Object.assign(readMention(text, index + cue.length), { cue, before: textBefore(text, index) }),
+    ).filter((mention) => mention.name && accepts(mention)),
   );
 }

@@ -72,7 +72,12 @@ function followsJobTitle(mention: Mention): boolean {
   const title = [-1, -2, -3].map((start) => words.slice(start).join(' ')).find((ending) => JOBS.has(ending));
   if (!title || !isJob(title) || /^ [A-Z]/.test(after) || /[A-Z]{2}/.test(name)) return false;
   if (isAllVietnamese(name) || isAllVietnamese(title)) {
-    return FAMILY_NAMES.has(wordsOf(name)[0] ?? '') && (!isAllVietnamese(name) || hasContact(mention));
+    return (
+      FAMILY_NAMES.has(wordsOf(name)[0] ?? '') &&
+      (!isAllVietnamese(name) ||
+        hasContact(mention) ||
+        (before.endsWith(` ${title} `) && wordsOf(name).length > 2))
+    );
   }
   return SUBJECT_VERB.test(after) || (REACHED_AT.test(after) && !after.startsWith('\n'));
 }
@@ -95,7 +100,6 @@ function isSurelyPerson(mention: Mention, lead: string): boolean {
     (/^(?:to|with|or|and|is|by|under|cho)\s/.test(lead) &&
       (REACHED_AT.test(after) || hasJobTitle(mention))) ||
     (/^,? (?:on|via)\s/.test(after) && REACHED_AT.test(after)) ||
-    (/\b(?:my|his|her) [a-z]+,? $/i.test(before) && hasContact(mention)) ||
     (!/^[A-Z]/.test(lead) && OFFER_OF_CONTACT.test(after) && hasContact(mention))
   );
 }
@@ -152,8 +156,6 @@ function isInPersonPosition(mention: Mention, lead: string): boolean {
 /** Wording that an employer fits too, so the name itself must be a familiar one. */
 function isProbablyPerson(mention: Mention, lead: string): boolean {
   const { name, before, after } = mention;
-  if (hasGivenNames(name) && REACHED_AT.test(after) && !after.startsWith('\n') && !/^[a-z]/.test(lead))
-    return true;
   if (/^\w+ Thi [A-Z]/.test(name) && hasGivenNames(name) && !isEmployerEntry(mention)) return true;
   if (hasGivenNames(name) && VIETNAMESE_SEQUEL.test(after) && !/^[a-z]+ $/.test(lead)) return true;
   return (
@@ -164,8 +166,7 @@ function isProbablyPerson(mention: Mention, lead: string): boolean {
       HUMAN_SEQUEL.test(after) ||
       isInPersonPosition(mention, lead) ||
       (hasContact(mention) && !/^[A-Z]/.test(lead) && !/\b(?:19|20)\d\d\W{1,3}$/.test(before)) ||
-      (/^(?:with|under|by|cung|boi) /.test(lead) && !/^ [a-z]{4,}s\b/.test(after)) ||
-      mentions(matched(/\b(?:with|to|by|under|our|voi|cho|cua)(?: [A-Za-z]+){1,2} $/, before), JOBS))
+      (/^(?:with|under|by|cung|boi) /.test(lead) && !/^ [a-z]{4,}s\b/.test(after)))
   );
 }
 

@@ -1,4 +1,3 @@
-import { SENTENCE_WORDS } from '../../content/masking/vocabulary';
 import type { Span } from '../text';
 import type { EmailOwnerTest } from './emailOwner';
 import { REACHED_AT, startsCell } from './layout';
@@ -10,10 +9,9 @@ import {
   hasGivenNames,
   namesOrganisation,
 } from './nameShape';
-import { foldedSet, matched, spanAt, textAfter, textBefore } from './patterns';
-import { findPhrase, isAllVietnamese, isVietnamese, ORDINARY } from './vocabulary';
+import { matched, spanAt, textAfter, textBefore } from './patterns';
+import { findPhrase, isAllVietnamese, isVietnamese, STOP_WORDS } from './vocabulary';
 
-const STOP_WORDS = new Set([...ORDINARY, ...foldedSet(SENTENCE_WORDS)]);
 const MAX_VIETNAMESE_WORD_COUNT = 4;
 const MAX_OTHER_WORD_COUNT = 3;
 
@@ -49,13 +47,10 @@ function isName(name: string, before: string, after: string, ownsEmail: EmailOwn
     return COMMON_FAMILY_NAMES.has(first) && rest.length > 1 && (!/\w/.test(before) || / la $/.test(before));
   // Two syllables without accents spell too many everyday words.
   if (isAllVietnamese(name) && rest.length < 2) return false;
-  return (
-    PERSON_CUE.test(before) ||
-    REACHED_AT.test(after) ||
-    /^ here[.,!]/.test(after) ||
-    !/\w/.test(before) ||
-    !/\w/.test(after)
-  );
+  if (PERSON_CUE.test(before) || /^ here[.,!]/.test(after)) return true;
+  // After a capital on the same line, lower-case words are the rest of a phrase: "Ky su tu dong hoa".
+  const isInPhrase = /[A-Z][a-z][a-z ,]*$/.test(before) && !REACHED_AT.test(matched(/^.*/, after));
+  return !isInPhrase && (REACHED_AT.test(after) || !/\w/.test(before) || !/\w/.test(after));
 }
 
 /** Full names typed in lower case: after a cue, beside a contact, first or last in the text, or spelled by an e-mail. */

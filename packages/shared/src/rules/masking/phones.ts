@@ -35,7 +35,7 @@ const DAY = String.raw`[0-3]?\d`;
 const DATE_OR_TIME = new RegExp(
   String.raw`^\(?(?:${DAY}([./-])${DAY}\1(?:${YEAR}|\d\d(?!\1))|${MONTH}[./-]${YEAR}(?![.-]\d{4}$)|${MONTH}/\d\d` +
     String.raw`|${DAY}(?:[./]${DAY})? ?- ?${DAY}/${DAY}|${DAY}\.${MONTH}\.? ?- ?${DAY}\.${MONTH}` +
-    String.raw`|${YEAR} ?- ?${YEAR}|[0-2]?\d\.?[03]0 ?- ?[0-2]\d\.?[03]0)(?!\d)`,
+    String.raw`|${YEAR}(?:[./]${MONTH})? ?- ?${YEAR}|[0-2]?\d\.?[03]0 ?- ?[0-2]\d\.?[03]0)(?!\d)`,
 );
 
 function endsWithLabel(labels: string[]): RegExp {

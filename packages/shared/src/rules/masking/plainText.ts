@@ -30,7 +30,7 @@ const PLAIN_FORMS: [RegExp, string][] = [
   [/[“”]/, '"'],
   [/☎|☏|✆|📞|📱|📲/, '☎'],
   [/⌂|📍|🏠|🏡/, '⌂'],
-  [/[·¦\u2022-\u2027\u2190-\u2bff\ue000-\uf8ff\ud83c-\ud83e]/, '|'],
+  [/[·¦§«»\u3008-\u3011\u3014-\u301b\u2022-\u2027\u2190-\u2bff\ue000-\uf8ff\ud83c-\ud83e]/, '|'],
 ];
 
 function plainForm(character: string): string {
@@ -59,7 +59,7 @@ function foldCharacters(original: string): PlainText {
 
 /** Folding leaves no accent behind, so one can flag the characters to drop. */
 const DROPPED = '\u0300';
-const LETTER_SPACED = /(?<![^\s(])[\w+](?: {1,5}[\w@.'-](?![^\s,)])){3,}/g;
+const LETTER_SPACED = /(?<![^\s(|\u0300])[\w+](?: {1,5}[\w@.'-](?![^\s,)|])){3,}/g;
 
 /** The narrowest gap is the one between letters; wider ones part words. */
 function closeUp(letters: string): string {
@@ -76,6 +76,15 @@ function shrinkGap(gap: string): string {
 const LABEL_SEPARATOR = /(?<=[A-Za-z).])(?: ?= ?"?|": ?"?|: "|\{|:? ?[._]{4,80} ?)(?=[\w+(])/g;
 /** What stands between two cells in place of a bullet: an HTML tag, a closing brace, an arrow or a tilde. */
 const CELL_SEPARATOR = /<\/?[a-z][a-z\d]{0,11} ?\/?>|\}|(?<= )(?:~|[-=>]>|\/\/|::)(?= )/g;
+
+/** Markdown and ASCII art around a line or a phrase: `# …`, `=== … ===`, `<< … >>`, `_…_`. */
+const DECORATION =
+  /^(?:#{1,6}|~) | ~$|={2,}|~{2,}|<{2,}|>{2,}$|(?<!\S)_{1,2}(?=[A-Za-z])|(?<=[A-Za-z.])_{1,2}(?![^\s,])/gm;
+const BRACKETED_LINE_START = /^\[([A-Za-z][A-Za-z .,'"-]{3,60})\](?=\s|$)/gm;
+
+function dropDecoration(text: string): string {
+  return text.replace(DECORATION, ({ length }) => ' '.repeat(length)).replace(BRACKETED_LINE_START, ' $1\t');
+}
 
 function unifySeparators(text: string): string {
   return text
@@ -109,7 +118,8 @@ function restoreLineEnds({ text, sources }: PlainText): PlainText {
 
 export function toPlainText(original: string): PlainText {
   const { text, sources } = restoreLineEnds(foldCharacters(original));
-  const flagged = unifySeparators(text)
+  const flagged = unifySeparators(dropDecoration(text))
+    .replace(/^\s+/, ({ length }) => DROPPED.repeat(length))
     .replace(LETTER_SPACED, closeUp)
     .replace(/\s{2,}/g, shrinkGap);
   return {

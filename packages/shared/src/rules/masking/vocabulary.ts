@@ -1,11 +1,11 @@
 import * as lists from '../../content/masking/vocabulary';
-import { foldedSet } from './patterns';
+import { foldedSet, matched } from './patterns';
 
 export const JOBS = foldedSet(lists.JOB_WORDS);
 export const SECTIONS = foldedSet(lists.SECTION_HEADINGS);
 export const REFEREE_SECTIONS = foldedSet(lists.REFEREE_HEADINGS);
 export const ORGANISATION_PREFIXES = foldedSet(lists.ORGANISATION_PREFIXES);
-export const ORGANISATION_SUFFIXES = foldedSet(lists.ORGANISATION_SUFFIXES);
+export const ORGANISATION_SUFFIXES = foldedSet(lists.ORGANISATION_SUFFIXES, lists.TRADE_SUFFIXES);
 
 export const NEVER_PLACES = foldedSet(
   lists.TOP_HEADINGS,
@@ -20,8 +20,17 @@ export const NEVER_PLACES = foldedSet(
   lists.OTHER_WORDS,
 );
 
-/** Everything that is known to be nobody's name. Streets are named after the motto, but people are not. */
-export const ORDINARY = new Set([...NEVER_PLACES, ...foldedSet(lists.MOTTO)]);
+/** Everything that is known to be nobody's name. Streets are named after the motto and trades, but people are not. */
+export const ORDINARY = new Set([
+  ...NEVER_PLACES,
+  ...foldedSet(lists.MOTTO, lists.TRADE_SUFFIXES, lists.JOB_MODIFIERS),
+]);
+
+/** With no capitals to go by, any of these ends a name. */
+export const STOP_WORDS = new Set([...ORDINARY, ...foldedSet(lists.SENTENCE_WORDS)]);
+
+/** The first word of every phrase in the sets above, so that `findPhrase` builds no other phrases. */
+const PHRASE_STARTS = new Set([...STOP_WORDS].map((phrase) => matched(/^(\S+) /, phrase)));
 
 const ONSET = 'ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx]';
 const VOWELS =
@@ -44,10 +53,10 @@ export function wordsOf(text: string): string[] {
 /** Where the first word or phrase of the vocabulary starts among the words, or -1. */
 export function findPhrase(words: string[], vocabulary: Set<string>): number {
   return words.findIndex((word, index) => {
+    if (vocabulary.has(word)) return true;
+    if (!PHRASE_STARTS.has(word)) return false;
     const pair = `${word} ${words[index + 1] ?? ''}`;
-    return (
-      vocabulary.has(word) || vocabulary.has(pair) || vocabulary.has(`${pair} ${words[index + 2] ?? ''}`)
-    );
+    return vocabulary.has(pair) || vocabulary.has(`${pair} ${words[index + 2] ?? ''}`);
   });
 }
 
