@@ -63,6 +63,22 @@ describe('word forms', () => {
   });
 });
 
+describe('fillers', () => {
+  test('one filler between two terms of a phrase is skipped', () => {
+    expect(getEvidence('Cutting it really close')).toEqual({
+      'deadline-pressure': ['Cutting it really close'],
+    });
+  });
+
+  test('a word that is not a filler is not skipped', () => {
+    expect(getTags('Cutting it up close')).toEqual([]);
+  });
+
+  test('a filler before or after a phrase is not evidence', () => {
+    expect(getEvidence('Honestly swamped now')).toEqual({ overload: ['swamped'] });
+  });
+});
+
 describe('look-alikes', () => {
   test.each([
     'Ký hợp đồng cả ngày',
@@ -205,6 +221,19 @@ describe('evidence', () => {
     expect(getEvidence('My manager walked over to the window and then yelled at me')).toEqual({
       'manager-friction': ['manager', 'yelled at me'],
     });
+  });
+
+  test('partial cues are the evidence when only their combination earns the tag', () => {
+    expect(getEvidence('The report is due. Panicking')).toEqual({
+      'deadline-pressure': ['due', 'Panicking'],
+    });
+  });
+
+  test.each([
+    ['certain', 'behind schedule'],
+    ['likely', 'running out of time'],
+  ])('partial cues are excluded when a %s phrase earns the tag', (_, phrase) => {
+    expect(getEvidence(`The report is due. Panicking, ${phrase}`)).toEqual({ 'deadline-pressure': [phrase] });
   });
 
   test('offsets count the UTF-16 code units of the text as typed', () => {

@@ -46,7 +46,7 @@ test('every class that is referenced is defined', () => {
 });
 
 test('every class is referenced by the maps or by the matcher', () => {
-  const usedNames = new Set([...referencedClassNames, '@english', '@leisure', '@role', '@work']);
+  const usedNames = new Set([...referencedClassNames, '@english', '@filler', '@leisure', '@role', '@work']);
   expect([...classNames].filter((name) => !usedNames.has(name))).toEqual([]);
 });
 

@@ -9,6 +9,8 @@ import type { Tag, TAG_FAMILIES, TagFamily } from '../tags';
  *   #        any number                ^ $       punctuation, or the start or end of the text
  *   ##       a number from 20 up       *ed       any word with that ending; also *ing and *s
  *   =word    exact: neither inflected nor without its accents
+ *
+ * One word of the class `@filler` may precede any word or class after the first term.
  */
 export type Phrases = string;
 

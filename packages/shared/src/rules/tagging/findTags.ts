@@ -21,7 +21,7 @@ export interface TagMatch {
 }
 
 /** In a work journal, a text up to this length is assumed to be about work unless it names leisure. */
-const MAX_SHORT_TEXT_TOKENS = 40;
+const MAX_SHORT_TEXT_TOKENS = 60;
 /** A longer text is too likely to contain a fallback combination by chance. */
 const MAX_FALLBACK_TEXT_TOKENS = 20;
 /** A gap up to this length inside a phrase is highlighted with the phrase. */
@@ -76,16 +76,20 @@ export function findTags(text: string): TagMatch[] {
   const isAboutWork = hasWorkTerm || (isShort && leisureSentences.size === 0);
   const usableMatches = removeNegated(matches).filter(({ sentence }) => !leisureSentences.has(sentence));
 
-  function collectTags(getCombinations: (tag: Tag) => string[]): TagMatch[] {
+  /** A tag's evidence comes from the first of its tiers that matches. Each tier is a list of combinations. */
+  function collectTags(getTiers: (tag: Tag) => string[][]): TagMatch[] {
     return TAGS.flatMap((tag) => {
-      const evidence = findEvidence(tag, getCombinations(tag).map(parseCombination), usableMatches);
-      return evidence.length > 0 ? [{ tag, spans: buildSpans(evidence, tokens) }] : [];
+      for (const combinations of getTiers(tag)) {
+        const evidence = findEvidence(tag, combinations.map(parseCombination), usableMatches);
+        if (evidence.length > 0) return [{ tag, spans: buildSpans(evidence, tokens) }];
+      }
+      return [];
     });
   }
 
-  if (!isAboutWork) return collectTags(() => ['certain']);
-  const tags = collectTags((tag) => ['certain', 'likely', ...COMBINATIONS[tag]]);
+  if (!isAboutWork) return collectTags(() => [['certain']]);
+  const tags = collectTags((tag) => [['certain', 'likely'], COMBINATIONS[tag]]);
   return tags.length === 0 && tokens.length <= MAX_FALLBACK_TEXT_TOKENS
-    ? collectTags((tag) => FALLBACK_COMBINATIONS[tag] ?? [])
+    ? collectTags((tag) => [FALLBACK_COMBINATIONS[tag] ?? []])
     : tags;
 }

@@ -42,8 +42,8 @@ export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
   const lastVisitedIndexes = new Map<TrieNode, number>();
   let startIndex: number;
 
-  function isRoleAt(index: number): boolean {
-    return classMatchesByStart[index]!.some(({ phrase }) => phrase.listName === '@role');
+  function hasClassAt(className: string, index: number): boolean {
+    return classMatchesByStart[index]!.some(({ phrase }) => phrase.listName === className);
   }
 
   function followShortGap(node: TrieNode, partial: PartialMatch, maxLength: number): void {
@@ -60,7 +60,7 @@ export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
         lastVisitedIndexes.set(node, index);
         visitNode(node, skipToIndex(partial, index));
       }
-      if (isEndedByRole && isRoleAt(index)) return;
+      if (isEndedByRole && hasClassAt('@role', index)) return;
     }
   }
 
@@ -76,6 +76,14 @@ export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
       if (child) visitChild(child, 0);
     }
     getAccentedChildren(edges, terms[0]!)?.forEach((child) => visitChild(child, 1));
+  }
+
+  function followClasses(edges: Edges, partial: PartialMatch): void {
+    // At the root this array grows during iteration, which lets a class start with another class.
+    for (const classMatch of classMatchesByStart[partial.endIndex]!) {
+      const child = edges.children.get(classMatch.phrase.listName);
+      if (child) visitNode(child, joinMatches(partial, classMatch));
+    }
   }
 
   function addMatch(phrase: Phrase, { tokenIndexes, endIndex, unaccentedCount }: PartialMatch): void {
@@ -95,10 +103,12 @@ export function matchPhrases(root: TrieNode, tokens: Token[]): Match[] {
     if (partial.endIndex === tokens.length || edges.children.size === 0) return;
 
     followToken(edges, partial);
-    // At the root this array grows during iteration, which lets a class start with another class.
-    for (const classMatch of classMatchesByStart[partial.endIndex]!) {
-      const child = edges.children.get(classMatch.phrase.listName);
-      if (child) visitNode(child, joinMatches(partial, classMatch));
+    followClasses(edges, partial);
+    // Only one filler is skipped between two terms, which keeps the work per token bounded.
+    if (partial.endIndex > startIndex && hasClassAt('@filler', partial.endIndex)) {
+      const afterFiller = skipToIndex(partial, partial.endIndex + 1);
+      followToken(edges, afterFiller);
+      followClasses(edges, afterFiller);
     }
     for (const gap of edges.gaps) {
       const child = edges.children.get(gap)!;
