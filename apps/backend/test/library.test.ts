@@ -9,6 +9,7 @@ import { sharedServer } from './support/servers';
 
 const FREE_TRACK = 'low-tide';
 const PREMIUM_TRACK = 'rain-on-the-roof';
+const PREMIUM_VIDEO = 'feedback';
 const PREMIUM_TRACK_DURATION = 240 * SECOND;
 
 const server = await sharedServer();
@@ -151,6 +152,19 @@ describe('a signed URL', () => {
     server.skipTime(PREMIUM_TRACK_DURATION + 30 * MINUTE);
 
     expect((await fetchFile(url, '1000-1999')).status).toBe(402);
+  });
+
+  test.each([
+    ['en', 'This link has expired'],
+    ['vi', 'Liên kết này đã hết hạn'],
+  ])('returns an HTML page in %s to a browser once it has expired', async (language, expected) => {
+    const { url } = await getAddress(PREMIUM_VIDEO, language);
+    server.skipTime(DAY);
+
+    const response = await fetch(server.url + url, { headers: { accept: 'text/html,*/*;q=0.8' } });
+
+    expect(response.status).toBe(402);
+    expect(await response.text()).toContain(`<h1>${expected}</h1>`);
   });
 
   test('is excluded from shared caches', async () => {

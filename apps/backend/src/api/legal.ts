@@ -1,6 +1,6 @@
 import { language } from '@desktide/shared/schemas/fields';
 import { type RequestHandler, Router } from 'express';
-import { legalPage, type LegalText } from '../services/legal/page';
+import { renderLegalPage, type LegalText } from '../services/legal/page';
 import { PRIVACY } from '../services/legal/privacy';
 import { TERMS } from '../services/legal/terms';
 
@@ -10,7 +10,7 @@ export function legalRoutes(contact?: string): Router {
       const wanted = request.query.lang ?? request.acceptsLanguages('en', 'vi');
       response
         .vary('Accept-Language')
-        .send(legalPage(text, language.safeParse(wanted).data ?? 'en', contact));
+        .send(renderLegalPage(text, language.safeParse(wanted).data ?? 'en', contact));
     };
   }
   return Router().get('/privacy', show(PRIVACY)).get('/terms', show(TERMS));
