@@ -12,6 +12,7 @@ import {
   sendQuestion,
   setBillingMode,
 } from './premiumActions';
+import { openReaderForm, previewPastedText } from './readerActions';
 import { settle } from './settle';
 
 const QUESTION = 'What stresses me most?';
@@ -140,4 +141,41 @@ test('an action from the analysis becomes one topic, however often it is tapped'
 
   await openTab(app, 'Practice');
   await expect(app.page.getByRole('button', { name: action.name })).toHaveCount(1);
+});
+
+test.describe('on a server without an AI model', () => {
+  async function openAppWithoutAi(openApp) {
+    const app = await openApp({ premium: true, records: [...CONSENT, ...buildEntries(1)] });
+    const json = { error: { code: 'ai_unavailable', message: 'No AI model is connected to this server.' } };
+    await app.page.route('**/ai/*', (route) => route.fulfill({ status: 501, json }));
+    return app;
+  }
+
+  const REQUEST_ACTIONS = {
+    async assistant(app) {
+      await openAssistant(app);
+      await sendQuestion(app, QUESTION);
+    },
+    async analysis(app) {
+      await openTab(app, 'Insights');
+      await settle(app.page);
+      await clickButton(app, 'stuck.title');
+    },
+    async reader(app) {
+      await openReaderForm(app);
+      await previewPastedText(app, 'Account executive since 2019');
+      await clickButton(app, 'reader.preview.send');
+    },
+  };
+
+  for (const [feature, sendRequest] of Object.entries(REQUEST_ACTIONS)) {
+    test(`the ${feature} offers no Retry`, async ({ openApp, problems }) => {
+      problems.allow(/status of 501/);
+      const app = await openAppWithoutAi(openApp);
+      await sendRequest(app);
+
+      await expect(app.page.getByRole('alert')).toHaveText(app.t('failure.ai_unavailable'));
+      await expect(getButton(app, 'common.retry')).toBeHidden();
+    });
+  }
 });

@@ -8,6 +8,8 @@ import { useOpenPaywall } from './usePremium';
 export interface AiRequest<Args extends unknown[]> extends Action<Args> {
   /** True while syncing or waiting for the server. `busy` also covers the Paywall and the consent sheet. */
   isSending: boolean;
+  /** True after the server reported that it has no AI model, which a retry cannot change. */
+  isUnavailable: boolean;
 }
 
 /**
@@ -48,5 +50,5 @@ export function useAiRequest<Args extends unknown[] = []>(
     }
   });
 
-  return { ...action, isSending };
+  return { ...action, isSending, isUnavailable: action.failure === 'ai_unavailable' };
 }

@@ -42,7 +42,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
     setQuestion('');
     AccessibilityInfo.announceForAccessibility(t('assistant.answered'));
   });
-  const { isSending, failure } = request;
+  const { isSending, isUnavailable, failure } = request;
   useLeaveGuard(!isBlank(question) && !isSending);
 
   useEffect(() => {
@@ -90,13 +90,15 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
       {failure && (
         <ScrollAnchor scrollRef={scrollRef}>
           <FailureNotice failure={failure} />
-          <Button
-            look="tinted"
-            icon={RefreshCwIcon}
-            label={t('common.retry')}
-            disabled={!isFilled(question, TEXT_LIMITS.chatQuestion)}
-            onPress={() => sendQuestion(question)}
-          />
+          {!isUnavailable && (
+            <Button
+              look="tinted"
+              icon={RefreshCwIcon}
+              label={t('common.retry')}
+              disabled={!isFilled(question, TEXT_LIMITS.chatQuestion)}
+              onPress={() => sendQuestion(question)}
+            />
+          )}
         </ScrollAnchor>
       )}
       <ExpiryNotice />

@@ -94,7 +94,7 @@ export function PreviewStep({ input, addedWords, setAddedWords, onSend, onBack }
         <Button
           grow={4}
           label={t(getSendLabelKey(sendRequest))}
-          disabled={isTooLong}
+          disabled={isTooLong || sendRequest.isUnavailable}
           busy={sendRequest.isSending}
           onPress={() => sendRequest.run(maskedText)}
         />
@@ -145,9 +145,9 @@ export function PreviewStep({ input, addedWords, setAddedWords, onSend, onBack }
   );
 }
 
-function getSendLabelKey({ isSending, failure }: AiRequest<[string]>): ParseKeys {
+function getSendLabelKey({ isSending, isUnavailable, failure }: AiRequest<[string]>): ParseKeys {
   if (isSending) return 'reader.preview.sending';
-  return failure ? 'common.retry' : 'reader.preview.send';
+  return failure && !isUnavailable ? 'common.retry' : 'reader.preview.send';
 }
 
 const useStyles = themedStyles(({ colors, gutter }) => ({

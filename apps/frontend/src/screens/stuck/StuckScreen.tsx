@@ -58,12 +58,14 @@ export function StuckScreen({ navigation }: ScreenProps<'Stuck'>): ReactNode {
       footer={
         <>
           <FailureNotice failure={request.failure} />
-          <Button
-            look={analysis ? 'tinted' : 'filled'}
-            icon={analysis || request.failure ? RefreshCwIcon : SparklesIcon}
-            label={request.failure ? t('common.retry') : t(analysis ? 'stuck.again' : 'stuck.start')}
-            onPress={request.run}
-          />
+          {!request.isUnavailable && (
+            <Button
+              look={analysis ? 'tinted' : 'filled'}
+              icon={analysis || request.failure ? RefreshCwIcon : SparklesIcon}
+              label={request.failure ? t('common.retry') : t(analysis ? 'stuck.again' : 'stuck.start')}
+              onPress={request.run}
+            />
+          )}
         </>
       }
     >

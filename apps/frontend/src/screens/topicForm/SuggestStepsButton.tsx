@@ -36,7 +36,7 @@ export function SuggestStepsButton({ topicName, onNameMissing, onSuggest }: Prop
         look="tinted"
         icon={SparklesIcon}
         label={t('ai.steps.suggest')}
-        disabled={!fitsLimit(topicName, TEXT_LIMITS.topicName)}
+        disabled={request.isUnavailable || !fitsLimit(topicName, TEXT_LIMITS.topicName)}
         busy={request.isSending}
         onPress={handlePress}
       />
