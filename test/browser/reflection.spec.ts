@@ -1,6 +1,6 @@
 import { checkIn, reflection } from '../support/records';
-import { clickButton, getButton, getTextbox, getVisibleText } from './controls';
-import { getEntryCards, saveReflection, startReflection } from './entryActions';
+import { clickButton, getButton, getRadio, getTextbox, getVisibleText } from './controls';
+import { getEntryCards, saveCheckIn, saveReflection, startReflection } from './entryActions';
 import { expect, test, type App } from './fixtures';
 import { settle } from './settle';
 
@@ -103,4 +103,17 @@ test('an entry is deleted after a confirmation', async ({ openApp }) => {
   await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(getVisibleText(app, 'No entries yet today')).toBeVisible();
+});
+
+test('tapping the event that a check-in preselected keeps it selected', async ({ openApp }) => {
+  const app = await openApp();
+  await saveCheckIn(app, { note: 'A client yelled at me' });
+  await getEntryCards(app, 'A client yelled at me').click();
+  await clickButton(app, 'entry.reflect');
+  const eventChip = getRadio(app, 'events.client.name');
+  await expect(eventChip).toBeChecked();
+
+  await eventChip.click();
+  await settle(app.page);
+  await expect(eventChip).toBeChecked();
 });

@@ -31,7 +31,7 @@ export function EventStep({ form, onChange }: StepProps): ReactNode {
             key={type}
             label={t(`events.${type}.name`)}
             chosen={type === form.eventType}
-            onPress={() => onChange({ eventType: type === form.eventType ? null : type })}
+            onPress={() => onChange({ eventType: type })}
           />
         ))}
       </Wrap>
