@@ -154,6 +154,18 @@ test('a record is found by the answer, mood, tag or category on its card, in the
   expect(await listed(phone, { query: 'promotion', filter: 'entry' })).toEqual([]);
 });
 
+test.each([
+  ['event type', 'win'],
+  ['value', 'courage'],
+])('a reflection is found by its %s', async (_field, query) => {
+  const phone = await openWriter();
+  await phone.store([
+    reflection({ title: 'Closing Halden', eventType: 'win', values: ['courage'] }),
+    reflection({ title: 'The wrong quote', eventType: 'mistake', values: ['quality'] }),
+  ]);
+  expect(await listed(phone, { query })).toEqual(['Closing Halden']);
+});
+
 test('a search follows edits and deletions, and takes a pasted page', async () => {
   const phone = await openWriter();
   const id = await phone.checkIn({ note: 'Budget' });

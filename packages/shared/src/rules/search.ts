@@ -10,7 +10,7 @@ const NOT_ASCII = /[^ -~]/;
 /** This many words of a pasted passage are enough to find it. */
 const MOST_TERMS = 24;
 
-type LabelId = `${'choice' | 'mood' | 'tag' | 'category'}:${string}` | 'assessment';
+type LabelId = `${'choice' | 'mood' | 'tag' | 'event' | 'value' | 'category'}:${string}` | 'assessment';
 
 /** Words that a record shows and does not hold, such as the name of its tag. */
 export type Label = [id: LabelId, text: string];
@@ -35,15 +35,21 @@ function labelKey(id: LabelId): string {
   return `\t${id}\t`;
 }
 
-/** What the user wrote in a record, title first, and the ids of the labels that its card shows. */
+/** What the user wrote in a record, title first, and the ids of the labels that its card or screen shows. */
 function contentOf({ type, record }: TimelineRecord): { texts: (string | null)[]; labels: LabelId[] } {
   switch (type) {
     case 'entry': {
-      const { note, takeaway, moment, valueNote, followUp, title, choice, mood, tags } = record;
+      const { note, takeaway, moment, valueNote, followUp, title, choice, mood, tags, eventType, values } =
+        record;
       const answer: LabelId = choice ? `choice:${choice}` : `mood:${mood}`;
       return {
         texts: [title, note, takeaway, moment, valueNote, followUp?.note ?? null],
-        labels: [...(title ? [] : [answer]), ...tags.map((tag): LabelId => `tag:${tag}`)],
+        labels: [
+          ...(title ? [] : [answer]),
+          ...tags.map((tag): LabelId => `tag:${tag}`),
+          ...(eventType ? [`event:${eventType}` as const] : []),
+          ...values.map((value): LabelId => `value:${value}`),
+        ],
       };
     }
     case 'milestone':
