@@ -1,19 +1,7 @@
-import { STATEMENTS } from '@desktide/shared/content/assessment';
 import { clickButton, getRadio, getVisibleText } from './controls';
-import { expect, test, type App } from './fixtures';
-import { getAnswerOption, getRow, openAssessment } from './journeyActions';
+import { expect, test } from './fixtures';
+import { completeAssessment, getAnswerOption, getRow, openAssessment } from './journeyActions';
 import { translator } from './translator';
-
-/** Answers every question with 3, and fails if one is not displayed in the language of `app.t`. */
-async function completeAssessment(app: App) {
-  await openAssessment(app);
-  await clickButton(app, 'assessment.start');
-  for (const [index, { dimension, key }] of STATEMENTS.entries()) {
-    await expect(getVisibleText(app, app.t(`assessment.dimensions.${dimension}.${key}`))).toBeVisible();
-    await getAnswerOption(app, 3).click();
-    await clickButton(app, index === STATEMENTS.length - 1 ? 'common.finish' : 'common.next');
-  }
-}
 
 test('fifteen answers of 3 give one attempt with a total of 45 and five scores of 3.0', async ({
   openApp,

@@ -1,4 +1,6 @@
-import { clickButton, openTab } from './controls';
+import { STATEMENTS } from '@desktide/shared/content/assessment';
+import { expect } from '@playwright/test';
+import { clickButton, getVisibleText, openTab } from './controls';
 import type { App } from './fixtures';
 
 /** A row's accessible name includes its detail line, so `text` is matched as a substring. */
@@ -33,4 +35,15 @@ export async function openAssessment(app: App) {
 
 export function getAnswerOption({ page, t }: App, answer: number) {
   return page.getByRole('radio', { name: t(`assessment.scale.${answer}`) });
+}
+
+/** Answers every question with 3, and fails if one is not displayed in the language of `app.t`. */
+export async function completeAssessment(app: App) {
+  await openAssessment(app);
+  await clickButton(app, 'assessment.start');
+  for (const [index, { dimension, key }] of STATEMENTS.entries()) {
+    await expect(getVisibleText(app, app.t(`assessment.dimensions.${dimension}.${key}`))).toBeVisible();
+    await getAnswerOption(app, 3).click();
+    await clickButton(app, index === STATEMENTS.length - 1 ? 'common.finish' : 'common.next');
+  }
 }
