@@ -25,3 +25,13 @@ export function useDayName(): (day: Day, length?: 'short' | 'long') => string {
     return formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? length : `${length}WithYear`);
   };
 }
+
+/** `useDayName` for use inside a sentence, where "today" and "yesterday" are lower case. */
+export function useInlineDayName(): (day: Day) => string {
+  const getDayName = useDayName();
+  const today = useToday();
+  return (day) => {
+    const isRelativeName = day === today || daysBetween(day, today) === 1;
+    return isRelativeName ? getDayName(day).toLowerCase() : getDayName(day);
+  };
+}

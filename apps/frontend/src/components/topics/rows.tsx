@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJournal } from '../../hooks/useApp';
-import { useDayName, useLanguage } from '../../hooks/useFormats';
+import { useInlineDayName, useLanguage } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
 import { RowCard, Section } from '../Card';
 import { ListRow } from '../ListRow';
@@ -14,7 +14,7 @@ import { TopicTile } from './TopicTile';
 export function TopicRow({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dayName = useDayName();
+  const getDayName = useInlineDayName();
   const { id, name, catalogueId, completedOn, steps } = topic;
   const progress = t(steps.length > 0 ? 'practice.stepsDone' : 'practice.noSteps', {
     done: ticksOf(steps).length,
@@ -24,7 +24,7 @@ export function TopicRow({ topic }: { topic: Topic }): ReactNode {
     <ListRow
       leading={<TopicTile catalogueId={catalogueId} />}
       title={name}
-      detail={completedOn ? t('practice.finishedOn', { day: dayName(completedOn) }) : progress}
+      detail={completedOn ? t('practice.finishedOn', { day: getDayName(completedOn) }) : progress}
       onPress={() => navigation.navigate('Topic', { id })}
     />
   );

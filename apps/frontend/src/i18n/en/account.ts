@@ -5,8 +5,8 @@ export const account = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    synced: 'Your journal is synced. It leaves this device, and comes back when you sign in.',
-    unsentTitle: 'Sign out with unsent work?',
+    synced: 'Your journal is synced. It will be removed from this device and come back when you sign in.',
+    unsentTitle: 'Sign out with unsynced work?',
     unsent_one: '{{count}} change has not been synced.',
     unsent_other: '{{count}} changes have not been synced.',
     draft: 'You have an unfinished draft.',

@@ -1,7 +1,7 @@
 export const ai = {
   consent: {
     title: 'Before you use AI',
-    message: 'When you ask, Desktide sends this to its AI provider. You can turn it off in Settings.',
+    message: 'Here is what Desktide sends to its AI provider when you ask. You can turn AI off in Settings.',
     entries: {
       title: 'Assistant and analysis',
       detail: 'Your saved entries of the last {{days}} days and the recent chat. Never a draft.',

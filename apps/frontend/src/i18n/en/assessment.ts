@@ -17,7 +17,7 @@ export const assessment = {
   unfinished: '{{done}} of {{total}} answered',
   due: 'Time for a fresh look',
   dueText: 'It has been 30 days or more. Take it again to see what has changed.',
-  dueOn: 'A good time to take it again is {{date}}, but you can whenever you like.',
+  dueOn: 'Take it again around {{date}}, or whenever you like.',
   history_one: 'History: {{count}} attempt',
   history_other: 'History: {{count}} attempts',
   question: 'Question {{step}} of {{total}}',
@@ -50,14 +50,14 @@ export const assessment = {
   dimensions: {
     clarity: {
       name: 'Clarity',
-      about: 'Knowing what is wanted, and why',
+      about: 'Knowing what to do, and why',
       a: 'I knew what a good result looked like before I started a task.',
       b: 'When several things were urgent, I knew which came first.',
       c: 'I could see how my work was of use to someone.',
     },
     boundaries: {
       name: 'Boundaries',
-      about: 'Keeping work to its place',
+      about: 'Keeping work in its place',
       a: 'I stopped work at about the time I meant to.',
       b: 'When I had too much on, I said no or agreed a later date.',
       c: 'I spent my time off without checking on work.',

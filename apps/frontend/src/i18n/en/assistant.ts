@@ -19,6 +19,6 @@ export const assistant = {
   clear: {
     action: 'Clear chat',
     title: 'Clear this chat?',
-    message: 'It is deleted on all your devices. Your entries stay.',
+    message: 'It will be removed from all your devices. Your entries stay.',
   },
 };

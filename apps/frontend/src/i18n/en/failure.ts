@@ -1,8 +1,8 @@
 export const failure = {
   offline: 'You’re offline. Check your connection and try again.',
   storage: 'Not saved. Free some space on this device and try again.',
-  journal_in_use: 'It is open in another tab. Close that one, then try again.',
-  journal_too_new: 'A newer Desktide wrote it. Update the app to open it.',
+  journal_in_use: 'Your journal is open in another tab. Close that one, then try again.',
+  journal_too_new: 'It was saved by a newer version of Desktide. Update the app to open it.',
   download_failed: 'The download didn’t finish. Check your connection and free space, then try again.',
   download_missing: 'This file is no longer on the device. Download it again.',
   playback_failed: 'This track couldn’t be played. Tap play to try again.',
@@ -44,7 +44,7 @@ export const failure = {
   ai_timeout: 'The answer took too long. Try again.',
   not_found: 'This is no longer available.',
   too_large: 'That is too large to send.',
-  rate_limited: 'That was a lot in a short time. Wait a little and try again.',
+  rate_limited: 'Too many requests in a short time. Wait a little and try again.',
   server_error: 'Something went wrong on our side. Try again in a moment.',
-  unavailable: 'The service is away for now. Try again in a few minutes.',
+  unavailable: 'Desktide is unavailable right now. Try again in a few minutes.',
 };

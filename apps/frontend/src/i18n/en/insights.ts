@@ -12,8 +12,9 @@ export const insights = {
   patterns: 'Patterns',
   weighs: 'Keeps weighing on you',
   lifts: 'Keeps lifting you',
-  eased: 'Has eased',
+  eased: 'Weighs on you less',
   row: {
+    none: 'None in 30 days',
     rising: 'more often lately',
     eased: 'down from {{before}}',
     mood: 'mood {{mood}} on those days',
@@ -26,7 +27,7 @@ export const insights = {
   },
   none: {
     title: 'Nothing has come up three times in 30 days',
-    text: 'That is fine: not every month has a theme. A short note with your check-in helps one show.',
+    text: 'Not every month has a theme. A short note with each check-in makes one easier to spot.',
   },
   noticed: 'What has come up so far',
 };

@@ -10,7 +10,7 @@ export const journey = {
     short: 'Search',
     clear: 'Clear the search',
     none: 'Nothing matches that',
-    advice: 'Try fewer words, or type them without accents.',
+    advice: 'Try fewer words, or just the start of a word.',
     showAll: 'Show everything',
   },
   show: 'Show',
@@ -36,13 +36,13 @@ export const journey = {
     },
     milestone: {
       title: 'No milestones yet',
-      text: 'A new job, a promotion, a project you saw through. Years back counts too.',
+      text: 'A new job, a promotion, a project you saw through. Ones from years ago count too.',
       action: 'Add a milestone',
     },
     assessment: {
       title: 'No scores yet',
       text: 'Fifteen questions show where you stand today.',
-      action: 'Answer them',
+      action: 'Take the self-assessment',
     },
     topic: {
       title: 'No finished topics yet',

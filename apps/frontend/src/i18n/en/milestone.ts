@@ -4,7 +4,7 @@ export const milestone = {
   delete: 'Delete this milestone?',
   name: 'Title',
   nameMissing: 'Give the milestone a title.',
-  example: 'Such as: Became team lead',
+  example: 'For example: Became team lead',
   category: 'Category',
   categories: {
     promotion: 'Promotion',

@@ -4,7 +4,7 @@ export const pattern = {
     alone: '{{entries}} in 30 days',
     up: '{{entries}} in 30 days, up from {{before}}',
     down: '{{entries}} in 30 days, down from {{before}}',
-    same: '{{entries}} in 30 days, as in the 30 before',
+    same: '{{entries}} in 30 days, the same as before',
   },
   strip: 'It came up on {{dates}}',
   stripEmpty: 'It has not come up in the last 30 days',

@@ -16,7 +16,7 @@ export const premium = {
   renewal: 'Renews automatically. Cancel any time.',
   restore: 'Restore purchase',
   terms:
-    'Your store account is charged when you confirm. The subscription renews at the same price each period unless you cancel in the store at least 24 hours before the period ends. If Premium ends, all that you wrote stays.',
+    'Your store account is charged when you confirm. The subscription renews at the same price each period unless you cancel in the store at least 24 hours before the period ends. If Premium ends, you keep everything you wrote.',
   comparison: {
     title: 'What each plan includes',
     free: 'Free',

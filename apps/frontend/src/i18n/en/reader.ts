@@ -11,7 +11,7 @@ export const reader = {
     add: { title: 'Add the document', detail: 'Paste it, or choose a PDF or text file.' },
     mask: {
       title: 'Check what is masked',
-      detail: 'Names, phones, e-mails and addresses are masked on this device.',
+      detail: 'Names, phone numbers, e-mails and addresses are masked on this device.',
     },
     send: {
       title: 'Send only what you see',
@@ -37,7 +37,7 @@ export const reader = {
     next: 'Mask and preview',
     replace: {
       title: 'Replace the text?',
-      message: 'The file’s text will take the place of what is here now.',
+      message: 'The file’s text will replace what is here now.',
       label: 'Replace',
     },
   },
@@ -70,9 +70,9 @@ export const reader = {
     sentText: 'The text that was sent',
     delete: {
       title: 'Delete this analysis?',
-      message: 'It goes from all your devices, along with the masked text.',
+      message: 'It will be removed from all your devices, along with the masked text.',
     },
-    missing: 'This analysis was deleted',
+    missing: 'This analysis has been deleted',
     disclaimer: 'AI can be wrong. Check it against the document.',
   },
 };

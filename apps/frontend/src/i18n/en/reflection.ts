@@ -27,6 +27,6 @@ export const reflection = {
     titled: 'You left “{{title}}” at step {{step}}.',
     untitled: 'You left a reflection at step {{step}}.',
     resume: 'Resume',
-    discard: 'Discard and start anew',
+    discard: 'Discard and start over',
   },
 };

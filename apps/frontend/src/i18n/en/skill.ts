@@ -4,8 +4,8 @@ export const skill = {
   delete: 'Delete this skill?',
   name: 'Name',
   nameMissing: 'Give the skill a name.',
-  example: 'Such as: Planning',
-  repeated: '“{{name}}” is already among your skills. Open it there to change its level.',
+  example: 'For example: Planning',
+  repeated: '“{{name}}” is already in your skills. Open it from the list to change its level.',
   level: 'Level',
   standing: '{{name}} · {{level}} of {{top}}',
   levels: {

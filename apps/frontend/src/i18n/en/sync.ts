@@ -7,13 +7,13 @@ export const sync = {
   unsent_other: '{{count}} changes to send',
   offline: 'You’re offline. Your work is saved on this device.',
   unreachable: 'The server isn’t answering. We’ll keep trying.',
-  outdated: 'Part of your journal was written by a newer Desktide. Update the app to see it here.',
+  outdated: 'Part of your journal was saved by a newer version of Desktide. Update the app to see it here.',
   first: {
     title: 'Fetching your journal',
     starting: 'You can write while it loads.',
     soFar_one: '{{count}} entry so far. You can write while it loads.',
     soFar_other: '{{count}} entries so far. You can write while it loads.',
-    paused: 'It will carry on when the server is in reach.',
+    paused: 'It will carry on when the connection is back.',
   },
   refused: {
     title_one: '{{count}} item didn’t sync',
@@ -23,7 +23,7 @@ export const sync = {
   replaced: {
     title: 'Earlier text',
     why: 'This entry was changed on another device.',
-    text: 'This device kept what was replaced. If you restore it, the current text is kept here too.',
+    text: 'This device kept the text that was replaced. If you restore it, the current text is kept here too.',
     restore: 'Restore',
     fields: {
       note: 'Note',

@@ -1,6 +1,6 @@
 export const takeaway = {
   from: 'Your takeaway from {{day}}',
-  again: '{{tag}} came up again. Your takeaway from {{day}}:',
+  again: '“{{tag}}” came up again. Your takeaway from {{day}}:',
   answers: {
     tried: 'Tried it',
     'not-yet': 'Not yet',

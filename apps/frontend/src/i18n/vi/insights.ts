@@ -13,6 +13,7 @@ export const insights = {
   lifts: 'Điều hay tiếp sức cho bạn',
   eased: 'Điều đã dịu bớt',
   row: {
+    none: '30 ngày qua không có',
     rising: 'dạo này nhiều hơn',
     eased: 'kỳ trước có {{before}}',
     mood: 'tâm trạng {{mood}}/5',

@@ -8,7 +8,7 @@ import { Path, Svg, type PathProps } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { Row, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useDayName } from '../../hooks/useFormats';
+import { useInlineDayName } from '../../hooks/useFormats';
 import { space, useTheme } from '../../theme';
 import { DIMENSION_LOOKS } from './looks';
 
@@ -33,7 +33,7 @@ function outline(score: (dimension: Dimension) => number): string {
 export function ScoreShape({ attempt, previous }: Result): ReactNode {
   const { t } = useTranslation();
   const { colors, cramped } = useTheme();
-  const dayName = useDayName();
+  const getDayName = useInlineDayName();
   const now = { stroke: colors.accent, strokeWidth: 2.5 };
   const before = { stroke: colors.secondary, strokeWidth: 1.5, strokeDasharray: '4 4' };
   return (
@@ -74,7 +74,7 @@ export function ScoreShape({ attempt, previous }: Result): ReactNode {
           <Key line={now} name={t('assessment.result.now')} />
           <Key
             line={before}
-            name={t('assessment.result.before', { day: dayName(dayOf(previous.takenAt)) })}
+            name={t('assessment.result.before', { day: getDayName(dayOf(previous.takenAt)) })}
           />
         </Wrap>
       )}

@@ -64,7 +64,7 @@ function PatternRow({ tag, count, countBefore, trend, moods, days }: Recurrence)
     <ListRow
       leading={<TagTile tag={tag} />}
       title={t(`tags.${tag}`)}
-      detail={dotted(t('common.entries', { count }), mostTelling())}
+      detail={dotted(count > 0 ? t('common.entries', { count }) : t('insights.row.none'), mostTelling())}
       onPress={() => navigation.navigate('Pattern', { tag })}
     />
   );

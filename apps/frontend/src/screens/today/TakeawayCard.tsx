@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { TriedSheet } from '../../components/TriedSheet';
 import { useAction } from '../../hooks/useAction';
 import { useApp, useJournal } from '../../hooks/useApp';
-import { useDayName, useFormats } from '../../hooks/useFormats';
+import { useFormats, useInlineDayName } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useWatched';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 
@@ -71,10 +71,9 @@ export function TakeawayCard({ reflection, tag }: ReturningTakeaway): ReactNode 
 function useOrigin({ reflection: { occurredOn }, tag }: ReturningTakeaway): string {
   const { t } = useTranslation();
   const formats = useFormats();
-  const dayName = useDayName();
+  const getDayName = useInlineDayName();
   const age = daysBetween(occurredOn, useToday());
-  const name = age > 1 && age < 7 ? formats.day(occurredOn, 'weekday') : dayName(occurredOn);
-  const day = age === 0 || age === 1 ? name.toLowerCase() : name;
+  const day = age > 1 && age < 7 ? formats.day(occurredOn, 'weekday') : getDayName(occurredOn);
   return tag ? t('takeaway.again', { tag: t(`tags.${tag}`), day }) : t('takeaway.from', { day });
 }
 

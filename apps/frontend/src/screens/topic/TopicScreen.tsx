@@ -20,7 +20,7 @@ import { TopicTile } from '../../components/topics/TopicTile';
 import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 import { useDelete } from '../../hooks/useDelete';
-import { useDayName } from '../../hooks/useFormats';
+import { useDayName, useInlineDayName } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
 import { dotted } from '../../i18n/entryWords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -94,7 +94,7 @@ function Summary({
   topic: Topic;
 }): ReactNode {
   const { t } = useTranslation();
-  const dayName = useDayName();
+  const getDayName = useInlineDayName();
   return (
     <Card>
       <Row folds>
@@ -103,8 +103,8 @@ function Summary({
           <Heading>{name}</Heading>
           <Text size="small" quiet>
             {dotted(
-              t('practice.startedOn', { day: dayName(dayOf(createdAt)) }),
-              completedOn && t('practice.finishedOn', { day: dayName(completedOn) }),
+              t('practice.startedOn', { day: getDayName(dayOf(createdAt)) }),
+              completedOn && t('practice.finishedOn', { day: getDayName(completedOn) }),
             )}
           </Text>
         </Stack>
@@ -116,13 +116,13 @@ function Summary({
 
 function Reflections({ topicId }: { topicId: string }): ReactNode {
   const { t } = useTranslation();
-  const dayName = useDayName();
+  const getDayName = useDayName();
   const reflections = useQuery(useJournal().topics.reflections(topicId));
   if (!reflections?.length) return null;
   return (
     <Section title={t('practice.topic.reflections')}>
       {reflections.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} when={dayName(entry.occurredOn)} />
+        <EntryCard key={entry.id} entry={entry} when={getDayName(entry.occurredOn)} />
       ))}
     </Section>
   );

@@ -24,7 +24,7 @@ export const ENGLISH: Catalogue = {
   },
   boundaries: {
     name: 'Keeping work boundaries',
-    aim: 'Let the workday have an end',
+    aim: 'Give the workday a clear end',
     steps: [
       'Choose your finishing time in the morning and tell one colleague',
       'Turn off work notifications for one whole evening',
@@ -89,7 +89,7 @@ export const ENGLISH: Catalogue = {
     ],
   },
   'visible-work': {
-    name: 'Making your work seen',
+    name: 'Making your work visible',
     aim: 'Let people know what you did and why it mattered',
     steps: [
       'Before you leave, write down one thing you finished and whom it helped',
@@ -101,7 +101,7 @@ export const ENGLISH: Catalogue = {
   },
   setbacks: {
     name: 'Learning from setbacks',
-    aim: 'Take what is useful from a mistake or a hard word',
+    aim: 'Take what is useful from a mistake or a harsh word',
     steps: [
       'When you are criticised, breathe out once and ask for an example',
       'Sort one piece of criticism into what is fair and what is not',
