@@ -10,7 +10,7 @@ export interface Combination {
 /** How far from the start of a combination's first part its other parts may start. */
 const MAX_DISTANCE_TOKENS = 18;
 /** Parts in different sentences are more often unrelated, so they must be closer. */
-const MAX_CROSS_SENTENCE_GAP_TOKENS = 14;
+const MAX_CROSS_SENTENCE_GAP_TOKENS = 8;
 
 /** The matches of one list, keyed by the index of their first token. */
 type MatchIndex = Map<number, Match>;

@@ -43,7 +43,6 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (@client|regulars) (ask for|request|only want) me
       (you|youre|@iam) [be] the (only|first|best|reason|kindest) ~2 (who|that|she|he|they|hes|to ever|$)
       (couldnt|could not|cant) (have done|do|manage|run) ~3 without (me|you)
-      (say|tell|write) ~8 (because of|thanks to|down to) (me|you|my)
       (pay|salary|rate) ~2 (bumped|going up|went up|raised)
       (everyone|room|floor|team) ~2 (clapped|cheered|applauded), call (it|my|me|that) ~2 the best
       (say|tell me) (id|ive|i) (earned|deserve) it
@@ -54,7 +53,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (@boss|@client|family) (sent|gave|brought|left|bought) me ~2 (champagne|flowers|chocolates|hamper|
         bottle|wine|voucher)
       (surprise|got a|given a) (gift card|voucher|hamper|bonus)
-      (@iam|youre looking at) the new (@boss|sous|senior), @not (let|want|see|trust) anyone else`,
+      (@iam|youre looking at) the new (@boss|sous|senior), @not (let|want|see|trust) anyone else
+      =said ~3 (thanks to|all down to) (me|you)`,
     concepts: {
       praise: `
         (best|favourite|perfect|excellent|brilliant|spotless|beautiful|gorgeous|stunning|amazing|wonderful|
@@ -171,11 +171,11 @@ export const LIFT: FamilyKeywords<'lift'> = {
           app|design|logo|illustration|manuscript|thesis|experiment|assay|ledger|books|balance|sale|deal|
           field|harvest|menu|display|curriculum|queue|inbox|list|pile|phase|milestone)`,
       relief: `
-        (at last|got it $|did it $|weight off|about time|in the end|eventually|early|on time|ahead of|
-          first time)
+        (at last|got it $|did it $|weight off|about time|in the end|eventually|on time|ahead of|first time)
         @glad, after (@longDuration|months|years|@many tries|@many attempts|@many goes)
         (been|ive been) ~4 (for|since) (@longDuration|months|years|january|march|september|spring|summer|
-          christmas|last)`,
+          christmas|last)
+        =early`,
       improvement: `
         (cut|get|bring|reduce|shave|down|drop|go|up|rise|rose|jump|fall) ~4 from @number ~2 to
         # ~1 (down to|to go)
@@ -265,7 +265,7 @@ export const LIFT: FamilyKeywords<'lift'> = {
       vent to ~2 @other, weve got your
       sent me (home|out|on break|for a break) ~3 to (breathe|rest|calm|recover|sleep), @other ~1 save me
       ask what would help, @other ~8 so i didnt have to, with me in @their own time, drop @their own
-      took my turn, ask for (backup|help) and got it`,
+      took my turn, ask for (backup|help) and got it, @other ~8 made me [a] (tea|coffee|cup of) ~1 and`,
     concepts: {
       assistance: `
         (came over|came straight over|turned up with|jumped on|hopped on|got on a call|brought me|
@@ -333,8 +333,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (@i|@iam|still|been) (=learned|=learning|learnt), get (better|faster|quicker|less bad|good) at
       get more (comfortable|confident) with, (it|something|finally|just|all|suddenly) =clicked
       =clicked (today|for me|at last), now i (know|get|see), so thats (what|how|why)
-      (eye opening|eye opener|read up on|new to me|muscle memory|second nature|from now on|in my toolbox|
-        in my toolkit|file that away|crash course)
+      (eye opening|eye opener|read up on|new to me|muscle memory|second nature|in my toolbox|in my toolkit|
+        file that away|crash course)
       (practised|practiced|practising|practicing|shadowed|shadowing|upskill|mastered|studied)
       first (go|attempt|try|crack|stab) at
       first time (using|running|doing|driving|operating|leading|on the)
@@ -357,7 +357,8 @@ export const LIFT: FamilyKeywords<'lift'> = {
       (certified|qualified|licensed|trained) on the, pick up how
       (attended|went to) a ~3 (seminar|workshop|webinar), (crystal clear|much clearer) (to me|now)
       ^ trick be, ^ so you ~4 (before|first|after)
-      (training|course|workshop) be [@very] (good|useful|great|helpful|excellent)`,
+      (training|course|workshop) be [@very] (good|useful|great|helpful|excellent), from now on (i|ill)
+      worth knowing, studying for my`,
     concepts: {
       insight: `
         (turns out|realise|discovered|found out|figured out|worked out|never knew|who knew|had no idea|

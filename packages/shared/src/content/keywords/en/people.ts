@@ -80,9 +80,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (steal|poach|nick|pinch|swipe|snake) my (lead|sale|client|customer|table|tip|commission|account|deal|
         regular)
       (issue|problem|trouble|difficulty|row|run in) with (a|my|the|one|this) @peer
-      @not get (along|on) with ~2 @peer
-      (toxic|hostile|bitchy|catty|cutthroat|cut throat) (team|coworker|colleague|people|staff)
-      @peer ~1 go (behind my back|over my head)`,
+      @not get (along|on) with ~2 @peer, @peer ~1 go (behind my back|over my head)`,
     likely: `
       @quarrel (with|over|between), @name .. @hostile, @name ~3 @rage
       (gossip|bitch|whisper|talk shit|talking|spread rumour|spread lies) ~1 about me
@@ -100,7 +98,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       @peer be [@very] (annoying|useless|selfish|difficult|a pain), (left out|excluded|ignored) by ~1 @peer
       (go|fall) (quiet|silent) whenever i, spread (it around|rumours|lies|stories), ^ ~1 @hostile
       blame each other, stop (speaking|talking) to me, feel [@very] (left out|excluded)
-      @peer ~2 spread (that|it)`,
+      @peer ~2 spread (that|it), (be|keep) telling (people|everyone) (i|@iam), its war`,
     concepts: {
       colleague: `
         (@peer|@name|they all|everyone else|the others|the rest of them|two of them|the new guy)
@@ -156,7 +154,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (get|have) me (fired|sacked|struck off), take @their business, have to call security
       do you know who @iam, (leave|give) [me] ~1 (one|1) star, (walk|ran|left) ~1 without paying
       demand ~2 (free|redo|money back|apology), storm out without
-      (i|he|she|they) pay (my|your) (wages|salary)`,
+      (i|he|she|they) pay (my|your) (wages|salary), @client [be] never (satisfied|happy)`,
     concepts: {
       client: `
         (@client|@stranger)
@@ -234,7 +232,7 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (call|describe|rate) me ~3 @faulted, tear (a strip|strips) off
       get a ~3 (lecture|firing|scolding) (from|about)
       (fresher|intern|junior|child) (will|would|could) ~2 better, over the coals
-      ask [me] if (id|i had|i) ~1 (ever|even)`,
+      ask [me] if (id|i had|i) ~1 (ever|even), pinned on me, got a warning $, got ~3 criticism`,
     concepts: {
       fault: `
         (mistake|error|typo|fault|complaint|corrections|concerns|rejected|redo|rewrite|do it again|
@@ -321,16 +319,15 @@ export const PEOPLE: FamilyKeywords<'people'> = {
       (walk|look) [right] (past|through) me, not (mentioned|named|credited|thanked) (once|anywhere|at all)
       @not (asked for my|consulted|considered for|shortlisted|acknowledged)
       (name|credit|mention|thank|quote) only (the|him|her|them|@name)
-      only (name|credit|mention|thank) (the|him|her|them|@name)
-      (left|missed) (off|out of) the ~2 (announcement|credits|list|thank|invite|email|slide|thread|photo)
-      feel like a (ghost|nobody|number|cog), (just|only) (a number|a cog)
-      @other got the ~2 i ~2 (promised|wanted|applied|earned), as if it be (his|hers|theirs)
+      only (name|credit|mention|thank) (the|him|her|them|@name), feel like a (ghost|nobody|number|cog)
+      (just|only) (a number|a cog), @other got the ~2 i ~2 (promised|wanted|applied|earned)
+      as if it be (his|hers|theirs)
       (hand|give) it to (his|her|the new) ~1 (buddy|mate|friend|nephew|favourite|guy|girl|hire)
       put (it|that) down to (the|luck), (know|forget|remember) [that] i exist
       not in the (acknowledgements|credits|announcement), ^ ~2 (take|got) the ~3 (credit|applause)
       of the (month|year) =went to, (pitch|present|claim|pass) it [off] as (his|hers|theirs|her own)
       under (@name|@their) (byline|name), hand raised, say the same and, @other ~2 present my ~4 as
-      give my ~2 to (his|her|@name|the new)`,
+      give my ~2 to (his|her|@name|the new), @nobody care (what i|about my)`,
     concepts: {
       ownEffort: `
         (i|who|^|id|ive) [have] (built|wrote|ran|designed|organised|organized|trained|led|directed|planned|

@@ -19,8 +19,8 @@ export const SELF: FamilyKeywords<'self'> = {
     likely: `
       (@i|completely|totally|clean) =forgot, @i (accidentally|overslept), by (mistake|accident)
       (own|fess) up, kick myself, @iam wrong
-      (oops|whoops|facepalm|🤦|doh|my bad|like an idiot|cc not bcc|force pushed), myself to blame
-      ^ my doing $, @i (missed|slept through) ~2 (@meeting|appointment|email)
+      (oops|whoops|facepalm|🤦|doh|like an idiot|cc not bcc|force pushed), myself to blame, ^ my doing $
+      @i (missed|slept through) ~2 (@meeting|appointment|email)
       @i (missed|overlooked|skipped|left out|left off) ~2 (step|typo|error|detail|dose|allergy|zero|decimal|
         line|check|signature|clause|bug|item|page|column|digit)
       (i|and) @not (save|check|double check|notice|attach|lock|back up|tighten|spot)
@@ -40,18 +40,18 @@ export const SELF: FamilyKeywords<'self'> = {
       @i @action ~8 # [th|st|nd|rd|mg|ml|mm|k] [$] (instead of|not) [the] #
       @i (quoted|sent|submitted|shipped|published|posted|invoiced|deployed|printed) ~3 without (the|vat|tax|
         checking|testing|including|attaching)
-      @i locked ~3 (inside|in the)
-      @i (paid|charged|billed|booked|posted|ordered|entered|dosed|refunded) ~3 twice
-      @i put (petrol|diesel|salt|sugar) in the, (big|huge|major|bad|another) (mistake|blunder|screw up)
-      cc instead of bcc, @i missed a ~1 (fracture|payment|flaw|crack)
-      @i (proofed|typed|signed off) (it|that|them) $, @i =missed a ~1 (on|in) (a|the), ^ i did that $
-      went home with the ~2 in my, @i @action (last years|last months|the old|an old|an outdated)`,
+      @i locked ~3 (inside|in the), @i put (petrol|diesel|salt|sugar) in the
+      (big|huge|major|bad|another) (mistake|blunder|screw up), cc instead of bcc
+      @i missed a ~1 (fracture|payment|flaw|crack), @i (proofed|typed|signed off) (it|that|them) $
+      @i =missed a ~1 (on|in) (a|the), ^ i did that $, went home with the ~2 in my
+      @i (sent|used|quoted|printed) (last years|last months|the old|an outdated)
+      @i (drilled|cut|dug) ~1 (through|into) a ~1 (pipe|cable), (error|mistake|typo) in my`,
     concepts: {
       ownAction: '(^|i|id|ive|i had) [only|somehow|then|stupidly] @pastVerb, my (own|fault|error)',
       error: `
         (wrong|wrongly|mistake|mistakenly|error|typo|accidentally|=forgot|forgotten|incorrect|incorrectly|
           mix up|muddled|misread|blunder|slip|upside down|backwards|instead of|decimal|placeholder|unmuted|
-          reply all|off by #|out by #|too short)
+          reply all|off by #|out by #|too short|still in it|unlocked|mic off)
         without (checking|saving|reading|looking|testing|the attachment|a signature|the lid|gloves|signing|
           the keys)
         (paid|charged|sent|ran|booked|posted|ordered|billed|entered|counted|dosed|salted|submitted) ~5 twice
@@ -84,8 +84,6 @@ export const SELF: FamilyKeywords<'self'> = {
         have) ~6 (wrong|instead of|mistake|error|typo|upside down|backwards)
       (found|spotted|caught|fixed|corrected|traced|noticed|flagged|solved) ~3 (error|mistake|typo|wrong)
       (@their|someone elses|suppliers|system|certificate|server) ~1 (error|mistake|typo), instead of *ing
-      (cracked|smashed|killed|knocked) (the|a) ~1 (bug|problem|case|target|presentation|demo|pitch|record|
-        issue)
       (forgotten|=forgot) (what|where|my place|my last), same error, error (message|log|rate|handling|code)
       wrong (kind|sort|type) of, (said|says|told me|reckons|claims) (id|i had|ive|i) ~4
       wrong (side of the bed|foot|career|job|field|profession|with me), feel like an idiot
@@ -109,7 +107,6 @@ export const SELF: FamilyKeywords<'self'> = {
       (have what it takes|weak link|weakest link|dead weight)
       (lose|knock|shake|shatter|destroy|dent|no|zero|low) ~2 confidence
       confidence ~3 (gone|shot|low|floor|shattered|knock|hit|zero|tatters|rock bottom)
-      (dumbest|slowest|weakest|worst|least qualified|stupidest) (one|person) (in|on|here)
       (@not|not sure) [think i|i] (deserve|belong) (here|this|the|it|to be|in|my), (be|get) found out
       (why|shouldnt have|should not have|regret|mistake) ~2 (hire|promote|pick|chose) me
       (picked|hired|chose|promoted) the wrong person, (never|ever) ~1 any good, i suck, who am i to
@@ -154,7 +151,8 @@ export const SELF: FamilyKeywords<'self'> = {
       i wouldnt (hire|keep|trust|pick|promote) (me|myself), should @iam doing this
       i @not believe (i can|in myself), (feel|think) [like] i know nothing, second guess (every|my)
       wonder if i should be, too (dumb|stupid) (to|for), (survived|got here|got this job) ~3 luck
-      too old (and|for this), @iam no good, who (am|was) i kidding, used to think @iam, @not believe myself`,
+      too old (and|for this), @iam no good, who (am|was) i kidding, used to think @iam, @not believe myself
+      only got (this|the) (job|role) because, anyone could have done, what if i fail`,
     concepts: {
       introspection: `
         (maybe i|maybe @iam|perhaps i|perhaps @iam|what if i|what if @iam|am i|should i even|will i ever|
@@ -249,14 +247,14 @@ export const SELF: FamilyKeywords<'self'> = {
         canned)
       my (role|job|post|position) [be] being (reviewed|looked at|phased out|deleted|cut|merged)
       @not pass [my] probation, (temp|my|fixed term|agency) contract (end|run out|expire|be up)
-      (grant|funding|lease|visa) @not (renewed|extended)
       (cut|shed|slash|axe) ~1 (jobs|staff|posts|roles|positions), let @number ~4 go
       my ~1 @not (on|in) the ~2 (org chart|structure), (say|told|text) ~2 (not to|dont) come in
       of us be (under review|at risk), document (all|everything) i do, (on|a) pip, get rid of me
       (paycheck|wages) bounce, (or else|face) termination, (file|apply) for unemployment
       on [the] bench (since|for), about to be out of a job, (zero|no) shifts (on|next|this)
       (am i fired|@not kept on|day pip), one (job|post|role) ~1 between, contract ~1 go to another
-      what happens to me`,
+      what happens to me, (grant|funding|contract) ~5 @not (renewed|extended)
+      end my (trial|probation|contract), ai (might|will|could) (replace|take) (me|my job)`,
     concepts: {
       threat: `
         (restructure|reorg|reorganisation|reorganization|headcount|outsource|offshoring|bankrupt|insolvent|
@@ -317,7 +315,6 @@ export const SELF: FamilyKeywords<'self'> = {
       @cant (move $|function|stand up|get off the|get up|stand $|walk $|speak $)
       @cant (form|string) ~1 (sentences|words)
       (shift|day|week|job|work|today|term|season|place) ~1 take (everything|it all|all i|its toll|a toll)
-      (shift|day|week|job|today|term|season|have) ~1 (finished|killed|flattened|emptied|ended|floored) me
       (too|no strength|@not have the energy) ~1 to (cook|eat|shower|speak|talk|move|undress|chew|think|cry|
         stand)
       @iam [so] =done $, (got|have|theres) nothing left, (nothing|none) in the tank
@@ -332,7 +329,7 @@ export const SELF: FamilyKeywords<'self'> = {
       (lie|lay|sit) on the ~1 (floor|carpet|stairs) ~3 (coat|shoes|boots|uniform)
       (low energy|depleted|with nothing left|dead behind the eyes), (wear|grind) me (to|into)
       (so|too) (fried|wiped), cream crackered, @not have [the] (strength|energy) to
-      (peopled out|no battery)`,
+      (peopled out|no battery), no ~1 left in me, keys in the fridge`,
     concepts: {
       symptom: `
         (fall asleep|nod off|pass out|doze off|collapse|asleep|face down|flop|slump|drag myself|dragging|

@@ -210,7 +210,9 @@ export const CLASSES: Record<string, Phrases> = {
     (get|be|im|feel) [just|totally|completely|publicly|basically|properly|absolutely|always|constantly|
       really|so|a bit]`,
   their: '(his|her|their)',
-  not: '(not|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|arent|wasnt|werent|wont|wouldnt|aint)',
+  not: `
+    (not|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|arent|wasnt|werent|wont|wouldnt|aint)
+    (do|have) not`,
   cant: `
     (cant|cannot|couldnt), (can|could) (not|barely|hardly|never)
     (unable|not able|impossible|struggle|hard) to`,
@@ -292,7 +294,7 @@ export const CLASSES: Record<string, Phrases> = {
       fat)
     (give me|got) the finger, tell me to stop (sulking|whining|moaning|complaining|being)
     call me (jealous|useless), (cry|whine) about it, call me a ~1 (cow|bitch|idiot|moron)
-    (throw|flick|fling) ~3 at my`,
+    (throw|flick|fling) ~3 at my, call me a (parasite|thief)`,
   quarrel: `
     (argue|argument|clash|fight|quarrel|bicker|squabble|spat|tiff|feud|friction|tension|confrontation|
       standoff|blowup|beef|at war|have it out|come to blows|at odds|not on speaking terms|warfare|
@@ -525,16 +527,15 @@ export const GRAMMAR: Grammar = {
     @outsider ~4 (=says|=said|telling me|told me about|venting|vented|moaning|complaining) ...
     (another|the other|a different|next doors|a rival) (branch|store|company|firm|school|hospital|site|
       depot|office) ~7
-    (wifes|husbands|sisters|brothers|friends|partners|mums|moms|dads|sons|daughters|girlfriends|boyfriends|
-      flatmates|roommates|neighbours|cousins) (boss|manager|company|firm|job|work|office|team|colleague|
-      been) ~9
     (episode|show|film|novel|thread|poster|leaflet|quiz|joke|meme) (about|on|where) ~7
     tell me about @their ...
     (piece|story|essay|report|policy|survey|lesson|lecture|a talk|slides|module|course|training|guidance|
       display|assembly) (on|about) ~3
     (ask|question|form) about ~1, (willing|opportunity|chance|option|able) to (work|give|do) ~4
     ^ [my] (goal|plan|todo|to do) [for] [@soon|next week] $ ~6, (if|unless) ~5
-    (saw|heard) (on|in) the news ..., ^ (mums|dads|moms) ~7`,
+    (saw|heard) (on|in) the news ..., ^ (mums|dads|moms) ~7
+    @outsider (boss|manager|company|firm|job|work|office|team|colleague|deadline|been) ~9
+    at (his|her) (firm|job|work|company|agency) ...`,
   terminators: `
     (but|and|because|though|although|then|until|when|while|since|after|except|which|im|just), so (i|we), # k
     @cant (stop|believe|help|shake|remember|deal with|handle|take|cope with|face|stand)
@@ -554,7 +555,7 @@ export const GRAMMAR: Grammar = {
     going to (miss|be late|lose my|be cut|be axed|burn out), (wont|not) pass
     going to (get|be) (fired|sacked|let go|laid off|made redundant)
     (he|she|they|@client|@boss|@peer) tried to, # kg, if i be, (they|he|she|people) will not stop
-    (less|not) bad at, no questions, (hear|see|find out) if, @cant keep my head`,
+    (less|not) bad at, no questions, (hear|see|find out) if, @cant keep my head, will i still`,
   stopPhrases: `
     (tech|it|customer|child|life|technical) support
     support (ticket|queue|bracket|worker|staff|role|agent|desk), (machine|deep|e) learning
@@ -563,5 +564,5 @@ export const GRAMMAR: Grammar = {
     (overtime|ot|micromanagement|layoffs|politics) be (rare|optional|minimal|nonexistent|unheard of|
       discouraged)
     (overtime|ot) [be] [generally|always] (permitted|available|allowed|offered), (overtime|ot) be on offer
-    error (state|message|handling)`,
+    error (state|message|handling), learning and development`,
 };

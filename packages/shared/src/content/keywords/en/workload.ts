@@ -44,8 +44,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       due (tonight|tomorrow|today|at #|at noon|in @count hour|in @count minute|by #|first thing)
       not enough time, pressure to (deliver|finish|ship|hit)
       (need|want|have to be|must be) ~4 by (@number|noon|midnight|tonight|tomorrow) [pm|am] (and|but)
-      (submit|deliver|hand in|send) ~2 @task late, by @soon instead of
-      (launch|go live|opening night|pitch|demo|inspection) be (tomorrow|tonight) (and|but)`,
+      (submit|deliver|hand in|send) ~2 @task late, by @soon instead of, deadline ~2 closer
+      want it by (today|tonight|tomorrow), little time (before|left)`,
     concepts: {
       dueDate: `
         (deadline|due|cutoff|overdue|sla|code freeze|countdown|turnaround|penalties|penalty clause)
@@ -80,7 +80,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (half|none|nothing|barely|only one|only two) *ed, no ~2 yet
         @number ~3 (to go|left $|left and|outstanding|remaining), (page|chapter|slide|room) # of #
         @not (*ed|laid|made|cut|set|sent), @number ~1 (red|failing|open|missing|short), @not close, pending
-        only on ~1 @number`,
+        only on ~1 @number, @not (drawn|written)`,
       haste: `
         (rush|scramble|race|sprinting|hurry|frantic|frantically|furiously|dash|cram|hustle|hounding|
           breathing down|pressure|tight|crunch|flat out|go go go|last minute|cut corners|as fast as|no time|
@@ -146,9 +146,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (every|each) ~2 i ~2 [$] ~2 @number (more|new)
       @count (@staff|@occupation) (down|short|off sick|called), (down|short) @count (@staff|@occupation)
       (need|wish i had|grow) ~2 (clone|more hands|arms), @number (places|things|jobs) at once
-      pulled in (every|all) direction, @iam the (whole|entire) ~1 (department|team|office)
-      @number peoples (inboxes|jobs|work|workloads|caseloads), say yes to (everything|too)
-      @not fit (in|into) (a|one|the) (day|shift|week)
+      pulled in (every|all) direction, @number peoples (inboxes|jobs|work|workloads|caseloads)
+      say yes to (everything|too), @not fit (in|into) (a|one|the) (day|shift|week)
       (queue|inbox|backlog|list|pile) ~4 (climb|grow|rising|breed|multiply)
       (inbox|backlog|queue|caseload) [be] [back] (at|up to|hit|over) @dozens
       (never ending|endless|bottomless|growing|huge|massive) (pile|stack|list|queue|backlog|to do)
@@ -162,7 +161,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (come|fall) on my (head|shoulders)
       ^ @dozens (stops|patients|orders|tickets|covers|parcels) [$] @dozens
       (double|twice|triple) what (fits|i can), @cant get round (them|to all|everyone)
-      (queue|inbox) ~1 @dozens (open|unread), one thing off ... @number`,
+      (queue|inbox) ~1 @dozens (open|unread), one thing off ... @number, no capacity, more than fit in
+      @iam ~2 the (entire|whole) ~1 (department|team), (everything|things|it) be piling up`,
     concepts: {
       volume: `
         (workload|caseload|backlog|to do list|in tray|round the block|to the floor|in the corridor|
@@ -254,19 +254,13 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (13|14|15|16|17|18|fourteen|fifteen|sixteen) (hour|h) (day|shift|on|today)
       (11|12|eleven|twelve) (hour|h) day, (no|zero|poor|bad|terrible|horrible|awful) work life balance
       work (late|nights and weekends|weekends|holidays|around the clock|round the clock)
-      (expected|have|made|forced|asked|told) to (stay late|stay behind|stay on|work late|work weekends|
-        be available)
-      work life balance be ~1 (terrible|poor|bad|awful|horrible|nonexistent|non existent|a joke)
-      (answer|check|respond to|reply to) (=emails|messages|=calls) ~2 (at night|on weekends|at all hours|
-        on vacation)`,
+      work life balance be ~1 (terrible|poor|bad|awful|horrible|nonexistent|non existent|a joke)`,
     likely: `
       all nighter, another late (night|one|finish), late (nights|finish), log back (on|in)
       stay (after|past|on after|over|back)
       (there go|so much for|=gave up|=lost|sacrifice) my ~1 (@timeOff|=leave|night), (mandated|held over)
       not to wait up, last (one|person) (in the office|in the building|out|to leave), (work|do) a double $
       @not (leave|get out|get home|finish|log off|clock out|get away) ~3 until ~1 (@lateHour|#)
-      (past|after|beyond) ~2 (end of my shift|my shift ended|shift end|finish time|clock out|home time|
-        contracted hours|closing time)
       (supposed to|meant to|due to|should have|shouldve) (finish|leave|be off|be home|end|clock out|
         clock off) (at|by)
       (shift end|shift finish|clock out|clock off|contract say) [at] @number ... (until|left at|got out|
@@ -295,7 +289,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (until|past) midnight, @late ~3 still (at|in) (work|the @workplace|my desk)
       never leave (before|on time), (come in|call|ring|text) ~7 [$] my day off
       (dial|log|call) (in to|into|on to) work from, stay [on] for a double, =gave up ~5 @timeOff
-      in (sat|saturday) [and] (sun|sunday)`,
+      in (sat|saturday) [and] (sun|sunday), @number extra hour, work my [own] ~1 off
+      spend [my|the] @timeOff on the @task, finish ~1 (=work|@task) at home`,
     concepts: {
       offHours: `
         (last night|at night|all night|half the night|bedtime|bank holiday|half term|honeymoon|off shift|
@@ -326,7 +321,8 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         (go|come|back|called) (in|into work) (to|for|on|$|anyway|again)
         on the phone (sorting|to work|with work|about|to the), ended up (in|at|back|working|doing)
         (answer|close|fix|chase|ring|restart) ~1 (tickets|buyers|clients|suppliers|server), end up *ing
-        approve ~2 (orders|invoices|timesheets), in (my|the) classroom, doing (displays|prep|planning)`,
+        approve ~2 (orders|invoices|timesheets), in (my|the) classroom, doing (displays|prep|planning)
+        (write|finish) (up|the) ~2 (at|until|after), do the ~1 =work`,
       scheduledEnd: `
         (supposed|meant|due|scheduled|rostered|contracted|paid) (to|until) [be] (@number|finish|leave|off|
           home|end|done|clock|knock|stop)
@@ -404,7 +400,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @meeting be [way|far|@very] (too long|long|boring|endless), (long|boring) [boring] @meeting
       one ~1 (invite|@meeting|=call) after another, @nth ~1 (session|@meeting) (this week|today)
       one (conference room|meeting room|@meeting|=call) to (the next|another)
-      (couldve|could have) been ~3 in (chat|slack)`,
+      (couldve|could have) been ~3 in (chat|slack), (so|too) many calls, because of meetings`,
     concepts: {
       meeting: `
         (committee|subcommittee|workshop|forum|assembly|agenda|powerpoint|conference room|boardroom|
@@ -456,8 +452,6 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
         bothered)
       @alert ~4 (@not stop|keep ringing|keep going|keep pinging|keep buzzing|off the hook|blow up|nonstop|
         non stop|constantly|@not shut up)
-      (@not|@cant|no) ~3 (minute|hour|moment) (of peace|of quiet|without someone|without a|without being|
-        uninterrupted)
       (@not|@cant|no) ~3 (clear|uninterrupted|straight|solid) (minute|hour|stretch)`,
     likely: `
       (keep|@not stop) (dropping|popping|stopping|walking|barging|wandering|coming|leaning) (by|over|in|
@@ -473,7 +467,6 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @cant ~1 (hold|finish|complete|keep) (a|one) ~1 (thought|sentence|in my head)
       @cant get @number minutes, (pull|drag|call|yank) [me] (away|off|out of) ~6 (twice|times|again|every)
       (drop|stop|leave) what @iam doing
-      @cant ~6 without (answering|being called|being asked|someone|the phone|a knock)
       (each time|every time|whenever|just as|as soon as) (i|ive|id) ~6 [$] (someone|@alert|the @alert|
         the door|a customer)
       every (@number|few|couple of) (minute|second) [$] (someone|a customer|the @alert|the door|theres|
@@ -487,7 +480,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @cant (concentrate|focus|think) (with|over|because of|for the), too (noisy|loud) to
       keep (sticking|putting|poking) @their head, lose my (place|count) ~2 (again|times|over and over)
       keep (yanking|pulling|dragging|calling) me (off|away|out)
-      (people|someone) (come|keep coming) (up|over|by|in) to (ask|chat)`,
+      (people|someone) (come|keep coming) (up|over|by|in) to (ask|chat), @iam disturbed`,
     concepts: {
       source: `
         (knock|barge|pop in|wander in|walk in|walk up|lean in|lean over|burst in|chime in|drop by|drop in|
@@ -552,7 +545,6 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       no clear (@brief|owner|answer|vision)
       (goalposts|goal posts|moving target|scope creep|left hand doesnt|make it pop|know it when ~1 see it)
       what (done|good|success) (look|mean|would look), everything be ~1 (priority|urgent|p0|p1)
-      (two|2|@many) (different|conflicting|opposite) (answers|instructions|directions|priorities|briefs)
       (say|tell me|want) one thing ... (another|other|opposite|something else|different)
       (poor|bad|no|lack of|terrible|zero) (communication|direction|vision|planning) from
       lack (direction|clarity|vision), depend [on] (who|which|what day) ~2 (ask|it is), clear as mud
@@ -589,7 +581,9 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       @unsure the @brief, @nobody ~2 (state|name|know|explain|define) the @brief, different idea of what
       be more strategic, (two|2|three) ~1 (managers|bosses) ... (follow|other is), no job description
       (give|get) [me] (a different answer|different answers), both been told
-      (thats|that be) the (entire|whole) (brief|spec|ticket), (out of scope|in scope) again`,
+      (thats|that be) the (entire|whole) (brief|spec|ticket), (out of scope|in scope) again
+      @unsure what to (work on|prioritise|prioritize), (task|ticket|role) be (not clear|unclear|vague)
+      @number different (answers|instructions)`,
     concepts: {
       instruction: `
         (says|=said|told|tells|=wants|=wanted|asked for|asks for|insists|reckons|decided|announced|memo|
@@ -667,7 +661,7 @@ export const WORKLOAD: FamilyKeywords<'workload'> = {
       (@task|=work) [be] (parked|paused|stopped), (orders|@task) be sitting
       (portal|system|vpn|erp|server|network) [be|go] =down (again|so|all), @not *ing anything until
       too (windy|wet|icy) (for|to), @not allowed to ~3 until, have sat on my
-      no ~1 from the ~1 [$] [so] no ~1, without access to`,
+      no ~1 from the ~1 [$] [so] no ~1, without access to, only (person|one) (with|who has) the ~1 be`,
     concepts: {
       standstill: `
         @cant ~1 (do|work|start|finish|run|test|ship|send|submit|file|close|book|order|print|cook|serve|
