@@ -1,4 +1,3 @@
-import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { expoServices } from '../expoServices';
@@ -10,8 +9,7 @@ import { phoneNotifier } from './notifier';
 import { phoneSharing } from './sharing';
 import { phoneTextScale } from './textScale';
 import { onUncaught } from './uncaught';
-
-const VAULT_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+import { phoneVault } from './vault';
 
 export function phoneServices(serverUrl: string): Services {
   return {
@@ -23,11 +21,7 @@ export function phoneServices(serverUrl: string): Services {
     apple: Platform.OS === 'ios' ? appleSignIn : null,
     billing: null,
     onUncaught,
-    vault: {
-      get: (key) => SecureStore.getItemAsync(key, VAULT_OPTIONS),
-      set: (key, value) => SecureStore.setItemAsync(key, value, VAULT_OPTIONS),
-      remove: (key) => SecureStore.deleteItemAsync(key, VAULT_OPTIONS),
-    },
+    vault: phoneVault,
     sharing: phoneSharing,
     notifier: phoneNotifier,
     textScale: phoneTextScale,
