@@ -115,7 +115,30 @@ const MISSING_IN_HERMES = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
 ].map((feature) => ({ ...feature, message: 'Hermes lacks it, so it would fail only on a phone.' }));
+
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'caches',
+  'crypto',
+].map((name) => ({ name, message: 'A phone lacks this browser API. Add a service to platform/.' }));
+
+const BROWSER_ONLY_PROPS = [
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS ignores aria-live, and so does Text on Android. Use LiveText or useAnnouncement.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="ActivityIndicator"] > JSXAttribute[name.name="aria-label"]',
+    message: 'ActivityIndicator ignores aria-label on a phone. Use accessibilityLabel.',
+  },
+];
 
 module.exports = defineConfig([
   globalIgnores(['out/', '**/dist/', '**/.expo/']),
@@ -154,7 +177,12 @@ module.exports = defineConfig([
   },
   {
     files: [`${APP}/{navigation,screens,components,hooks}/**/*.{ts,tsx}`],
-    rules: { 'no-restricted-syntax': ['error', DEV_SWITCH, UNTRANSLATED] },
+    rules: { 'no-restricted-syntax': ['error', DEV_SWITCH, UNTRANSLATED, ...BROWSER_ONLY_PROPS] },
+  },
+  {
+    files: [`{${APP},${SHARED}}/**/*.{ts,tsx}`],
+    ignores: [`${APP}/platform/browser/**`],
+    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
   },
   {
     files: ['test/browser/**/*.ts'],

@@ -37,7 +37,14 @@ export function EmptyState({ title, text, fill, children }: Props): ReactNode {
 export function Loading(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.empty} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      color={colors.accent}
+      style={styles.empty}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

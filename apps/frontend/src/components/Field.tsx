@@ -5,6 +5,7 @@ import { Platform, TextInput, View, type TextInputProps, type TextStyle } from '
 import { useFormats } from '../hooks/useFormats';
 import { radius, space, themedStyles, useTheme } from '../theme';
 import { typeStyle } from '../theme/typography';
+import { ErrorText } from './announcedText';
 import { Stack, Wrap } from './layout';
 import { Text } from './Text';
 
@@ -111,11 +112,7 @@ export function Field({
           </Wrap>
         )}
       </View>
-      {problem ? (
-        <Text role="alert" size="small" color={colors.danger} style={styles.outside}>
-          {problem}
-        </Text>
-      ) : null}
+      {problem ? <ErrorText style={styles.outside}>{problem}</ErrorText> : null}
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { nearestMood } from '@desktide/shared/rules/moods';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../hooks/useFormats';
 import { useTheme } from '../theme';
 import { usePictureScale } from './Icon';
@@ -19,7 +20,7 @@ export function MoodFigure({ mood, caption }: { mood: number; caption: string })
   return (
     <Row gap="sm" fill>
       {!wordsOnly && face}
-      <Stack gap="none" fill>
+      <Stack gap="none" style={styles.text}>
         <Row>
           {wordsOnly && face}
           <Text strong>{formats.score(mood)}</Text>
@@ -31,3 +32,5 @@ export function MoodFigure({ mood, caption }: { mood: number; caption: string })
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { FailureCode } from '../platform/failure';
 import { radius, space, useTheme } from '../theme';
 import type { TintName } from '../theme/colors';
@@ -24,10 +25,10 @@ export function Notice({
 }: Props): ReactNode {
   const { colors, gutter, cramped } = useTheme();
   const { ink, ground } = colors.tints[tint];
+  useAnnouncement(isAlert ? text : null);
   return (
     <Row
       role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'assertive' : undefined}
       style={{
         paddingVertical: space.md,
         paddingHorizontal: gutter,

@@ -10,6 +10,8 @@ interface Props<Id> {
   options: readonly { id: Id; label: string }[];
   value: Id;
   onChange(id: NoInfer<Id>): void;
+  /** Sizes the control by its labels. Required in a row, where Yoga would give growing segments all the width. */
+  isInline?: boolean;
 }
 
 /** One of a few views. The segments flow on to further lines when they no longer fit on one. */
@@ -18,6 +20,7 @@ export function Segments<Id extends string | number>({
   options,
   value,
   onChange,
+  isInline,
 }: Props<Id>): ReactNode {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function Segments<Id extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.id)}
-            style={styles.segment}
+            style={[styles.segment, !isInline && styles.growing]}
           >
             <View style={[styles.face, chosen && styles.chosen]}>
               <Text size="small" strong={chosen} centred>
@@ -52,7 +55,8 @@ const useStyles = themedStyles(({ colors, dark }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.tints.neutral.ground,
   },
-  segment: { flexGrow: 1, padding: 3 },
+  segment: { padding: 3 },
+  growing: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../theme';
 import { Arrive } from './Arrive';
 import { FormScrollView } from './FormScrollView';
+import { Overlay } from './Overlay';
 import { Heading } from './Text';
 
 interface Props {
@@ -20,15 +21,19 @@ export function Sheet({ title, onClose, holdsTyping, children }: Props): ReactNo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dismiss = holdsTyping ? Keyboard.dismiss : onClose;
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would cover the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+    <Overlay label={title} onRequestClose={dismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={dismiss}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -45,7 +50,7 @@ export function Sheet({ title, onClose, holdsTyping, children }: Props): ReactNo
           </FormScrollView>
         </Arrive>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

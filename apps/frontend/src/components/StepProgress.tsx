@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DraftState } from '../hooks/useDraft';
 import { useTheme } from '../theme';
+import { LiveText } from './announcedText';
 import { Icon } from './Icon';
 import { CheckIcon, CircleAlertIcon } from './icons';
 import { Stack, Wrap } from './layout';
@@ -26,9 +27,9 @@ export function StepProgress({ draft, ...progress }: Props): ReactNode {
     <Stack gap="sm">
       <Progress stepped {...progress} />
       <Wrap apart gap="xs">
-        <Text size="small" quiet aria-live="polite">
+        <LiveText size="small" quiet>
           {progress.label}
-        </Text>
+        </LiveText>
         {/* It always takes its room, so that the form does not jump at the first letter. */}
         <Wrap gap="xs" aria-hidden={draft === 'none'} style={{ opacity: draft === 'none' ? 0 : 1 }}>
           {!wordsOnly && <Icon glyph={failed ? CircleAlertIcon : CheckIcon} size={14} color={color} />}

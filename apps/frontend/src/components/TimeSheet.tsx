@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space, themedStyles, useTheme } from '../theme';
 import { typeStyle } from '../theme/typography';
+import { LiveText } from './announcedText';
 import { Button, IconButton } from './Button';
 import { Chip } from './Chip';
 import { ChevronDownIcon, ChevronUpIcon } from './icons';
@@ -71,9 +72,9 @@ function Dial({
     <Stack gap="sm" style={styles.dial}>
       <IconButton icon={ChevronUpIcon} label={t(`common.time.${unit}.later`)} onPress={() => turn(step)} />
       <View style={styles.window}>
-        <Text size="title" centred color={colors.accent} aria-live="polite">
+        <LiveText size="title" centred color={colors.accent}>
           {value}
-        </Text>
+        </LiveText>
       </View>
       <IconButton
         icon={ChevronDownIcon}

@@ -31,6 +31,9 @@ import { Tabs } from './Tabs';
 
 const { Navigator, Screen, Group } = createNativeStackNavigator<Routes>();
 
+/** Only the artwork. On iOS the dismiss gesture takes drags in any direction, including those of the seek bar. */
+const PLAYER_SWIPE_AREA = { bottom: 320 };
+
 /** Every screen of a signed-in user. With `getComponent`, a screen's code first runs when it opens. */
 export function JournalStack(): ReactNode {
   return (
@@ -57,7 +60,11 @@ export function JournalStack(): ReactNode {
       <Screen
         name="Player"
         getComponent={() => PlayerScreen}
-        options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+        options={{
+          animation: 'slide_from_bottom',
+          gestureDirection: 'vertical',
+          gestureResponseDistance: PLAYER_SWIPE_AREA,
+        }}
       />
       <Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Screen name="CheckIn" getComponent={() => CheckInScreen} />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import { ChartSplineIcon, RouteIcon, SproutIcon, SunIcon } from '../components/icons';
 import { PlayerBar } from '../components/library/PlayerBar';
@@ -21,6 +21,9 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
 /** The width in which the four labels just fit at their normal size. */
 const LABELS_WIDTH = 270;
 
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scale, width } = useTheme();
@@ -38,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Tappable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={current}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

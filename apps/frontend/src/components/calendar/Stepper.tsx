@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
+import { LiveText } from '../announcedText';
 import { IconButton } from '../Button';
 import { ChevronLeftIcon, ChevronRightIcon } from '../icons';
 import { Row, Stack } from '../layout';
-import { Text } from '../Text';
 
 export interface Step {
   label: string;
@@ -16,9 +16,9 @@ export interface Step {
 export function Stepper({ value, back, forward }: { value: string; back: Step; forward: Step }): ReactNode {
   const { wordsOnly } = useTheme();
   const shown = (
-    <Text strong centred aria-live="polite">
+    <LiveText strong centred>
       {value}
-    </Text>
+    </LiveText>
   );
   return (
     <Stack gap="none">

@@ -56,7 +56,7 @@ function TrackTile({ track, queue }: { track: LocalizedItem; queue: LocalizedIte
             </View>
           )}
         </CoverArt>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.title}>
           {isCurrent && !wordsOnly && <Icon glyph={AudioLinesIcon} size={16} color={colors.accent} />}
           <Text strong color={isCurrent ? colors.accent : undefined}>
             {track.title}
@@ -76,7 +76,9 @@ function TrackTile({ track, queue }: { track: LocalizedItem; queue: LocalizedIte
 const useStyles = themedStyles(({ cramped }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.lg },
   tile: { width: cramped ? '100%' : '48.3%' },
-  cover: { aspectRatio: cramped ? 16 / 9 : 4 / 3, marginBottom: 6, borderRadius: radius.card },
+  cover: { aspectRatio: cramped ? 16 / 9 : 4 / 3, borderRadius: radius.card },
+  // Not a margin of `cover`: Yoga would subtract it before applying `aspectRatio`, and narrow the cover.
+  title: { marginTop: 6 },
   corner: {
     position: 'absolute',
     top: 0,

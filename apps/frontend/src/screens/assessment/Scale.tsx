@@ -27,7 +27,7 @@ export function Scale({ value, onPick }: { value?: number; onPick(answer: number
             <Text strong centred color={colors.accent} style={styles.number}>
               {answer}
             </Text>
-            <Stack fill>
+            <Stack style={styles.label}>
               <Text strong={chosen} color={chosen ? colors.accent : undefined}>
                 {t(`assessment.scale.${answer}`)}
               </Text>
@@ -55,5 +55,7 @@ const useStyles = themedStyles(({ colors, gutter, scale, wordsOnly }) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.tints.accent.ground },
+  // Yoga never wraps a row's only child that both grows and shrinks.
+  label: { flexGrow: 1, flexShrink: wordsOnly ? 0 : 1, maxWidth: '100%' },
   number: { flexShrink: 0, minWidth: space.md * scale },
 }));

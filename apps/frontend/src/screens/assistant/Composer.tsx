@@ -3,11 +3,11 @@ import { TEXT_LIMITS } from '@desktide/shared/schemas/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ErrorText } from '../../components/announcedText';
 import { Input } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { ArrowUpIcon } from '../../components/icons';
 import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 
 interface Props {
@@ -24,11 +24,7 @@ export function Composer({ value, isSending, onChange, onSend }: Props): ReactNo
   const excessCount = countCharacters(value) - TEXT_LIMITS.chatQuestion;
   return (
     <>
-      {excessCount > 0 && (
-        <Text role="alert" size="small" color={colors.danger}>
-          {t('common.overLimit', { count: excessCount })}
-        </Text>
-      )}
+      {excessCount > 0 && <ErrorText>{t('common.overLimit', { count: excessCount })}</ErrorText>}
       <View style={styles.composer}>
         <Input
           lines={1}

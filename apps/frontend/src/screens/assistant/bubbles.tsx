@@ -5,6 +5,7 @@ import { Row } from '../../components/layout';
 import { SourceEntriesLink } from '../../components/premium/SourceEntriesLink';
 import { Seascape } from '../../components/Seascape';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ChatMessage } from '../../stores/assistant';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 
@@ -34,9 +35,10 @@ export function UserBubble({ text }: { text: string }): ReactNode {
 export function LoadingBubble(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(t('ai.reading'));
   return (
     <AssistantBubble>
-      <Row gap="sm" aria-live="polite">
+      <Row gap="sm">
         <ActivityIndicator aria-hidden color={colors.accent} />
         <Text size="small" quiet>
           {t('ai.reading')}

@@ -4,11 +4,11 @@ import { questionAfter, questionOfDay } from '@desktide/shared/rules/questions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LiveText } from '../../components/announcedText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { RefreshCwIcon } from '../../components/icons';
 import { Stack, Wrap } from '../../components/layout';
-import { Heading } from '../../components/Text';
 import { space } from '../../theme';
 
 interface Props {
@@ -22,9 +22,9 @@ export function QuestionPicker({ form, onChange }: Props): ReactNode {
   const question = t(`checkIn.questions.${questionId}`);
   return (
     <Stack gap="xs">
-      <Heading aria-live="polite" style={styles.question}>
+      <LiveText role="heading" size="heading" style={styles.question}>
         {question}
-      </Heading>
+      </LiveText>
       <Wrap role="radiogroup" aria-label={question}>
         {QUESTION_CHOICES[questionId].map((choice) => (
           <Chip

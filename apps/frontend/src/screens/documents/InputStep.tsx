@@ -83,7 +83,11 @@ export function InputStep({ input: { kind, text, file }, isMasking, onChange, on
           detail={t(file ? 'reader.input.fileRead' : 'reader.input.fileLimits')}
           trailing={
             importAction.busy ? (
-              <ActivityIndicator aria-label={t('reader.input.readingFile')} color={colors.accent} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel={t('reader.input.readingFile')}
+                color={colors.accent}
+              />
             ) : undefined
           }
           onPress={importAction.run}

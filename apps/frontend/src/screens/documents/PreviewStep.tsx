@@ -6,6 +6,7 @@ import type { ParseKeys } from 'i18next';
 import { useCallback, useMemo, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { LiveText } from '../../components/announcedText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Header } from '../../components/Header';
@@ -77,9 +78,9 @@ export function PreviewStep({ input, addedWords, setAddedWords, onSend, onBack }
       <FailureNotice failure={sendRequest.failure} />
       {!cramped && lastWord !== undefined && (
         <Wrap apart gap="none">
-          <Text size="small" quiet aria-live="polite">
+          <LiveText size="small" quiet>
             {t('reader.preview.masked', { word: lastWord, count: countMatches(lastWord) })}
-          </Text>
+          </LiveText>
           <Button
             look="link"
             icon={Undo2Icon}

@@ -44,6 +44,7 @@ export function MoodCard(): ReactNode {
           )}
         </Stack>
         <Segments
+          isInline={!cramped}
           label={t('insights.mood.span')}
           options={SPANS.map((id) => ({ id, label: t('common.days', { count: id }) }))}
           value={span}

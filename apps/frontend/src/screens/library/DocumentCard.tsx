@@ -2,6 +2,7 @@ import type { LocalizedItem } from '@desktide/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorText } from '../../components/announcedText';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DownloadIcon, LockIcon, RefreshCwIcon, ShareIcon, TrashIcon, XIcon } from '../../components/icons';
@@ -13,7 +14,6 @@ import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 import { useRemoveDownload, useTransfer } from '../../hooks/useDownload';
 import { useItemAccess } from '../../hooks/useLibrary';
-import { useTheme } from '../../theme';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
 export function DocumentCard({ item, index }: { item: LocalizedItem; index: number }): ReactNode {
@@ -38,7 +38,6 @@ function DocumentActions({ item }: { item: LocalizedItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloads } = useJournal();
-  const { colors } = useTheme();
   const { isLocked, requireAccess } = useItemAccess(item);
   const transfer = useTransfer(item);
   const handleRemove = useRemoveDownload(item);
@@ -83,9 +82,7 @@ function DocumentActions({ item }: { item: LocalizedItem }): ReactNode {
   if (transfer?.status === 'failed') {
     return (
       <>
-        <Text role="alert" aria-live="assertive" size="small" color={colors.danger}>
-          {t(`failure.${transfer.failure}`)}
-        </Text>
+        <ErrorText>{t(`failure.${transfer.failure}`)}</ErrorText>
         <Button look="tinted" icon={RefreshCwIcon} label={t('library.download.retry')} onPress={handleOpen} />
       </>
     );

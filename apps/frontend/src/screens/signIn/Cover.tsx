@@ -30,6 +30,7 @@ export function Cover(): ReactNode {
           <Text size="heading">{t('common.appName')}</Text>
         </Row>
         <Segments
+          isInline
           label={t('settings.language')}
           options={LANGUAGES.map((id) => ({ id, label: id.toUpperCase() }))}
           value={useLanguage()}
