@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Dependencies that are published only as ES modules. */
-const ESM_PACKAGES = ['lucide-react-native', 'p-limit', 'yocto-queue'];
+const ESM_PACKAGES = ['lucide-react-native', 'p-limit', 'yocto-queue', 'yoga-layout'];
 
 function createProject(platform) {
   const [ignoredModules, ...otherPatterns] = expoPreset.transformIgnorePatterns;
