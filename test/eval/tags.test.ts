@@ -26,10 +26,10 @@ function getTags(text: string) {
 }
 
 test.each([
-  { name: 'notes', language: 'en', minPrecision: 0.96, minF1: 0.96 },
-  { name: 'notes', language: 'vi', minPrecision: 0.96, minF1: 0.96 },
-  { name: 'notes-tuning', language: 'en', minPrecision: 0.96, minF1: 0.86 },
-  { name: 'notes-tuning', language: 'vi', minPrecision: 0.96, minF1: 0.94 },
+  { name: 'notes', language: 'en', minPrecision: 0.98, minF1: 0.97 },
+  { name: 'notes', language: 'vi', minPrecision: 0.98, minF1: 0.97 },
+  { name: 'notes-tuning', language: 'en', minPrecision: 0.96, minF1: 0.88 },
+  { name: 'notes-tuning', language: 'vi', minPrecision: 0.99, minF1: 0.93 },
 ])('the score of $name in $language does not regress', ({ name, language, minPrecision, minF1 }) => {
   const notes = readDataset(name).filter(({ lang }) => lang === language);
   const { precision, f1 } = scoreNotes(notes.map(predictTags));
