@@ -4,13 +4,15 @@ import { sampleJournal } from '../../../../dev/samples';
 import { putLocal } from '../../src/db/local';
 import { putVersions } from '../../src/db/rows';
 
-const now = Date.now();
-const journal = sampleJournal('en', dayOf(now));
+/** Fixed, because the order of the sample entries depends on the weekday. */
+export const NOW = new Date('2027-01-08T18:00:00').getTime();
+
+const journal = sampleJournal('en', dayOf(NOW));
 const entryIds = [journal.find(({ type }) => type === 'entry').id];
 const PARAGRAPH = 'Late requests came up in most weeks, and your mood was lower on the days that had one.';
 
 function buildRecord(type, body) {
-  return { id: randomUUID(), type, updatedAt: now, body };
+  return { id: randomUUID(), type, updatedAt: NOW, body };
 }
 
 function buildLibraryItem(type, title) {
@@ -36,24 +38,24 @@ const RECORDS = [
     role: 'user',
     text: 'What drains me?',
     sourceEntryIds: [],
-    createdAt: now - 1,
+    createdAt: NOW - 1,
   }),
   buildRecord('chatMessage', {
     role: 'assistant',
     text: PARAGRAPH,
     sourceEntryIds: entryIds,
-    createdAt: now,
+    createdAt: NOW,
   }),
   buildRecord('docAnalysis', {
     kind: 'jd',
     maskedText: 'Write to [NAME].',
     result: { summary: PARAGRAPH, fit: PARAGRAPH, talkingPoints: [PARAGRAPH] },
-    createdAt: now,
+    createdAt: NOW,
   }),
 ];
 
 const LOCAL_VALUES = {
-  plan: { premiumUntil: Date.parse(addDays(dayOf(now), 30)), productId: 'monthly' },
+  plan: { premiumUntil: Date.parse(addDays(dayOf(NOW), 30)), productId: 'monthly' },
   library: [
     buildLibraryItem('video', 'Saying no'),
     buildLibraryItem('document', 'Weekly review'),
@@ -65,7 +67,7 @@ const LOCAL_VALUES = {
     struggle: PARAGRAPH,
     actions: [{ name: 'Agree on a cut-off', reason: PARAGRAPH, steps: [PARAGRAPH] }],
     sourceEntryIds: entryIds,
-    createdAt: now,
+    createdAt: NOW,
   },
 };
 
