@@ -27,6 +27,7 @@ test('known documents leak only the items that no general rule covers', () => {
     'Kwabena Ofori-Lyle',
     '77 Tinsmith Alley in Somerville',
     'Matthias Oberländer',
+    'Đăng',
   ]);
 });
 
@@ -37,6 +38,7 @@ test('known documents lose only the strings that read as personal details', () =
     'Robert Bosch',
     'Little Owl',
     'Caldicott Guardian',
+    'Carl Zeiss',
   ]);
 });
 

@@ -58,3 +58,20 @@ test.each([
 test('a trade word inside a job title does not keep the name after it', () => {
   expect(maskCv('Kỹ sư Cơ khí Ngô Gia Bảo')).toBe('Kỹ sư Cơ khí [NAME]');
 });
+
+test.each([
+  ['with a middle initial', 'Nghiêm Thế Luân\nBài báo của Nghiêm T. Luân', '[NAME]\nBài báo của [NAME]'],
+  ['in Chinese characters', 'Họ tên: Lý Gia Huệ (李嘉惠)', 'Họ tên: [NAME] ([NAME])'],
+  [
+    'when an employer has the same name',
+    'Curriculum Vitae\nDavid Jones\nWelder',
+    'Curriculum Vitae\n[NAME]\nWelder',
+  ],
+])("the owner's name is masked %s", (_, text, expected) => {
+  expect(maskCv(text)).toBe(expected);
+});
+
+test('a head count beside a salary is not read as a phone', () => {
+  const text = 'Thủ kho\t02\t10.500.000';
+  expect(maskCv(text)).toBe(text);
+});

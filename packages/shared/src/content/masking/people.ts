@@ -79,11 +79,14 @@ export const GIVEN_NAMES = wordList(`
 `);
 
 /** Everyday words that are a family name after a given name. */
-export const OCCUPATIONAL_SURNAMES = wordList(`Carpenter, Driver, English, Gardener, Head, Nurse, Senior`);
+export const OCCUPATIONAL_SURNAMES = wordList(
+  `Bridge, Carpenter, Driver, English, Gardener, Head, Nurse, Senior`,
+);
 
 /** Written in lower case inside a name. */
 export const NAME_PARTICLES = wordList(`
-  ap, van, von, der, den, ter, de, del, della, di, da, dos, du, la, le, bin, binti, binte, al, el, s/o, d/o
+  ap, van, von, der, den, ter, de, del, dela, della, di, da, dos, du, la, le, bin, bint, binti, binte, al, el
+  s/o, d/o
 `);
 
 export const TITLES = wordList(`
@@ -141,7 +144,7 @@ export const PERSON_LABELS = wordList(`
   người giới thiệu, hướng dẫn, gvhd, người nhận, nhận hồ sơ, người gửi, người đăng, kính gửi, đại diện
   quản lý, trực tiếp, tuyển dụng, nhân sự, khẩn cấp, báo tin cho, cha, bố, mẹ, vợ, chồng, con, ruột, trai
   gái, approved by, verified by, submitted by, referred by, interviewer, poster, hiring team, panel, tutor
-  guardian, husband, wife, author, co-authors, từ, người duyệt, người lập, phỏng vấn, xác nhận, bảo lãnh
+  guardian, husband, wife, author, co-authors, từ, người duyệt, người lập, phỏng vấn, xác nhận, bảo lãnh, who
 `);
 
 /** In a sentence, a name always follows these. */
@@ -160,7 +163,7 @@ export const PERSON_CUES = wordList(`
   reported to, led by, signed, written by, vitae of, resume of, cv of, tôi là, em là, mình là, liên hệ
   liên hệ với, lh, gặp, gọi, nhắn, inbox, ib, zalo, gửi cho, gửi về, gửi tới, đồng nghiệp, tôi, em
   presenting, introducing, meet, profile of, recommend, cc, whatsapp, hồ sơ của, alo
-  put forward, addressed to, name is, đôi nét về, hỏi, tên, chủ xưởng, chủ quán, phụ huynh
+  represented by, together with, put forward, addressed to, name is, đôi nét về, hỏi, tên, chủ xưởng, chủ quán, phụ huynh
 `);
 
 /** The writer's name comes next. */

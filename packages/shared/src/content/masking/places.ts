@@ -4,7 +4,7 @@ import { wordList } from './wordList';
 export const ADDRESS_LABELS = wordList(`
   address, addr, residence, hometown, home town, domicile, street, suburb, postcode, post code, postal code
   zip code, địa chỉ, đ/c, đc, nơi ở, chỗ ở, thường trú, tạm trú, cư trú, hộ khẩu, hktt, quê quán
-  nguyên quán, trú quán
+  nguyên quán, trú quán, correspondence
 `);
 
 /** After these, a district and a city are enough to count as an address. */
@@ -39,7 +39,7 @@ export const STREET_TYPES = wordList(`
 /** Street types that stand before the street's name. */
 export const STREET_PREFIXES = wordList(`
   đường, phố, đại lộ, quốc lộ, tỉnh lộ, ngõ, ngách, hẻm, kiệt
-  rue, avenue, boulevard, chemin, calle, avenida, carrer, rua, viale, jalan, lorong
+  rue, avenue, boulevard, chemin, calle, avenida, carrer, rua, viale, jalan, lorong, heol y, heol, ffordd
 `);
 
 /** Followed by a number or a letter: "Flat 2", "Lô C14". */

@@ -88,6 +88,7 @@ export const TRADE_SUFFIXES = wordList(`
   engineering, estates, finance, financial, furniture, grammar, haulage, healthcare, homes, hospice, infirmary
   international, investments, joinery, laboratories, landscaping, mining, nursery, orchestra, pharmaceuticals
   productions, publishing, realty, restaurants, retail, roofing, shipping, supermarket, textiles, transport
+  bridge, expressway, mall, stadium
 `);
 
 /** What is named after one of these is a body or a landmark, even when it bears a person's name. */
@@ -109,7 +110,7 @@ export const TRADES = wordList(`
   hóa chất, in ấn, kho vận, logistics, lữ hành, may mặc, mỹ nghệ, nhôm kính, nhựa, nông sản, ô tô, quảng cáo
   sản xuất, spa, taxi, thép, thời trang, thực phẩm, thương mại, thủy sản, trang sức, truyền thông, vàng bạc
   vật liệu, viễn thông, xăng dầu, xây dựng, xây lắp, xe khách, xe máy, nhập khẩu, tiếp vận, đóng tàu
-  mầm non, tiểu học
+  mầm non, tiểu học, xi măng, nhà thi đấu, giải báo chí
 `);
 
 /** Large employers and recruitment agencies whose whole name is a person's. */

@@ -5,7 +5,7 @@ import { mentions, NEVER_PLACES } from './vocabulary';
 
 const MAX_ROW_COUNT = 4;
 const ADDRESS_END = String.raw`(?:(?:TP\.? ?)?(?=[A-Z])${REGION}\b|${POSTCODE.source})`;
-const WHOLE_PART = new RegExp(`^${ADDRESS_WORD}(?: ${ADDRESS_WORD}){0,5},? ?$`);
+const WHOLE_PART = new RegExp(`^${ADDRESS_WORD}(?: ${ADDRESS_WORD}){0,5}\\.?,? ?$`);
 const FINAL_PART = new RegExp(`^(?:[A-Z][a-z]+ ){0,2}${ADDRESS_END}`);
 const COMPLETE_ROW = new RegExp(String.raw`\b${ADDRESS_END}$`);
 

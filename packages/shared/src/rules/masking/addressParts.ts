@@ -159,14 +159,8 @@ function trimRunOn(part: string, after: string): string {
   const headingIndex = (part + after).search(HEADING);
   const words = headingIndex > 0 ? part.slice(0, headingIndex) : part;
   const region = matched(UP_TO_REGION, words);
-  const rest = words.slice(region.length);
-  const isRunOn =
-    region !== '' &&
-    /^ [A-Z\d]\S* \w/.test(rest) &&
-    !AREA.test(words) &&
-    !POSTCODE.test(words) &&
-    !LOCALITY.test(words);
-  return isRunOn ? region : words;
+  const hasMoreWords = region !== '' && /^ [A-Z\d]\S* \w/.test(words.slice(region.length));
+  return hasMoreWords && ![AREA, POSTCODE, LOCALITY].some((pattern) => pattern.test(words)) ? region : words;
 }
 
 /** A wrapped sentence may break between a keyword and its name, leaving "duong" at the end of a line. */

@@ -9,7 +9,7 @@ import {
 import type { Span } from '../text';
 import { findColumnAddresses } from './addressColumns';
 import { findAddressesInProse, trimAtHeading } from './addressesInProse';
-import { ABBREVIATION, findPartRuns, POSTCODE, REGION, SPOT } from './addressParts';
+import { ABBREVIATION, findPartRuns, POSTCODE, REGION } from './addressParts';
 import { findHomeAreas, findInRun } from './addressRuns';
 import { CELL_EDGES, isBesideContact, labelPattern, readValue, startsCell } from './layout';
 import { isFamiliarName, titleLength } from './nameShape';
@@ -64,10 +64,10 @@ const WITH_REGION = new RegExp(String.raw`,.*, (?:TP\.? ?)?${REGION}$`);
 
 /** Among contacts, a row of names and numbers is an address in whatever language it is written. */
 function isRowOfPlaces(cell: string, before: string, after: string, isCv: boolean): boolean {
-  if (!NAMES_ONLY.test(cell) || mentions(cell, NEVER_PLACES)) return false;
+  if (!NAMES_ONLY.test(cell) || SENTENCE_OR_DATE.test(cell) || mentions(cell, NEVER_PLACES)) return false;
   if (isFamiliarName(matched(/^[^,\d]*(?=,)/, cell))) return false;
   if (isCv && WITH_POSTCODE.test(cell)) return true;
-  const isNumbered = (isCv || cell.search(SPOT) === 0) && startsCell(before) && NUMBERED_PLACE.test(cell);
+  const isNumbered = isCv && startsCell(before) && NUMBERED_PLACE.test(cell);
   return (isNumbered || WITH_REGION.test(cell)) && isBesideContact(before, after.replace(/^\n\d{5} .*/, ''));
 }
 
@@ -83,26 +83,17 @@ function findWholeCells(text: string, isCv: boolean): Span[] {
       return [spanAt(start, sentence)];
     }
     const [before, after] = [textBefore(text, start), textAfter(text, start + cell.length)];
-    return !SENTENCE_OR_DATE.test(cell) && isRowOfPlaces(cell, before, after, isCv)
-      ? [spanAt(start, cell)]
-      : [];
+    return isRowOfPlaces(cell, before, after, isCv) ? [spanAt(start, cell)] : [];
   });
 }
 
 const LOWER_CASE_TAIL = new RegExp(String.raw`^(?:,? [a-z]+){0,6},? (?=[a-z])${REGION}\b`);
-
-/** Extends `span` over trailing places typed in lower case: "45/2 duong so 8 linh trung thu duc". */
-function extendToRegion(text: string, span: Span): Span {
-  const isLowerCase = !/[A-Z]/.test(text.slice(span.start, span.end));
-  return isLowerCase
-    ? { ...span, end: span.end + matched(LOWER_CASE_TAIL, textAfter(text, span.end)).length }
-    : span;
-}
-
 const TRAILING_POSTCODE = /^(?:,| -)? (?:\d{3} ?\d{3}|\d{5})(?=[,.]?(?:\n|\t| \|))/;
 
-function extendToPostcode(text: string, { start, end }: Span): Span {
-  return { start, end: end + matched(TRAILING_POSTCODE, textAfter(text, end, 16)).length };
+/** Extends a span over a postcode, or over places typed in lower case: "45/2 duong so 8 linh trung thu duc". */
+function extendEnd(text: string, { start, end }: Span): Span {
+  const tail = /[A-Z]/.test(text.slice(start, end)) ? TRAILING_POSTCODE : LOWER_CASE_TAIL;
+  return { start, end: end + matched(tail, textAfter(text, end)).length };
 }
 
 const MAX_LINES_ABOVE = 4;
@@ -129,7 +120,7 @@ export function findAddresses(text: string, isCv: boolean): Span[] {
   const labelled = findLabelled(text, isCv);
   const labelledEnds = new Set(labelled.map(({ end }) => end));
   const unlabelled = findPartRuns(text).flatMap((run) => [
-    ...findInRun(text, run, labelledEnds).map((span) => extendToBlockStart(text, extendToRegion(text, span))),
+    ...findInRun(text, run, labelledEnds).map((span) => extendToBlockStart(text, span)),
     ...(isCv ? findHomeAreas(text, run) : []),
   ]);
   return [
@@ -138,5 +129,5 @@ export function findAddresses(text: string, isCv: boolean): Span[] {
     ...findWholeCells(text, isCv),
     ...findColumnAddresses(text),
     ...findAddressesInProse(text),
-  ].map((span) => extendToPostcode(text, trimAtHeading(text, span)));
+  ].map((span) => extendEnd(text, trimAtHeading(text, span)));
 }

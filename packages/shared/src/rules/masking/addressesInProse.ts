@@ -31,25 +31,17 @@ const QUALIFIED_LABEL = /\b(?:present|current|home|permanent|postal|mailing|my) 
 
 /** A question, or a label with no colon in the middle of a line: "… Address Rua Augusta, 74, Lisboa Experience …". */
 function findAfterInlineLabel(text: string): Span[] {
-  const labels = [INLINE_LABEL, QUALIFIED_LABEL, ADDRESS_QUESTION].flatMap((pattern) => [
-    ...text.matchAll(pattern),
-  ]);
-  return labels
-    .map(({ 0: label, index }) => {
-      const start = index + label.length;
-      const value = readValue(textAfter(text, start, MAX_ADDRESS_LENGTH));
-      return trimAtHeading(text, spanAt(start, readClause(value)));
-    })
-    .filter(({ start, end }) => {
-      const value = text.slice(start, end);
-      return /[\d,]/.test(value) && !mentions(value, NEVER_PLACES);
-    });
+  return [INLINE_LABEL, QUALIFIED_LABEL, ADDRESS_QUESTION]
+    .flatMap((pattern) => spansOf(text, pattern))
+    .map(({ end }) => spanAt(end, readClause(readValue(textAfter(text, end, MAX_ADDRESS_LENGTH)))))
+    .map((span) => trimAtHeading(text, span))
+    .filter(({ start, end }) => /[\d,]/.test(text.slice(start, end)));
 }
 
 const CUE = anyOf(places.HOME_CUES, places.PLACE_CUES, places.ADDRESS_LABELS, ['to', 'is', 'la', 'tro']);
 const PREFIX = anyOf(places.UNITS, places.LOCALITY_PREFIXES, places.STREET_PREFIXES);
 const CUED_START = new RegExp(
-  String.raw`\b${CUE}:? (?=(?:${PREFIX} )?[a-z]?\d{1,4}[a-z]?(?:/\w{1,4})*,? (?!(?:tinh|huyen|quan|nam|thang) )\w|(?:thon|xom|ap) )`,
+  String.raw`\b${CUE}:? (?=(?:${PREFIX} )?[a-z]?\d{1,4}(?:[a-z]\d?)?(?:/\w{1,4})*,? (?!(?:tinh|huyen|quan|nam|thang) )\w|(?:thon|xom|ap) )`,
   'g',
 );
 const UP_TO_LAST_PLACE = new RegExp(
@@ -62,8 +54,7 @@ function findAfterCue(text: string): Span[] {
   return [...text.matchAll(CUED_START)].flatMap(({ 0: cue, index }) => {
     const rest = textAfter(text, index + cue.length, MAX_ADDRESS_LENGTH);
     const address = matched(UP_TO_LAST_PLACE, readClause(rest));
-    const isAddress =
-      address !== '' && !/^\S*(?:\b(?:19|20)\d\d|\dh)\b/.test(address) && !mentions(address, NEVER_PLACES);
+    const isAddress = address !== '' && !/^\S*(?:\b(?:19|20)\d\d|\dh)\b/.test(address);
     return isAddress ? [spanAt(index + cue.length, address)] : [];
   });
 }
@@ -71,20 +62,19 @@ function findAfterCue(text: string): Span[] {
 const PLACE_NAME = String.raw`[A-Z][A-Za-z'.-]{1,30}(?: (?:(?:d[aeiou][ilnrs]?|della|l[ae]s?|van|am|y) ){0,2}[A-Z][A-Za-z'-]{1,30}){0,3}`;
 const HOUSE_NUMBER = String.raw`\d{1,4} ?[A-Za-z]?(?:[/-]\w{1,4})?`;
 const NUMERIC_POSTCODE = String.raw`(?:[A-Z]{1,2}-)?(?:\d{5}(?:-\d{3})?|\d{2,4}-\d{3}|\d{3} \d\d|(?!19|20[0-3])\d{4}(?: ?[A-Z]{2})?)`;
+/** A street and house number followed by a postcode and town, in any language: "Storgata 12B, 0155 Oslo". */
 const NUMBER_THEN_POSTCODE = new RegExp(
   String.raw`\b(?:${PLACE_NAME}(?: [a-z]{2,6}\.?)?,? ${HOUSE_NUMBER}|\d{1,3},? (?:[a-z]{2,9} ){1,3}(?:[dl]')?${PLACE_NAME})` +
     String.raw`(?:,? [\w. ]{1,16})?(?:, |,?\n)${NUMERIC_POSTCODE} ${PLACE_NAME}`,
   'g',
 );
 
-/** A street and house number followed by a postcode and town, in any language: "Storgata 12B, 0155 Oslo". */
-function findByPostcode(text: string): Span[] {
-  return spansOf(text, NUMBER_THEN_POSTCODE).filter(
-    ({ start, end }) => !mentions(text.slice(start, end), NEVER_PLACES),
-  );
-}
-
 /** Addresses that share their line with other words. */
 export function findAddressesInProse(text: string): Span[] {
-  return [...findAfterInlineLabel(text), ...findAfterCue(text), ...findByPostcode(text)];
+  const spans = [
+    ...findAfterInlineLabel(text),
+    ...findAfterCue(text),
+    ...spansOf(text, NUMBER_THEN_POSTCODE),
+  ];
+  return spans.filter(({ start, end }) => !mentions(text.slice(start, end), NEVER_PLACES));
 }

@@ -1,3 +1,4 @@
+import { PHONE_LABELS } from '../../content/masking/contacts';
 import { FIELD_LABELS } from '../../content/masking/vocabulary';
 import { anyOf, MARKS } from './patterns';
 
@@ -40,19 +41,7 @@ export function readValue(after: string): string {
   return /^.*[^\s.,("/~-]/.exec(after.slice(0, after.search(VALUE_END)))?.[0] ?? '';
 }
 
-const CONTACT_LABEL = anyOf([
-  'tel',
-  'phone',
-  'mobile',
-  'cell',
-  'email',
-  'sđt',
-  'đt',
-  'điện thoại',
-  'zalo',
-  'qua',
-  'số',
-]);
+const CONTACT_LABEL = anyOf(PHONE_LABELS, ['email', 'qua', 'số']);
 
 /** A contact that comes straight after a name. */
 export const REACHED_AT = new RegExp(

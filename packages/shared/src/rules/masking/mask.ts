@@ -59,7 +59,7 @@ export function findMaskSpans({ text, kind, likelyName, addedWords = [] }: MaskI
     isCv,
     likelyName: toPlainText(likelyName ?? '').text,
     emails: emails.map(({ start, end }) => plain.text.slice(start, end)),
-  }).map((span): MaskSpan => ({ ...span, type: 'NAME' }));
+  }).map(({ start, end }): MaskSpan => ({ start, end, type: 'NAME' }));
   const added = addedWords.flatMap((word) => findAddedWord(plain, word));
 
   return joinOverlaps(

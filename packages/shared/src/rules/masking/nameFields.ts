@@ -1,7 +1,7 @@
 import { CREDENTIALS, TOP_HEADINGS } from '../../content/masking/vocabulary';
 import { CELL_EDGES, NEXT_LABEL } from './layout';
 import { type Mention, readMention } from './mention';
-import { couldBeName, hasGivenNames, isFamiliarName, namesOrganisation, readName } from './nameShape';
+import { couldBeName, isFamiliarName, namesOrganisation, readName } from './nameShape';
 import { anyOf, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, REFEREE_SECTIONS, SECTIONS, wordsOf } from './vocabulary';
 
@@ -14,8 +14,9 @@ export interface NameField extends Mention {
 }
 
 const LONGEST_HEADING = 32;
+const LEADING_HEADING = new RegExp(`^(?:${anyOf(TOP_HEADINGS)} (?=[A-Za-z])){0,3}`);
 const FIELD_START = new RegExp(
-  String.raw`(?:^(?:${anyOf(TOP_HEADINGS)} ){0,3}|[${CELL_EDGES},:;(/]| -)[ #>+"-]{0,4}(?:\d{1,2}[.)] ?)?(?=[A-Za-z])`,
+  String.raw`(?:^|[${CELL_EDGES},:;(/]| -)[ #>+"-]{0,4}(?:\d{1,2}[.)] ?)?(?=[A-Za-z])`,
   'g',
 );
 const FIELD_END = new RegExp(
@@ -39,11 +40,9 @@ function withSecondLine(name: string, after: string): string {
   if (!second || /[a-z]/.test(name) !== /[a-z]/.test(second)) return name;
   const joined = `${name}\n${second}`;
   const isHalf = isAllVietnamese(joined)
-    ? isFamiliarName(joined) && (wordsOf(name).length < 3 || (name.includes('\n') && hasGivenNames(second)))
+    ? wordsOf(name).length < 3 && isFamiliarName(joined)
     : /^\S+\n(?:(?:van|von|de|del|di|al) )?\S+$/i.test(joined);
-  return isHalf && readName(second) === second && couldBeName(second) && couldBeName(joined)
-    ? withSecondLine(joined, after.slice(second.length + 1))
-    : name;
+  return isHalf && readName(second) === second && couldBeName(second) ? joined : name;
 }
 
 function readField(text: string): string {
@@ -56,7 +55,7 @@ function readFirstField(text: string): string {
   const after = text.slice(name.length);
   if (!couldBeName(name)) return '';
   const given = FAMILY_NAME_FIRST.test(name) ? matched(GIVEN_NAMES_LAST, after) : '';
-  if (couldBeName(given)) return `${name}, ${given}`;
+  if (given && couldBeName(given)) return `${name}, ${given}`;
   if (FIELD_END.test(after)) return withSecondLine(name, after);
   // A PDF table runs its cells together, so a job title or a date may follow after one space.
   return /^ [A-Z\d]/.test(after) && isFamiliarName(name) ? name : '';
@@ -66,9 +65,10 @@ export function findNameFields(text: string): NameField[] {
   let section: Section = 'top';
   return [...text.matchAll(/.+/g)].flatMap(({ 0: content, index: lineStart }, line) => {
     section = sectionOpenedBy(content) ?? section;
-    return Array.from(content.matchAll(FIELD_START), ({ 0: edge, index }) =>
-      readMention(text, lineStart + index + edge.length, index === 0 ? readFirstField : readField),
-    )
+    return Array.from(content.matchAll(FIELD_START), ({ 0: edge, index }) => {
+      const prefix = edge || matched(LEADING_HEADING, content);
+      return readMention(text, lineStart + index + prefix.length, index === 0 ? readFirstField : readField);
+    })
       .filter(({ name, before, after }) => name && !namesOrganisation(before, after))
       .map((mention) => Object.assign(mention, { line, section }));
   });

@@ -21,6 +21,8 @@ export function findAlias(text: string, { start, end }: Span): Span[] {
   const after = textAfter(text, end);
   const opening = matched(/^(?: ?\("?| "|, | \/ )/, after);
   if (!opening) return [];
+  const eastAsianForm = matched(/^[\u1100-\u11ff\u3040-\u9fff ]{2,12}(?=\))/, after.slice(opening.length));
+  if (eastAsianForm) return [spanAt(end + opening.length, eastAsianForm)];
   const alias = readName(after.slice(opening.length));
   const isClosed = /^[)"\n]/.test(after.slice(opening.length + alias.length));
   const nameWords = wordsOf(text.slice(start, end));

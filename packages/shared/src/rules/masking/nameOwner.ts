@@ -13,16 +13,16 @@ import {
   namesOrganisation,
   TITLE,
 } from './nameShape';
-import { matched, textBefore } from './patterns';
-import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
+import { matched } from './patterns';
+import { isAllVietnamese, JOBS, mentions, ORDINARY, wordsOf } from './vocabulary';
 
 /** `line` and `section` are set when the words stand apart from the rest of their line. */
 type Candidate = Mention & Partial<NameField>;
 
 const TOP_LINE_COUNT = 8;
 const TOP_LENGTH = 150;
+const FIRST_WORDS_LENGTH = 20;
 const BODY_START = /\b(?:skills|experience|education|kinh nghiem|ky nang|hoc van)\b|\d{4} ?-/i;
-const SELF_INTRODUCTION = /\b(?:i'm|i am|name is|meet|(?:toi|em|minh|ten) la|full name:|ho (?:va )?ten:)\s$/i;
 /** A word used as a person is: "Mr Page", "Hunter is", "Hunter's". */
 const SHORT_FORM = new RegExp(
   String.raw`\b${TITLE}([A-Z][\w-]+)|(?:\n|[.,] )([A-Z][a-z]+)(?:'s| is| has| was| [a-z]+(?:ed|s|nt)| da| la| co| tung) `,
@@ -30,9 +30,10 @@ const SHORT_FORM = new RegExp(
 );
 
 /** The more likely it is that another rule has found the owner, the more evidence a candidate needs. */
-const MIN_SCORES = { noNameFound: 3, otherNameFound: 5, ownerFound: 8 };
+const MIN_SCORES = { noNameFound: 3, otherNameFound: 5, ownerFound: 7 };
 /** Of the candidates with this much evidence the first wins, since referees come after the owner. */
-const CERTAIN_SCORE = MIN_SCORES.ownerFound;
+const MAX_SCORE = 8;
+const MAX_CANDIDATE_COUNT = 500;
 
 function isAtTop(text: string, { start, line, section }: Candidate): boolean {
   if (line !== undefined) return section === 'top' && line < TOP_LINE_COUNT;
@@ -50,14 +51,11 @@ function isBanner({ name, before, after, line = Infinity, section }: Candidate):
 /** A title and a name can share the first line with only a space between them, so any word may start the name. */
 function listHeadlineCandidates(text: string): Mention[] {
   const headline = matched(/^.*/, text.slice(0, TOP_LENGTH));
-  return Array.from(headline.matchAll(/ (?=[A-Z])/g), ({ index }) => readMention(text, index + 1)).filter(
-    ({ name, before, after }) => {
-      const isName = isAllVietnamese(name)
-        ? isFamiliarName(name) && (hasGivenNames(name) || wordsOf(name).length < 4)
-        : couldBeName(name);
-      return isName && (mentions(before, JOBS) || /\bCV\b/.test(before)) && !namesOrganisation(before, after);
-    },
-  );
+  return Array.from(headline.matchAll(/ (?=[A-Z])/g), ({ index }) => readMention(text, index + 1))
+    .filter(({ name }) => (isAllVietnamese(name) ? isFamiliarName(name) : couldBeName(name)))
+    .filter(({ before }) => mentions(before, JOBS) || /\bCV\b/.test(before))
+    .filter(({ name, before }) => !ORDINARY.has(`${wordsOf(before).at(-1)} ${wordsOf(name)[0]}`))
+    .filter(({ before, after }) => !namesOrganisation(before, after));
 }
 
 function scoreCandidate(text: string, candidate: Candidate, shortForms: Set<string>): number {
@@ -81,10 +79,11 @@ function scoreCandidate(text: string, candidate: Candidate, shortForms: Set<stri
     [!isTop && /^ [A-Z]/.test(after), -2],
     [!isFullName(name), -2],
     [!isTop && isDated(candidate), -2],
-    [!isOnFirstLine && isInJobEntry(candidate), -5],
+    [!isOnFirstLine && isInJobEntry(candidate), -6],
     [section === 'referees' || /\b(?:at|in|with|from|joined|near|dear|tai|o|que) $/i.test(before), -6],
   ];
-  return signals.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
+  const score = signals.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
+  return Math.min(score, MAX_SCORE);
 }
 
 interface OwnerClues {
@@ -98,7 +97,7 @@ interface OwnerClues {
 function getMinScore(text: string, { found, hasLikelyName, ownsEmail }: OwnerClues): number {
   // Further down, the owner of an e-mail may be a referee.
   const isOwner = ({ start, end }: Span): boolean =>
-    SELF_INTRODUCTION.test(textBefore(text, start, 12)) ||
+    (start < FIRST_WORDS_LENGTH && !/^(?:dear|kinh gui)/i.test(text)) ||
     (start < text.length / 2 && ownsEmail(text.slice(start, end)));
   if (hasLikelyName || found.some(isOwner)) return MIN_SCORES.ownerFound;
   const hasFullName = found.some(({ start, end }) => /\s/.test(text.slice(start, end)));
@@ -110,16 +109,15 @@ export function findOwner(text: string, candidates: Candidate[], clues: OwnerClu
   const shortForms = new Set(
     Array.from(text.matchAll(SHORT_FORM), (match) => (match[1] ?? match[2] ?? '').toLowerCase()),
   );
-  let owner: Span | undefined;
-  let bestScore = getMinScore(text, clues) - 1;
-  for (const candidate of [...candidates, ...listHeadlineCandidates(text)].sort(
-    (a, b) => a.start - b.start,
-  )) {
-    const { name } = candidate;
-    if (!isFullName(name) && !isFamiliarName(name) && !isBanner(candidate)) continue;
-    const score = scoreCandidate(text, candidate, shortForms);
-    if (score >= CERTAIN_SCORE) return [candidate];
-    if (score > bestScore) [owner, bestScore] = [candidate, score];
-  }
-  return owner ? [owner] : [];
+  const minScore = getMinScore(text, clues);
+  return [...candidates, ...listHeadlineCandidates(text)]
+    .sort((a, b) => a.start - b.start)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(
+      (candidate) => isFullName(candidate.name) || isFamiliarName(candidate.name) || isBanner(candidate),
+    )
+    .map((candidate) => ({ ...candidate, score: scoreCandidate(text, candidate, shortForms) }))
+    .filter(({ score }) => score >= minScore)
+    .sort((a, b) => b.score - a.score || a.start - b.start || b.end - a.end)
+    .slice(0, 1);
 }

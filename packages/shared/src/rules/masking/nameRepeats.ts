@@ -1,6 +1,6 @@
 import { NAME_PARTICLES } from '../../content/masking/people';
 import type { Span } from '../text';
-import { isFamiliarName, isPlace, namesOrganisation, titleLength } from './nameShape';
+import { isPlace, namesOrganisation, titleLength } from './nameShape';
 import { matched, spanAt, spansOf, textAfter, textBefore } from './patterns';
 import { isAllVietnamese, isVietnamese, mentions, ORDINARY, wordsOf } from './vocabulary';
 
@@ -22,12 +22,12 @@ function readWords(text: string): Word[] {
   }));
 }
 
-/** A name as written and, unless it is Vietnamese, its first and last words alone. */
+/** A name as written, with initials for its middle names and, unless it is Vietnamese, without them. */
 function listNameForms(name: string[]): string[][] {
   const [first = '', last = ''] = [name[0], name.at(-1)];
-  return name.length < 2 || name.every(isVietnamese) || first.length < 2 || last.length < 2
-    ? [name]
-    : [name, [first, last]];
+  if (name.length < 3) return [name];
+  const initials = name.slice(1, -1).map((word) => word.charAt(0));
+  return [name, [first, ...initials, last], ...(name.every(isVietnamese) ? [] : [[first, last]])];
 }
 
 /** The whole name again, in any case, run together or broken over lines. */
@@ -54,7 +54,6 @@ function findWhole(words: Word[], names: string[][]): Span[] {
 }
 
 const OPENS_SENTENCE = /(?:[\n\t|.!?:,(]|\s-) ?$/;
-const ADDRESSES_SOMEONE = /^(?:Dear|Hi|Hello|Ask|Call|Contact|Email|Chao|Anh|Em|Ban|Gap|Goi) /;
 const VERB = /^ (?:da|dang|se|la|co|luon|rat|tung|duoc|xin|mong|is|has|was|will|[a-z]+ed) |^'s /;
 /** "tieng Anh", "mien Nam", "Gioi tinh: Nam" */
 const BEFORE_PROPER_NOUN = /\b(?:tieng|mien|phia|nuoc|thu|thang|ngu|mon|nganh|khoa|phong|gioi tinh)\W*$/i;
@@ -63,12 +62,13 @@ const BEFORE_PROPER_NOUN = /\b(?:tieng|mien|phia|nuoc|thu|thang|ngu|mon|nganh|kh
 function standsAlone(part: string, before: string, after: string): boolean {
   const left = matched(/\b[A-Z][a-z]+ $/, before);
   const right = matched(/^ [A-Z][A-Za-z]+(?: \w+)?/, after);
-  const isOneWord = wordsOf(part).length === 1;
-  if (right && (isOneWord || !mentions(right, ORDINARY))) return false;
+  if (right && (wordsOf(part).length === 1 || !mentions(right, ORDINARY))) return false;
   if (!left || titleLength(left + part) > 0) return true;
-  const followsVerb = /^ [a-z]/.test(after) && !isAllVietnamese(part) && !isFamiliarName(left + part);
-  const fitsBefore = !isOneWord || followsVerb || ADDRESSES_SOMEONE.test(left) || mentions(left, ORDINARY);
-  return fitsBefore && OPENS_SENTENCE.test(before.slice(0, -left.length));
+  // Any word has a capital at the start of a sentence: "Ask Grace".
+  return (
+    OPENS_SENTENCE.test(before.slice(0, -left.length)) &&
+    (/^(?: [a-z]|,\n)/.test(after) || part.includes(' ') || mentions(left, ORDINARY))
+  );
 }
 
 /** Every Vietnamese given name is also a word, so it needs a place in the sentence that only a name takes. */
@@ -78,18 +78,16 @@ function isCalledByName(word: string, before: string, after: string): boolean {
   return !OPENS_SENTENCE.test(before) && /^(?! [a-z])|^ (?:qua|nhe|de|theo|at|on|is|has) /.test(after);
 }
 
+const MONTH_OR_PAGE = /^(?:jan|april|may|june|august|page|trang|nam|thang|quy) \d/i;
+
 function standsForPerson(part: string, before: string, after: string): boolean {
   const words = wordsOf(part);
   if (words.every(({ length }) => length < 2) || isPlace(part) || ORDINARY.has(words.join(' '))) return false;
-  if (!standsAlone(part, before, after) || namesOrganisation(before, after)) return false;
-  if (words.length > 1) return true;
-  // Before a number it is a month or a page: "May 2019".
-  if (
-    /^(?:jan|april|may|june|august|page|trang|nam|thang|quy) \d/i.test(part + after) ||
-    NAME_PARTICLES.includes(part.toLowerCase())
-  )
-    return false;
-  return !words.every(isVietnamese) || isCalledByName(part, before, after);
+  if (words.length === 1) {
+    if (MONTH_OR_PAGE.test(part + after) || NAME_PARTICLES.includes(part.toLowerCase())) return false;
+    if (isAllVietnamese(part) && !isCalledByName(part, before, after)) return false;
+  }
+  return standsAlone(part, before, after) && !namesOrganisation(before, after);
 }
 
 const INITIALS_BEFORE = /\b(?:[A-Z]\. ?){1,3}$/;

@@ -37,6 +37,7 @@ const ABSTRACT_NOUN =
 const PLACE_ENDING =
   / (?:street|road|avenue|farm|cottage|building|towers?|estate|village|city|county|valley)$/i;
 const LONGEST_NAME = 5;
+const MAX_PHRASE_TAIL = 20;
 
 export function titleLength(text: string): number {
   return TITLES.exec(text)?.[0].length ?? 0;
@@ -46,12 +47,9 @@ export function titleLength(text: string): number {
 function isVietnameseName(words: string[]): boolean {
   const [family = '', ...given] = words;
   if (words.length > LONGEST_NAME || !FAMILY_NAMES.has(family) || !given.every(isVietnamese)) return false;
-  const unknownCount = given.filter(
-    (word) => !VIETNAMESE_GIVEN_NAMES.has(word) && !FAMILY_NAMES.has(word),
-  ).length;
-  if (unknownCount > 2 && !COMMON_FAMILY_NAMES.has(family)) return false;
   const ordinary = findPhrase(words, ORDINARY);
-  if (ordinary === 0) return given.length === 2 && findPhrase(given, ORDINARY) < 0;
+  if (ordinary === 0)
+    return given.length === 2 && hasGivenNames(words.join(' ')) && findPhrase(given, ORDINARY) < 0;
   return ordinary < 0 || words.length < LONGEST_NAME || COMMON_FAMILY_NAMES.has(family);
 }
 
@@ -70,10 +68,14 @@ export function readName(text: string): string {
   const pieces = run.split(' ');
   const endsClause = !/^ [a-z]/.test(text.slice(run.length));
   // An everyday phrase may start with the last capital and go on in lower case.
-  const words = text.toLowerCase().split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
+  const words = text
+    .slice(0, run.length + MAX_PHRASE_TAIL)
+    .toLowerCase()
+    .split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
   const isComplete =
     endsClause || (hasGivenNames(run) && findPhrase(words.slice(pieces.length - 1), JOBS) !== 0);
-  if ((isComplete && isVietnameseName(wordsOf(run))) || hasOccupationalSurname(wordsOf(run))) return run;
+  const runWords = wordsOf(run);
+  if ((isComplete && isVietnameseName(runWords)) || hasOccupationalSurname(runWords)) return run;
   const stop = findPhrase(words, ORDINARY);
   return stop < 0 ? run : pieces.slice(0, stop).join(' ');
 }
@@ -85,7 +87,12 @@ export function isPlace(name: string): boolean {
 /** Nothing says that these words are not a name. */
 export function couldBeName(name: string): boolean {
   const words = wordsOf(name);
-  if (words.length === 0 || words.length > LONGEST_NAME + 2 || isPlace(name) || PLACE_ENDING.test(name))
+  if (
+    words.length === 0 ||
+    words.length > LONGEST_NAME + 2 ||
+    PLACES.has(words.join(' ')) ||
+    PLACE_ENDING.test(name)
+  )
     return false;
   if (isVietnameseName(words) || hasOccupationalSurname(words)) return true;
   if (findPhrase(words, ORDINARY) >= 0 || words.every((word) => word.length < 2)) return false;
@@ -95,16 +102,14 @@ export function couldBeName(name: string): boolean {
 /** Two or more words that include a well-known family or given name where one belongs. */
 export function isFamiliarName(name: string): boolean {
   const words = wordsOf(name);
-  if (words.length < 2 || !couldBeName(name)) return false;
   const [first = '', last = ''] = [words[0], words.at(-1)];
-  return (
+  const hasKnownWord =
     isVietnameseName(words) ||
     (GIVEN_NAMES.has(first) &&
       (words.length === 2 || !isAllVietnamese(name) || COMMON_FAMILY_NAMES.has(last))) ||
-    (COMMON_FAMILY_NAMES.has(first) &&
-      words.slice(1).some((word) => isVietnamese(word) || GIVEN_NAMES.has(word))) ||
-    COMMON_FAMILY_NAMES.has(last)
-  );
+    (COMMON_FAMILY_NAMES.has(first) && words.slice(1).some(isVietnamese)) ||
+    COMMON_FAMILY_NAMES.has(last);
+  return words.length > 1 && hasKnownWord && couldBeName(name);
 }
 
 const PERSONAL_FORM = new RegExp(
@@ -138,7 +143,7 @@ const ORGANISATION_LABEL = new RegExp(
   'i',
 );
 const PARTNERSHIP = /^ (?:& (?![A-Z][a-z]+,? [A-Z]\.)|Co\b|(?:va|VA) C(?:ong s|ONG S))/;
-const TRADE = new RegExp(String.raw`\b(?=[A-Z])${anyOf(TRADES)} $`);
+export const TRADE = new RegExp(String.raw`\b(?=[A-Z])${anyOf(TRADES)} $`);
 
 const MAX_CLAUSE_LENGTH = 40;
 const CLAUSE_BOUNDARY =
@@ -154,7 +159,7 @@ function endsWithRole(clause: string): boolean {
 export function namesOrganisation(before: string, after: string): boolean {
   const line = before.slice(Math.max(before.lastIndexOf('\n') + 1, before.length - MAX_CLAUSE_LENGTH));
   const clause = line.split(CLAUSE_BOUNDARY).at(-1) ?? '';
-  const rest = /^(?:,? (?:Inc|Ltd|LL[CP])\b|(?: [A-Z][\w']*){0,3})/.exec(after)?.[0] ?? '';
+  const rest = /^(?:,? (?:Inc|Ltd|LL[CP])\b|(?:'s)?(?: [A-Z][\w']*){0,3})/.exec(after)?.[0] ?? '';
   return (
     PARTNERSHIP.test(after) ||
     clause.endsWith('& ') ||

@@ -25,6 +25,7 @@ interface NameClues {
 }
 
 const EMPLOYERS = foldedSet(EPONYMOUS_EMPLOYERS);
+const CV_TITLE = /^\W*(?:(?:cv|resume|curriculum vitae)\W+)?$/i;
 
 function readLikelyName(largest: string): string {
   const text = largest.trim().replace(/\s/g, ' ');
@@ -46,7 +47,7 @@ export function findNames(text: string, { isCv, likelyName, emails }: NameClues)
   const isNotEmployer = (span: Span): boolean =>
     !EMPLOYERS.has(textOf(span).toLowerCase()) ||
     ownsEmail(textOf(span)) ||
-    (isCv && span.start === text.search(/\w/));
+    (isCv && CV_TITLE.test(text.slice(0, Math.min(span.start, 40))));
   const direct = [
     ...findLabelledNames(text),
     ...findNamesInProse(candidates, ownsEmail).filter(isNotEmployer),

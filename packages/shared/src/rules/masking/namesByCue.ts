@@ -12,6 +12,7 @@ import {
   readName,
   TITLE,
   titleLength,
+  TRADE,
 } from './nameShape';
 import { anyOf, foldedSet, matched, spanAt, textAfter, textBefore } from './patterns';
 import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
@@ -47,12 +48,9 @@ function isLikelyPerson(mention: CuedMention): boolean {
   if (!isPerson(mention)) return false;
   if (isFamiliarName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
   if (/^(?:gap|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
-  if (!name.includes(' ')) {
-    // One capitalised word may only open a sentence, so it needs a contact right after it or "I'm" before it.
-    return (
-      /[a-z]/.test(name) && (REACHED_AT.test(after) || (/^i'm /i.test(cue) && /^(?:,| from )/.test(after)))
-    );
-  }
+  // One capitalised word may only open a sentence, so it needs a contact right after it or "I'm" before it.
+  const isSelfIntroduction = /^i'm /i.test(cue) && /^(?:,| from )/.test(after);
+  if (!name.includes(' ')) return /[a-z]/.test(name) && (REACHED_AT.test(after) || isSelfIntroduction);
   const isShapedLikeName =
     !isAllVietnamese(name) || (/:|^(?:hi|hello|dear) /i.test(cue) && hasGivenNames(name));
   const isWholeValue = endsCell(after) || /^(?:[,.!]| and )/.test(after);
@@ -79,13 +77,9 @@ const FALSE_KIN_TITLE = new RegExp(String.raw`\b${anyOf(people.FALSE_KIN_TITLES)
 /** With a capital, a kin title may open any sentence or sit inside a name, as in Ho Chi Minh. */
 function followsKinTitle(mention: CuedMention): boolean {
   const { before, cue, name, after } = mention;
-  const isForeignFullName = /^(?:ong|ba) /i.test(cue) && /[a-z] [A-Z]/.test(name) && isPerson(mention);
-  if (
-    !(isAllVietnamese(name) || isForeignFullName) ||
-    FALSE_KIN_TITLE.test(before.slice(-10) + cue) ||
-    isPlace(cue + name)
-  )
-    return false;
+  if (FALSE_KIN_TITLE.test(before.slice(-10) + cue) || isPlace(cue + name)) return false;
+  if (!isAllVietnamese(name))
+    return /^(?:ong|ba) /i.test(cue) && /[a-z] [A-Z]/.test(name) && isPerson(mention);
   if (KIN_TITLES.has(cue.trim())) return true;
   // A degree is usually followed by its subject: "Bac si Nhi khoa", "Thac si Luat".
   const isSubject = !hasGivenNames(name) || (/^ [a-z]/.test(after) && !REACHED_AT.test(after));
@@ -112,7 +106,10 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
   [cuePattern([...people.KIN_TITLES, ...people.DOUBTFUL_KIN_TITLES], ' '), followsKinTitle],
   [cuePattern(people.INTRODUCTIONS), isPerson],
   [/\/s\/ /g, isPerson],
-  [cuePattern(people.PERSON_CUES), isLikelyPerson],
+  [
+    cuePattern(people.PERSON_CUES),
+    (mention) => !TRADE.test(mention.before + mention.cue) && isLikelyPerson(mention),
+  ],
   [labelPattern(anyOf(people.PERSON_LABELS)), followsPersonLabel],
   [
     /^(?:Hi|Hello|Hey|Dear|Kia ora) (?!All|Every|There|Folks|Guys|Friends|Colleagues|Sirs?\b)/gm,

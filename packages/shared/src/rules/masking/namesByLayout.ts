@@ -12,33 +12,25 @@ import {
   isFullName,
 } from './nameShape';
 import { MARKS, matched } from './patterns';
-import { isAllVietnamese, JOBS, mentions } from './vocabulary';
+import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
 
 const CONTACT_NEXT = new RegExp(String.raw`^[\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\s?)?${CONTACT}`);
 const CONTACT_IN_BLOCK = new RegExp(String.raw`^(?:.*\n){0,3}.*${CONTACT}`);
 const CONTACT_IN_LINE = new RegExp(`^.*${CONTACT}`);
 const AFTER_PHONE = new RegExp(String.raw`${MARKS.PHONE} ?(?:\(|- )$`);
-const PAGE_FURNITURE = /^[ |,/-]{1,3}(?:cv|resume|curriculum vitae|(?:page|trang|p\.) ?\d+)\b/i;
+const FOOTER_BEFORE = /\b(?:cv|resume|vitae|(?:page|trang) \d(?:(?: of |\/)\d)?)[ |:-]{1,3}$/i;
+const FOOTER_AFTER = /^[ |,/-]{1,3}(?:cv|resume|curriculum vitae|(?:page|trang|p\.) ?\d+)\b/i;
 
 /** A referee or a recruiter: a name, then a job title or contacts. After a job title comes the employer. */
 function isContactPerson(field: NameField): boolean {
   const { name, before, after, section, line } = field;
   if (AFTER_PHONE.test(before) && /^[A-Z][a-z]/.test(name)) {
-    return (
-      after.startsWith(')') ||
-      isFamiliarName(name) ||
-      isAllVietnamese(name) ||
-      GIVEN_NAMES.has(name.toLowerCase())
-    );
+    return after.startsWith(')') || isAllVietnamese(name) || GIVEN_NAMES.has(wordsOf(name)[0] ?? '');
   }
   if ((section !== 'referees' && !CONTACT_IN_BLOCK.test(after)) || !isFullName(name)) return false;
   if (section !== 'referees' && line > 1 && isInJobEntry(field) && !CONTACT_IN_LINE.test(after)) return false;
   const separator = matched(/\b\W*$/, before);
-  const previous =
-    before
-      .slice(0, before.length - separator.length)
-      .split(/[^\w &'-]/)
-      .at(-1) ?? '';
+  const previous = matched(/(?<![\w &'-])[\w &'-]*$/, before.slice(0, before.length - separator.length));
   const followsJob = mentions(previous, JOBS) && /^[\s|,]*$/.test(separator);
   const hasDetails = precedesJob(field) || CONTACT_NEXT.test(after);
   if (isFamiliarName(name)) return (!followsJob && !separator.includes(';')) || hasDetails;
@@ -56,45 +48,25 @@ function isNotEmployer({ name, before, start }: NameField, index: number, people
 }
 
 function isInFooter({ name, before, after }: NameField): boolean {
-  return (
-    (PAGE_FURNITURE.test(after) ||
-      /\b(?:cv|resume|vitae|(?:page|trang) \d(?:(?: of |\/)\d)?)[ |:-]{1,3}$/i.test(before)) &&
-    isFullName(name)
-  );
+  return (FOOTER_AFTER.test(after) || FOOTER_BEFORE.test(before)) && isFullName(name);
 }
 
 /** Whoever signs a job ad, or is named after their job: "Headteacher: Rhodri Vaughan". */
 function isSignature(field: NameField): boolean {
   const { name, before, after, line } = field;
   if (line < 2 || !isFullName(name)) return false;
-  const label = matched(/\n[\w ]{1,30}: $/, before);
-  const jobTitle = label
-    .replace(/ of .*/, ': ')
-    .split(' ')
-    .slice(-2)
-    .join(' ');
+  // A Vietnamese letter ends with the signer's post in capitals, then their name.
+  if (after === '\n' && mentions(matched(/\n[A-Z. ]+\n$/, before), JOBS)) return true;
+  const label = matched(/\n([\w ]{1,30}): $/, before);
+  const jobTitle = matched(/\w+(?= of |$)/, label);
   if (mentions(jobTitle, JOBS) || /\b(?:nguoi|gui)\b/i.test(label)) return true;
-  if (line < 3 || !startsCell(before)) return false;
-  const linesLeft = after.split('\n').length - 2;
+  const isAtEnd = after.endsWith('\n') && after.split('\n').length < 5;
   return (
-    precedesJob(field) && !isDated(field) && (isFamiliarName(name) || (linesLeft < 3 && after.endsWith('\n')))
-  );
-}
-
-/** A Vietnamese letter ends with the signer's post in capitals, then their name. */
-function isBelowSignerPost({ name, before, after }: NameField): boolean {
-  if (after !== '\n' || !name.includes(' ')) return false;
-  return isAllVietnamese(name) && mentions(matched(/\n[A-Z. ]+\n$/, before), JOBS);
-}
-
-/** "ring me (Dorota) on [PHONE]" */
-function isInBracketsBeforeContact({ name, before, after }: NameField): boolean {
-  const isName = GIVEN_NAMES.has(name.toLowerCase()) || hasGivenNames(name) || /\bme \($/.test(before);
-  return (
-    isName &&
-    /\b[a-z]+ \($/.test(before) &&
-    after.startsWith(')') &&
-    REACHED_AT.test(matched(/^.*/, after.slice(1)))
+    line > 2 &&
+    startsCell(before) &&
+    precedesJob(field) &&
+    !isDated(field) &&
+    (isFamiliarName(name) || isAtEnd)
   );
 }
 
@@ -103,7 +75,6 @@ export function findNamesByLayout(fields: NameField[], isCv: boolean, ownsEmail:
   return [
     ...fields.filter(({ name }) => ownsEmail(name) || isClosedUpName(name)),
     ...fields.filter(isCv ? isInFooter : isSignature),
-    ...fields.filter((field) => isBelowSignerPost(field) || isInBracketsBeforeContact(field)),
     ...fields.filter(isContactPerson).filter(isNotEmployer),
   ];
 }

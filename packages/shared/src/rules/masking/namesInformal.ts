@@ -2,7 +2,7 @@ import type { Span } from '../text';
 import { CONTACT, REACHED_AT } from './layout';
 import { type Mention, readMention } from './mention';
 import { couldBeName, GIVEN_NAMES, hasGivenNames, isFamiliarName, namesOrganisation } from './nameShape';
-import { MARKS, spanAt } from './patterns';
+import { MARKS, spanAt, spansOf } from './patterns';
 import { isAllVietnamese, mentions, ORGANISATION_SUFFIXES } from './vocabulary';
 
 const PHONE_OR_EMAIL = `[${MARKS.PHONE}${MARKS.EMAIL}]`;
@@ -24,14 +24,8 @@ function hasContactCue({ name, before, after }: Mention): boolean {
   return hasGivenNames(name) && (isRecipient || /\bgap $/.test(before));
 }
 
-function isContactName(mention: Mention): boolean {
-  const { name, before, after } = mention;
-  return (
-    hasContactCue(mention) &&
-    couldBeName(name) &&
-    !PLACE_CUE_BEFORE.test(before) &&
-    !namesOrganisation(before, after)
-  );
+function isContactName({ name, before, after }: Mention): boolean {
+  return couldBeName(name) && !PLACE_CUE_BEFORE.test(before) && !namesOrganisation(before, after);
 }
 
 const LOWER_CASE_NAME = String.raw`(?!(?:tiet|nhanh|anh|chi|em|qua|goi|lh|nhe|nha|mail|hoac|theo|so|sdt|zalo)\b)([a-z]+(?: [a-z]+)??)`;
@@ -53,18 +47,14 @@ function findLowerCaseNames(text: string): Span[] {
   );
 }
 
-const COUPLE = /\b([Ww]e(?:'re| are) )(([A-Z][a-z]+) (?:and|&) ([A-Z][a-z]+)(?: [A-Z][\w'-]+)?)(?![\w'])/g;
+const COUPLE = /(?<=\b[Ww]e(?:'re| are) )[A-Z][a-z]+ (?:and|&) [A-Z][a-z]+(?: [A-Z][\w'-]+)?(?![\w'])/g;
 
 /** A household that introduces itself: "We're Becca and Tom Feldstein". */
 function findCouples(text: string): Span[] {
-  return [...text.matchAll(COUPLE)].flatMap(
-    ({ 1: cue = '', 2: names = '', 3: first = '', 4: second = '', index }) => {
-      const hasGivenName = [first, second].some((name) => GIVEN_NAMES.has(name.toLowerCase()));
-      return hasGivenName && !mentions(names, ORGANISATION_SUFFIXES)
-        ? [spanAt(index + cue.length, names)]
-        : [];
-    },
-  );
+  return spansOf(text, COUPLE).filter(({ start, end }) => {
+    const names = text.slice(start, end);
+    return mentions(names, GIVEN_NAMES) && !mentions(names, ORGANISATION_SUFFIXES);
+  });
 }
 
 const TIME = String.raw`\d\d?:\d\d(?::\d\d)?(?: ?(?:[AaPp][Mm]|SA|CH))?`;
@@ -96,7 +86,7 @@ function findChatSenders(text: string): Span[] {
 export function findInformalNames(text: string): Span[] {
   const candidates = Array.from(text.matchAll(CAPITAL_IN_SENTENCE), ({ index }) => readMention(text, index));
   return [
-    ...candidates.filter(isContactName),
+    ...candidates.filter(hasContactCue).filter(isContactName),
     ...findLowerCaseNames(text),
     ...findCouples(text),
     ...findChatSenders(text),

@@ -36,11 +36,10 @@ function isName(name: string, before: string, after: string, ownsEmail: EmailOwn
   if (NAME_CUE.test(before)) return !/^la\b/.test(name);
   const [first = '', ...rest] = name.split(' ');
   if (rest.length === 0 || namesOrganisation(before, after)) return false;
-  const hasMiddleName = rest[0] === 'thi' || rest[0] === 'van';
   const isTypical = isAllVietnamese(name)
     ? FAMILY_NAMES.has(first) &&
       (rest.every(hasGivenNames) ||
-        (hasMiddleName && (COMMON_FAMILY_NAMES.has(first) || PERSON_CUE.test(before))))
+        (/^\w+ (?:thi|van) /.test(name) && (COMMON_FAMILY_NAMES.has(first) || PERSON_CUE.test(before))))
     : GIVEN_NAMES.has(first);
   if (ownsEmail(name) && (isTypical || PERSON_CUE.test(before) || startsCell(before))) return true;
   if (!isTypical)

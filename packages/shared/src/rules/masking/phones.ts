@@ -61,6 +61,8 @@ function digitsOf(number: string): string {
 const ROUND_THOUSANDS = /^(?!\(?\+84)\(?\+? ?(?:[1-9]\d{0,2}|0\d(?=\.))(?:[. ]?\d{3})+(?<=00)(?: ?-|$)/;
 
 function isAmount(number: string, before: string, after: string): boolean {
+  // In a table, a head count runs into a salary: "02 10.500.000".
+  if (/^0\d\s\d\d?\.\d00\.000/.test(number)) return true;
   if (!ROUND_THOUSANDS.test(number)) return false;
   return /000[. ]?000(?!\d)/.test(number) || CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
 }

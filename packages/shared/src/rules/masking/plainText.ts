@@ -93,14 +93,8 @@ function unifySeparators(text: string): string {
     .replace(CELL_SEPARATOR, ({ length }) => '|'.padEnd(length, DROPPED));
 }
 
-const LINE_OPENER = anyOf(FIELD_LABELS, SECTION_HEADINGS, REFEREE_HEADINGS, [
-  'name',
-  'email',
-  'phone',
-  'mobile',
-  'address',
-  'sđt',
-]);
+const SHORT_LABELS = ['name', 'email', 'phone', 'mobile', 'address', 'sđt'];
+const LINE_OPENER = anyOf(FIELD_LABELS, SECTION_HEADINGS, REFEREE_HEADINGS, SHORT_LABELS);
 const JOINED_LINE = new RegExp(
   String.raw`(?:[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]))(?=${LINE_OPENER}(?::| [A-Z\d+]))`,
   'g',
@@ -123,7 +117,7 @@ export function toPlainText(original: string): PlainText {
     .replace(LETTER_SPACED, closeUp)
     .replace(/\s{2,}/g, shrinkGap);
   return {
-    text: flagged.replace(ACCENTS, ''),
+    text: flagged.replace(ACCENTS, '').trimEnd(),
     sources: sources.filter((_, index) => flagged[index] !== DROPPED),
   };
 }

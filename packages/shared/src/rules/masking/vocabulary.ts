@@ -61,5 +61,5 @@ export function findPhrase(words: string[], vocabulary: Set<string>): number {
 }
 
 export function mentions(text: string, vocabulary: Set<string>): boolean {
-  return findPhrase(wordsOf(text), vocabulary) >= 0;
+  return text !== '' && findPhrase(wordsOf(text), vocabulary) >= 0;
 }
