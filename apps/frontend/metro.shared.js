@@ -9,5 +9,7 @@ module.exports = (projectRoot) => {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // All checkouts share Metro's cache, and the transform of a DOM component contains its absolute path.
+  config.cacheVersion = __dirname;
   return config;
 };
