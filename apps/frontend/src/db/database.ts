@@ -1,11 +1,11 @@
-import pLimit from 'p-limit';
 import type { Databases, SqlConnection, SqlValue } from '../platform/databases';
 import { Failure } from '../platform/failure';
 import { MIGRATIONS } from './migrations';
+import { createReadWriteLock } from './readWriteLock';
 
 export type Sql = Omit<SqlConnection, 'closeAsync'>;
 
-/** One account's SQLite file. All work takes turns, because overlapping transactions share a connection. */
+/** One account's SQLite file. Transactions are exclusive, because all statements share one connection. */
 export interface Database {
   all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   /** Resolves once the work is committed. Inside it, use `sql` and not this database, which would wait. */
@@ -15,12 +15,12 @@ export interface Database {
 
 export async function openDatabase(databases: Databases, name: string): Promise<Database> {
   const connection = await databases.open(name);
-  const inTurn = pLimit(1);
+  const lock = createReadWriteLock();
 
   const database: Database = {
-    all: (sql, params = []) => inTurn(() => connection.getAllAsync(sql, params)),
+    all: (sql, params = []) => lock.runShared(() => connection.getAllAsync(sql, params)),
     transaction: (work) =>
-      inTurn(async () => {
+      lock.runExclusive(async () => {
         try {
           await connection.execAsync('BEGIN');
           const result = await work(connection);
@@ -32,7 +32,7 @@ export async function openDatabase(databases: Databases, name: string): Promise<
           throw error instanceof Failure ? error : new Failure('storage');
         }
       }),
-    close: () => inTurn(() => connection.closeAsync()),
+    close: () => lock.runExclusive(() => connection.closeAsync()),
   };
 
   try {

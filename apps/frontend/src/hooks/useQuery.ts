@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal/es6';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { Query } from '../stores/base';
 import { useJournal } from './useApp';
 
@@ -9,11 +11,21 @@ import { useJournal } from './useApp';
 export function useQuery<T>(query: Query<T>): T | undefined {
   const { watch } = useJournal();
   const [state, setState] = useState<{ result?: T; error?: unknown }>({});
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+
+  function isInUnselectedTab(): boolean {
+    const navigator = navigation?.getState();
+    return navigator?.type === 'tab' && navigator.routes[navigator.index]?.key !== route?.key;
+  }
+
   const start = useEffectEvent(() =>
     watch(
       query,
-      (result) => setState({ result }),
+      // An equal result keeps the previous state, which skips a render.
+      (result) => setState((previous) => (isDeepEqual(previous, { result }) ? previous : { result })),
       (error) => setState({ error }),
+      isInUnselectedTab,
     ),
   );
   useEffect(() => start(), [query.key]);

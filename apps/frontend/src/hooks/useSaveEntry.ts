@@ -6,7 +6,7 @@ import { useJournal } from './useApp';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSaved } from './useSaved';
 
-interface Options {
+export interface SaveEntryOptions {
   form: EntryForm;
   /** The entry being edited, or null for a new one. */
   original: Entry | null;
@@ -16,7 +16,7 @@ interface Options {
 }
 
 /** Saves a check-in or a reflection exactly once, and guards what is not saved yet. */
-export function useSaveEntry({ form, original, draftFailed, onSaved }: Options): Action<[]> {
+export function useSaveEntry({ form, original, draftFailed, onSaved }: SaveEntryOptions): Action<[]> {
   const navigation = useNavigation();
   const { entries } = useJournal();
   const saved = useSaved();

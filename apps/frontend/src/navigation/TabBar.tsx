@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
@@ -24,12 +24,21 @@ const LABELS_WIDTH = 270;
 /** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** Insights renders in the background once start-up is over, so that it opens at once. */
+const PRELOAD_DELAY_MS = 1500;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scale, width } = useTheme();
   const styles = useStyles();
   const track = useCurrentTrack();
   const maxScale = Math.min(1.5, width / LABELS_WIDTH);
+
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.preload('Insights'), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
   return (
     <>
       {track && <PlayerBar track={track} />}

@@ -1,14 +1,18 @@
 import type { Base, Query } from './base';
 
+const HIDDEN_REFRESH_DELAY_MS = 300;
+
 /** Gives a query's result now and after each change to its subjects, until the returned stop is called. */
 export type Watcher = <T>(
   query: Query<T>,
   onResult: (result: T) => void,
   onError: (error: unknown) => void,
+  /** While it returns true, a change is read after `HIDDEN_REFRESH_DELAY_MS`, so that visible queries go first. */
+  isHidden?: () => boolean,
 ) => () => void;
 
 export function createWatcher({ changes, closing }: Base): Watcher {
-  return (query, onResult, onError) => {
+  return (query, onResult, onError, isHidden) => {
     let stopped = false;
     let reading = false;
     let stale = false;
@@ -33,7 +37,9 @@ export function createWatcher({ changes, closing }: Base): Watcher {
     }
 
     const unsubscribe = changes.subscribe(({ subjects }) => {
-      if (query.subjects.some((subject) => subjects.includes(subject))) void refresh();
+      if (!query.subjects.some((subject) => subjects.includes(subject))) return;
+      if (isHidden?.()) setTimeout(refresh, HIDDEN_REFRESH_DELAY_MS);
+      else void refresh();
     });
     void refresh();
     return () => {

@@ -17,21 +17,14 @@ import { Screen } from '../../components/Screen';
 import { Heading, Text } from '../../components/Text';
 import { useJournal } from '../../hooks/useApp';
 import { useDraft } from '../../hooks/useDraft';
-import { useSaveEntry } from '../../hooks/useSaveEntry';
+import { useSaveEntry, type SaveEntryOptions } from '../../hooks/useSaveEntry';
 import { QuestionPicker } from './QuestionPicker';
 
 export function CheckInForm({ initial, editing }: { initial: EntryForm; editing: boolean }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const draft = useDraft(useJournal().entries.noteDraft);
   const [form, setForm] = useState(initial);
   const [restored, setRestored] = useState(!editing && initial.note !== null);
-  const save = useSaveEntry({
-    form,
-    original: editing ? initial : null,
-    draftFailed: draft.state === 'failed',
-    onSaved: () => navigation.goBack(),
-  });
 
   function change(fields: Partial<EntryForm>): void {
     setForm((current) => ({ ...current, ...fields }));
@@ -47,15 +40,7 @@ export function CheckInForm({ initial, editing }: { initial: EntryForm; editing:
     <Screen
       header={<Header closes title={t('checkIn.title')} />}
       footer={
-        <>
-          <FailureNotice failure={save.failure} />
-          <Button
-            label={t('common.save')}
-            disabled={!canSaveCheckIn(form)}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </>
+        <SaveFooter form={form} original={editing ? initial : null} draftFailed={draft.state === 'failed'} />
       }
     >
       <Wrap apart>
@@ -85,5 +70,23 @@ export function CheckInForm({ initial, editing }: { initial: EntryForm; editing:
         </Wrap>
       )}
     </Screen>
+  );
+}
+
+/** Holds the state of the save, so that a tap on Save does not render the whole form again. */
+function SaveFooter(props: Omit<SaveEntryOptions, 'onSaved'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const save = useSaveEntry({ ...props, onSaved: () => navigation.goBack() });
+  return (
+    <>
+      <FailureNotice failure={save.failure} />
+      <Button
+        label={t('common.save')}
+        disabled={!canSaveCheckIn(props.form)}
+        busy={save.busy}
+        onPress={save.run}
+      />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { returningTakeaway } from '@desktide/shared/rules/takeaways';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal/es6';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
@@ -18,6 +19,10 @@ import { SmallStep } from './SmallStep';
 import { StreakBadge } from './StreakBadge';
 import { SyncNotices } from './SyncNotices';
 import { TakeawayCard } from './TakeawayCard';
+
+// Each read returns new objects, so these compare by value and a save renders only the new card.
+const MemoizedEntryCard = memo(EntryCard, isDeepEqual);
+const MemoizedTakeawayCard = memo(TakeawayCard, isDeepEqual);
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,10 +73,10 @@ function TodaysEntries(): ReactNode {
   const takeaway = returningTakeaway(reflections, logged, today);
   return (
     <>
-      {takeaway && <TakeawayCard key={takeaway.reflection.id} {...takeaway} />}
+      {takeaway && <MemoizedTakeawayCard key={takeaway.reflection.id} {...takeaway} />}
       <Section title={t('today.entries')}>
         {logged.map((entry) => (
-          <EntryCard key={entry.id} entry={entry} />
+          <MemoizedEntryCard key={entry.id} entry={entry} />
         ))}
         {logged.length === 0 && (
           <Card>
