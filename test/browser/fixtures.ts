@@ -119,6 +119,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
         page.goto('/'),
       ]);
       await page.getByRole('heading').first().waitFor();
+      // Fires the timer that preloads Insights, which would otherwise fire at a varying point of the test.
+      await page.clock.fastForward(1500);
       await settle(page);
       return app;
     });
