@@ -6,7 +6,7 @@ test('a crashed screen sends an anonymous report and offers a way back', async (
   problems.allow(/private_entry_text/);
   const app = await openApp();
   await failNextQuery(app, { sqlFragment: 'json_group_array', messageText: 'private_entry_text' });
-  const [response] = await Promise.all([app.page.waitForResponse('**/crash'), openTab(app, 'Insights')]);
+  const [response] = await Promise.all([app.page.waitForResponse('**/crash'), openTab(app, 'Journey')]);
 
   const request = response.request();
   expect(response.status()).toBe(204);

@@ -92,7 +92,7 @@ scene('a first sync and a crash', async ({ openApp, look, server, problems }) =>
   await look('first sync');
 
   await failNextQuery(app, { sqlFragment: 'json_group_array', messageText: 'injected_fault' });
-  await openTab(app, 'Insights');
+  await openTab(app, 'Journey');
   await page.getByText(t('common.crashed.title')).waitFor();
   await look('crash');
 });

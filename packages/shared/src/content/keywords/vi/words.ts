@@ -107,7 +107,7 @@ export const CLASSES: Record<string, Phrases> = {
       thanh toán|tạm ứng|kinh phí|thông quan|giấy tờ|chìa khóa|=lệnh)`,
   skill: '(kỹ năng|kiến thức|kinh nghiệm|=mẹo|=chiêu|bí quyết|phím tắt|thủ thuật|nghiệp vụ)',
 
-  /** The writer. Kept apart from the English `@me`, which is also "mẹ" without its accent. */
+  /** The writer. */
   self: '(mình|em|tụi mình|bọn mình|=toi)',
   /** Negative particles. */
   khong: '(không|chưa)',
