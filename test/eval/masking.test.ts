@@ -39,6 +39,7 @@ test('known documents lose only the strings that read as personal details', () =
     'Little Owl',
     'Caldicott Guardian',
     'Carl Zeiss',
+    'Safety First, Every Shift',
   ]);
 });
 

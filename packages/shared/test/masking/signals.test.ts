@@ -104,7 +104,31 @@ describe('an address inside a line is masked', () => {
   });
 });
 
+describe('an unknown name is masked', () => {
+  test.each([
+    ['after a Vietnamese greeting', 'Chào bạn Pờ Hu Tư,', 'Chào bạn [NAME],'],
+    ['in lower case after a greeting', 'hey xochitl, got a sec', 'hey [NAME], got a sec'],
+    ['in a lower-case self-introduction', "hi, i'm wynn tallowby and i draw", "hi, i'm [NAME] and i draw"],
+    ['in lower case after a sign-off', 'take care,\nwynn tallowby', 'take care,\n[NAME]'],
+    ['after an abbreviated kin title', '0936 111 470 (c. Nhạn)', '[PHONE] (c. [NAME])'],
+    ['with a Central Highlands prefix', "hỏi cô H'Rin Êban nhé", 'hỏi cô [NAME] nhé'],
+    ['after a qualified key', 'candidate.family = Morikawa', 'candidate.family = [NAME]'],
+    ['after a label that ends in "(s)"', 'Given name(s) ZALEWSKA, Bogna', 'Given name(s) [NAME]'],
+    ['with the particles of a citation', 'Dr Els ter Veld\nVeld, E. ter (2020)', 'Dr [NAME]\n[NAME] (2020)'],
+  ])('%s', (_, text, expected) => {
+    expect(maskText(text, 'jd')).toBe(expected);
+  });
+});
+
+test("a handle is masked after a network's short name", () => {
+  expect(maskText('Skills\ninsta @inkpot', 'cv')).toBe('Skills\ninsta @[NAME]');
+});
+
 test.each([
+  'Chào hàng, báo giá',
+  'Chào Mọi Người!',
+  "hi, i'm hardworking and i drive",
+  'Company name (if any): Acme',
   'Job code\t0420-118-2026',
   'Charles Schwab | Posting 7305551962',
   'Tên sản phẩm: Thạch Sanh Phiêu Lưu Ký',

@@ -44,5 +44,6 @@ export const DOMAIN_ENDINGS = wordList(`
 /** Sites where what follows the host is somebody's profile. */
 export const PROFILE_SITES = wordList(`
   linkedin, github, gitlab, facebook, fb, instagram, twitter, x, tiktok, behance, dribbble, medium, kaggle
-  skype, telegram, artstation, vimeo, youtube, soundcloud, ig
+  skype, telegram, artstation, vimeo, youtube, soundcloud, ig, insta, threads, bluesky, bsky, mastodon, tele
+  discord, snapchat, twitch, pinterest, flickr, wechat, wechat id, line id, skype id, kakaotalk
 `);

@@ -16,6 +16,12 @@ export const OTHER_FAMILY_NAMES = wordList(`
   Lèo, Siu, Sùng
 `);
 
+/** Clan names and name prefixes of the Central Highlands, which are not spelled like Vietnamese syllables. */
+export const HIGHLAND_NAMES = wordList(`
+  Niê, Êban, Mlô, Byă, Kđăm, Ayun, Ktul, Knul, Adrơng, Ksor, Kpă, Rcom, Rmah, Rơchâm, Rahlan, Amí, Alăng
+  Bhling, Zơrâm, Katơr, Chamaléa, Krajan, Cil
+`);
+
 /** Common Vietnamese middle and given names, for when the family name is rare or left out. */
 export const VIETNAMESE_GIVEN_NAMES = wordList(`
   An, Anh, Bách, Bảo, Bích, Bình, Cẩm, Châu, Chi, Chiến, Công, Cúc, Cường, Đăng, Đạt, Diễm, Diệp, Diệu, Đình
@@ -75,7 +81,7 @@ export const GIVEN_NAMES = wordList(`
   Abby, Barb, Becca, Becky, Bev, Brad, Cathy, Deb, Debbie, Doug, Eddie, Ellie, Fred, Geoff, Jackie, Jen, Jess
   Jill, Jimmy, Jo, Jon, Kathy, Larry, Liz, Maggie, Mandy, Meg, Mick, Ollie, Pam, Pete, Phil, Poppy, Rick, Ron
   Rosie, Shane, Steph, Sue, Terry, Todd, Trish, Vicky, Zach
-  Ahmad, Arun, Constance, Felicity, Imran, Logan, Marek, Mason, Ngozi, Noor, Priyanka, Siti, Verity, Walt
+  Ahmad, Arun, Clement, Constance, Felicity, Imran, Logan, Marek, Mason, Ngozi, Noor, Priyanka, Siti, Verity, Walt
 `);
 
 /** Everyday words that are a family name after a given name. */
@@ -86,14 +92,19 @@ export const OCCUPATIONAL_SURNAMES = wordList(
 /** Written in lower case inside a name. */
 export const NAME_PARTICLES = wordList(`
   ap, van, von, der, den, ter, de, del, dela, della, di, da, dos, du, la, le, bin, bint, binti, binte, al, el
-  s/o, d/o
+  s/o, d/o, a/l, a/p, bte, ibn, das, los, delos, ten, zu, vom
 `);
 
 export const TITLES = wordList(`
   Mr, Mrs, Ms, Miss, Mx, Mdm, Sister, Dr, Prof, Professor, Sir, Dame, Rev, Capt, Sgt, ThS, Th.S, TS, PGS, GS
   BS, KS, CKI, CKII, BSCKI, BSCKII, Engr, Atty, Fr, Assoc, Shri, Smt, DS, LS, KTS, NCS, Lt, Col, Cllr, Herr
   Frau, Mme, Sra
-  Adv, Pastor, Puan, Datuk, Maj, Cpt, HLV
+  Adv, Pastor, Puan, Datuk, Maj, Cpt, HLV, Mister, Señor, Señora, Monsieur, Madame, Mlle, Encik, Dato, Revd
+`);
+
+/** These also open job titles and the names of organisations. */
+export const DOUBTFUL_TITLES = wordList(`
+  Doctor, Madam, Reverend, Judge, Rabbi, Imam, Sheikh, Councillor, Sergeant, Colonel, Auntie, Ing., Hon.
 `);
 
 /** Without accents these are everyday words too ("chỉ", "có"), so they count only before a Vietnamese name. */
@@ -110,6 +121,7 @@ export const FALSE_KIN_TITLES = wordList(`
   tiếng Anh, nước Anh, hình ảnh, nhiếp ảnh, điện ảnh, chứng chỉ, địa chỉ, tiêu chí, tạp chí, báo chí
   tín chỉ, thứ ba, giải ba, quảng bá, phố cổ, sự cố, trẻ em, ghi chú, làm chủ, cấp bậc, miền Bắc, cơ bản
   Nhật Bản, phiên bản, trưởng ban, phòng ban, địa bàn, máy bàn, xuất bản, văn bản, kịch bản, mua bán, ủy ban
+  không chỉ, thu chi, máy ảnh, bộ ảnh, chụp ảnh, chỉnh ảnh, sửa ảnh, xử lý ảnh
 `);
 
 /** What follows one of these labels is the name of the writer or a parent, or a part of it. */
@@ -122,12 +134,13 @@ export const OWN_NAME_LABELS = wordList(`
   tên tôi là, tôi tên, tên em là, em tên là, tên lót, chữ lót, họ lót, họ đệm, bút danh, nghệ danh, biệt danh
   tên khai sinh, maiden name, pen name, stage name, forenames, họ tên cha, họ tên bố, họ tên mẹ, họ và tên cha
   họ và tên bố, họ và tên mẹ, chữ đệm và tên, tên thật
-  name as in passport, your name, full_name, first_name, last_name
+  name as in passport, your name, full_name, first_name, last_name, print name, printed name, alias
+  name and surname, name of candidate, name of referee, other names, nom, prénom, vorname, nachname
 `);
 
 /** These announce a name even with no colon, in the middle of a line. */
 export const UNAMBIGUOUS_NAME_LABELS = wordList(
-  `full name, first name, last name, surname, họ tên, họ và tên`,
+  `full name, first name, last name, surname, given name, given names, family name, họ tên, họ và tên`,
 );
 
 /** Labels of forms, which may have no colon. */
@@ -153,7 +166,7 @@ export const INTRODUCTIONS = wordList(`
   mình tên, ask for, speak to, speak with, talk to, chat with, chat to, attention of, referred by
   supervised by, mentored by, recommended by, under chef, supervision of, guidance of, colleague, friend, s/o, d/o, đồng nghiệp
   have known, a word with, call me, goes by, prepared by, interviewed by, signed by, taught by, hay gọi là
-  thường gọi là, gọi mình là, gọi em là, hẹn với
+  thường gọi là, gọi mình là, gọi em là, hẹn với, i'm called, i am called
 `);
 
 /** In a sentence, a name often follows these, and so does an employer or a job title. */
@@ -166,9 +179,16 @@ export const PERSON_CUES = wordList(`
   represented by, together with, put forward, addressed to, name is, đôi nét về, hỏi, tên, chủ xưởng, chủ quán, phụ huynh
 `);
 
+/** The reader's name comes next. */
+export const GREETINGS = wordList(`
+  hi, hello, hey, hiya, dear, kia ora, greetings, good morning, good afternoon, good evening
+  chào, xin chào, kính chào, thân chào, thân gửi, mến gửi
+`);
+
 /** The writer's name comes next. */
 export const SIGN_OFFS = wordList(`
   sincerely, faithfully, truly, regards, best, best wishes, thanks, thank you, cheers, respectfully, warmly
   trân trọng, thân ái, thân mến, kính thư, cảm ơn, người làm đơn, người viết đơn, người viết, người khai
-  ký tên, yours, wishes, kindly, signed, đã ký, họ tên
+  ký tên, yours, wishes, kindly, signed, đã ký, họ tên, take care, talk soon, speak soon, thanks again, cordially, rgds
+  ngā mihi, kính đơn, thân chào, cảm ơn ạ, cảm ơn bạn, cảm ơn anh, cảm ơn chị
 `);

@@ -57,7 +57,7 @@ export const JOB_WORDS = wordList(`
   biên dịch, phiên dịch, tư vấn, tổng giám đốc, cán bộ, chủ nhiệm, hướng dẫn, giao dịch, điều phối, cộng tác
   chỉ huy, huấn luyện, phóng viên, cố vấn, thuyền trưởng, thuyền phó, hộ lý, tạp vụ, giúp việc, actor, actress
   kế toán trưởng, cửa hàng trưởng, chỉ huy trưởng, đội trưởng, ca trưởng, học viên, kỹ thuật viên
-  phó giám đốc, phó tổng giám, phó chủ tịch, phó hiệu trưởng
+  phó giám đốc, phó tổng giám, phó chủ tịch, phó hiệu trưởng, dẫn chương trình
 `);
 
 /** These open a job title: "Forklift Operator". */
@@ -88,7 +88,7 @@ export const TRADE_SUFFIXES = wordList(`
   engineering, estates, finance, financial, furniture, grammar, haulage, healthcare, homes, hospice, infirmary
   international, investments, joinery, laboratories, landscaping, mining, nursery, orchestra, pharmaceuticals
   productions, publishing, realty, restaurants, retail, roofing, shipping, supermarket, textiles, transport
-  bridge, expressway, mall, stadium
+  bridge, expressway, mall, stadium, wines, winery
 `);
 
 /** What is named after one of these is a body or a landmark, even when it bears a person's name. */
@@ -142,6 +142,15 @@ export const SENTENCE_WORDS = wordList(`
   hoặc, và, với, nhé, ạ, xin, muốn, năm nay, hiện tại, hiện đang, đang tìm, cần tìm, tìm việc, quê, sn, tuổi, sđt, lh, gặp, gọi, ở
 `);
 
+/** These fill a name's position after a greeting or "I'm": "Hi everyone", "hi, i'm new". */
+export const NON_NAME_WORDS = wordList(`
+  all, everyone, everybody, there, folks, guys, friends, colleagues, sir, sirs, parents, both, again, world
+  mate, the, very, just, also, still, now, quite, new, keen, good, happy, glad, sorry, ready, free, urgent
+  american, australian, british, canadian, filipino, french, german, indian, irish, malaysian
+  mọi người, cả nhà, các bạn, các anh, các chị, các em, anh chị, anh em, chị em, quý vị, quý khách, quý anh
+  buổi sáng, buổi chiều, buổi tối, tạm biệt, năm mới, ngày mới, shop, ad
+`);
+
 /** Letters after a name. */
 export const CREDENTIALS = wordList(`phd, mba, msc, bsc, cpa, cfa, acca, aca, ceng, cipd, pmp, rn, bsn, esq`);
 
@@ -175,4 +184,5 @@ export const OTHER_WORDS = wordList(`
   tổ chức, văn phòng, tiếng anh, tiếng nhật, tiếng trung, tiếng hàn, lao động, thời gian, địa điểm, thu nhập
   độc thân, trân trọng, cảm ơn, mầm non, tiểu học, an toàn
   employer, europass, online, residence, slide, subject, report, hello, hey, cập nhật, i'm, i've, meet, ask
+  wechat, line id
 `);

@@ -8,7 +8,7 @@ const SITE = String.raw`\b${anyOf(PROFILE_SITES)}`;
 const HANDLE =
   /(?:(?<=[/@]|: |\/in\/\n|\.com\/\n)|(?<=Skype )(?=[a-z]{1,30}[._:\d]\w))(?:live:)?[\w%](?:-\n(?=[a-z\d])|[\w%.-]){0,60}[\w%](?![\w%-]|[.:]?\/\S|\.\w)|(?<![\w%-])[\w%-]{3,60}(?=[./]\w)/g;
 const PERSONAL_PROFILE = /linkedin(?:\.com)?:? ?\/(?:in|pub)\/\n?$|\b(?:t\.me|calendly\.com)\/$/i;
-const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: |(?<=Skype) | (?=@))@?$`);
+const ANY_PROFILE = new RegExp(String.raw`${SITE}(?:\.\w{2,3}/|: |(?<=Skype) |(?: -)?\s(?=@))@?$`);
 const IN_LINK = new RegExp(
   String.raw`(?:(?:\.[a-z]{2}\S*|:/|\bin|${SITE}|\s)/\n?|@\n?|www\.|${SITE}: )$`,
   'i',

@@ -39,9 +39,11 @@ function withSecondLine(name: string, after: string): string {
   const second = matched(/^\n([A-Za-z' -]+)\n/, after);
   if (!second || /[a-z]/.test(name) !== /[a-z]/.test(second)) return name;
   const joined = `${name}\n${second}`;
+  const precedesJobTitle = mentions(matched(/^\n.*\n(.*)/, after), JOBS);
   const isHalf = isAllVietnamese(joined)
     ? wordsOf(name).length < 3 && isFamiliarName(joined)
-    : /^\S+\n(?:(?:van|von|de|del|di|al) )?\S+$/i.test(joined);
+    : /^\S+\n(?:(?:van|von|de|del|di|al) )?\S+$/i.test(joined) ||
+      (precedesJobTitle && /^\S+\n\S+ \S+$/.test(joined));
   return isHalf && readName(second) === second && couldBeName(second) ? joined : name;
 }
 

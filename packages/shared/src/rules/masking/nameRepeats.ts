@@ -91,7 +91,10 @@ function standsForPerson(part: string, before: string, after: string): boolean {
 }
 
 const INITIALS_BEFORE = /\b(?:[A-Z]\. ?){1,3}$/;
-const INITIALS_AFTER = /^,?(?: ?[A-Z]\.){1,3}|^ (?!RN|MD|CV)[A-Z]{1,2}(?=[,.])/;
+/** A citation moves particles behind the initials: "Berg, M. van den (2020)". */
+const INITIALS_AFTER = new RegExp(
+  String.raw`^,?(?: ?[A-Z]\.){1,3}(?:(?: (?:${NAME_PARTICLES.join('|')})){1,2}(?! ?\w))?|^ (?!RN|MD|CV)[A-Z]{1,2}(?=[,.])`,
+);
 
 /** Some of a name's words, capitalised, in any order: "Grace has led", "Kirchgassner, A.". */
 function findParts(text: string, words: Word[], names: string[][]): Span[] {

@@ -18,6 +18,7 @@ export const COMMON_FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES);
 export const GIVEN_NAMES = foldedSet(people.GIVEN_NAMES);
 export const FAMILY_NAMES = foldedSet(people.COMMON_FAMILY_NAMES, people.OTHER_FAMILY_NAMES);
 const VIETNAMESE_GIVEN_NAMES = foldedSet(people.VIETNAMESE_GIVEN_NAMES);
+const HIGHLAND_NAMES = foldedSet(people.HIGHLAND_NAMES);
 const WORDS_BEFORE_THI = foldedSet(people.WORDS_BEFORE_THI);
 const OCCUPATIONAL_SURNAMES = foldedSet(people.OCCUPATIONAL_SURNAMES);
 const PLACES = foldedSet(REGIONS);
@@ -99,12 +100,18 @@ export function couldBeName(name: string): boolean {
   return !words.slice(GIVEN_NAMES.has(words[0] ?? '') ? 2 : 0).some((word) => ABSTRACT_NOUN.test(word));
 }
 
+/** "H'Hen Nie", "Y Bham Eban", "K'Breu". */
+export function isHighlandName(name: string): boolean {
+  return /\b[HK]'[A-Z]|(?:^| )Y [A-Z]\w*[lr]\b/.test(name) || mentions(name, HIGHLAND_NAMES);
+}
+
 /** Two or more words that include a well-known family or given name where one belongs. */
 export function isFamiliarName(name: string): boolean {
   const words = wordsOf(name);
   const [first = '', last = ''] = [words[0], words.at(-1)];
   const hasKnownWord =
     isVietnameseName(words) ||
+    isHighlandName(name) ||
     (GIVEN_NAMES.has(first) &&
       (words.length === 2 || !isAllVietnamese(name) || COMMON_FAMILY_NAMES.has(last))) ||
     (COMMON_FAMILY_NAMES.has(first) && words.slice(1).some(isVietnamese)) ||

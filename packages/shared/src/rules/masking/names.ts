@@ -10,6 +10,7 @@ import { findRepeats } from './nameRepeats';
 import { findAnnouncedNames, findLabelledNames } from './namesByCue';
 import { findNamesByLayout, findWrappedOwner } from './namesByLayout';
 import { couldBeName, isClosedUpHeading, isFamiliarName, readName, titleLength } from './nameShape';
+import { findNamesInGreetings } from './namesInGreetings';
 import { findInformalNames } from './namesInformal';
 import { findNamesInProse } from './namesInProse';
 import { findNamesInTables } from './namesInTables';
@@ -53,6 +54,7 @@ export function findNames(text: string, { isCv, likelyName, emails }: NameClues)
     ...findNamesInProse(candidates, ownsEmail).filter(isNotEmployer),
     ...findNamesByLayout(fields, isCv, ownsEmail).filter(isNotEmployer),
     ...findAnnouncedNames(text),
+    ...findNamesInGreetings(text),
     ...findInformalNames(text),
     ...findNamesInTables(text),
     ...findUncapitalisedNames(text, ownsEmail),

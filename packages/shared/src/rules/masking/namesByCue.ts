@@ -7,6 +7,8 @@ import {
   GIVEN_NAMES,
   hasGivenNames,
   isFamiliarName,
+  isFullName,
+  isHighlandName,
   isPlace,
   namesOrganisation,
   readName,
@@ -17,20 +19,27 @@ import {
 import { anyOf, foldedSet, matched, spanAt, textAfter, textBefore } from './patterns';
 import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
 
-const OWN_LABEL = labelPattern(anyOf(people.OWN_NAME_LABELS));
+/** Data files join the words of a label, or qualify it: "given_name", "applicant.family". */
+const NAME_KEY = String.raw`(?:${anyOf(people.OWN_NAME_LABELS).replace(/ /g, '[ _-]')}|(?:applicant|candidate|person|name)[._](?:given|family|first|middle|last|name)(?:_?[Nn]ame)?)`;
+/** A label that ends in "(s)" needs no colon. */
+const OWN_LABEL = new RegExp(
+  String.raw`${labelPattern(NAME_KEY).source}|\b${anyOf(people.UNAMBIGUOUS_NAME_LABELS)}\(s\) (?=[A-Z])`,
+  'g',
+);
 const NAME_IN_VALUE = /^(?:[^\s,]+, (?=[A-Z]))?[^,(\d]*?(?=,| ?[(\d]| - |(?<=\w\w)\. |$)/;
 
 /** Values of labels such as "Full name", in any case or script. "Company name" is another label. */
 export function findLabelledNames(text: string): Span[] {
   return [...text.matchAll(OWN_LABEL)].flatMap(({ 0: label, index }) => {
     const before = textBefore(text, index);
-    const isCertain = /^(?!ung vien)\w+ .*:/i.test(label);
-    if (!isCertain && !startsCell(before) && !/[.,;] $/.test(before)) return [];
+    const isCertain = /^(?!ung vien)\w+[ .](?!\().*:|\(s\) $/i.test(label);
+    if (!isCertain && !startsCell(before) && !/[.,;)] $/.test(before)) return [];
     const start = index + label.length + titleLength(textAfter(text, index + label.length));
     const value = matched(NAME_IN_VALUE, readValue(textAfter(text, start)));
     const isWhole = couldBeName(value) || (isCertain && (!/^[A-Z]/.test(value) || wordsOf(value).length < 3));
     if (!isWhole && !label.includes(':')) return [];
-    const name = isWhole ? value : readName(value);
+    const familyName = matched(/^[A-Z'-]{2,}, (?=[A-Z][a-z])/, value);
+    const name = isWhole ? value : familyName + readName(value.slice(familyName.length));
     return name && !namesOrganisation('', value.slice(name.length)) ? [spanAt(start, name)] : [];
   });
 }
@@ -46,7 +55,7 @@ function isPerson({ name, after }: Mention): boolean {
 function isLikelyPerson(mention: CuedMention): boolean {
   const { cue, name, after } = mention;
   if (!isPerson(mention)) return false;
-  if (isFamiliarName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
+  if (isFamiliarName(name) || isHighlandName(name) || GIVEN_NAMES.has(name.toLowerCase())) return true;
   if (/^(?:gap|\w+ la) /i.test(cue) && isAllVietnamese(name) && !/^ [a-z]/.test(after)) return true;
   // One capitalised word may only open a sentence, so it needs a contact right after it or "I'm" before it.
   const isSelfIntroduction = /^i'm /i.test(cue) && /^(?:,| from )/.test(after);
@@ -78,8 +87,9 @@ const FALSE_KIN_TITLE = new RegExp(String.raw`\b${anyOf(people.FALSE_KIN_TITLES)
 function followsKinTitle(mention: CuedMention): boolean {
   const { before, cue, name, after } = mention;
   if (FALSE_KIN_TITLE.test(before.slice(-10) + cue) || isPlace(cue + name)) return false;
+  if (isHighlandName(name)) return true;
   if (!isAllVietnamese(name))
-    return /^(?:ong|ba) /i.test(cue) && /[a-z] [A-Z]/.test(name) && isPerson(mention);
+    return /^(?:[Oo]ng|[Bb]a|ONG|BA|anh|chi) /.test(cue) && /[a-z] [A-Z]/.test(name) && isPerson(mention);
   if (KIN_TITLES.has(cue.trim())) return true;
   // A degree is usually followed by its subject: "Bac si Nhi khoa", "Thac si Luat".
   const isSubject = !hasGivenNames(name) || (/^ [a-z]/.test(after) && !REACHED_AT.test(after));
@@ -94,6 +104,7 @@ function followsKinTitle(mention: CuedMention): boolean {
 function followsTitle(mention: CuedMention): boolean {
   const { before, cue, name, after } = mention;
   if (/^(?:Dr|Sir)/.test(cue) && namesOrganisation(before, after)) return false;
+  if (cue.includes('.') && name.includes(' ') && isAllVietnamese(name) && hasGivenNames(name)) return true;
   return !/^(?:[A-Z]{2} |Th\.?S|BS|KS)/.test(cue) || isFamiliarName(name) || hasContact(mention);
 }
 
@@ -112,8 +123,8 @@ const CUES: [RegExp, (mention: CuedMention) => boolean][] = [
   ],
   [labelPattern(anyOf(people.PERSON_LABELS)), followsPersonLabel],
   [
-    /^(?:Hi|Hello|Hey|Dear|Kia ora) (?!All|Every|There|Folks|Guys|Friends|Colleagues|Sirs?\b)/gm,
-    (mention) => isPerson(mention) && /^[,!\n]/.test(mention.after),
+    cuePattern(people.DOUBTFUL_TITLES, ' '),
+    (mention) => isPerson(mention) && isFullName(mention.name) && !/[A-Z]\w* $/.test(mention.before),
   ],
   [
     /(?:\b(?:[Mm]y|[Oo]ur|[Hh]is|[Hh]er)(?: old| former| late| elder| younger)? |\()(?:son|daughter|wife|husband|mum|mother|dad|father|sister|brother|aunt|uncle|cousin|niece|nephew|neighbou?r|boss),? /g,

@@ -16,7 +16,7 @@ const MAX_VIETNAMESE_WORD_COUNT = 4;
 const MAX_OTHER_WORD_COUNT = 3;
 
 /** The lower-case words at the start of `text` that can be one name. With no capitals, the next known word ends it. */
-function readLowerCaseName(text: string): string {
+export function readLowerCaseName(text: string): string {
   const clause = matched(/^[a-z][a-z'-]*(?: [a-z][a-z'-]*){0,6}(?![\w'-])/, text).split(' ');
   const stopIndex = findPhrase(clause, STOP_WORDS);
   const words = stopIndex < 0 ? clause : clause.slice(0, stopIndex);

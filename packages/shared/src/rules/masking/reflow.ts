@@ -8,7 +8,7 @@ const MIN_WRAPPED_LINE_COUNT = 3;
 const PROSE_SLACK = 6;
 const MIN_PROSE_LENGTH = 56;
 const ITEM_START = new RegExp(
-  String.raw`^(?:[^\w(]|\d{1,2}[.)/] |(?:\d\d/)?(?:19|20)\d\d ?-|(?=[A-Z])(?:${NEXT_LABEL}|${anyOf(SECTION_HEADINGS)}\b))`,
+  String.raw`^(?:[^\w(]|\d{1,2}[.)/] |(?:\d\d/)?(?:19|20)\d\d ?-|(?=[A-Z])(?:${NEXT_LABEL}|\w+\(s\)|${anyOf(SECTION_HEADINGS)}\b))`,
 );
 
 function continuesOnNextLine(line: string, nextLine: string, width: number): boolean {

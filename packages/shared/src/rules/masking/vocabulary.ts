@@ -29,8 +29,10 @@ export const ORDINARY = new Set([
 /** With no capitals to go by, any of these ends a name. */
 export const STOP_WORDS = new Set([...ORDINARY, ...foldedSet(lists.SENTENCE_WORDS)]);
 
+export const NON_NAME_WORDS = foldedSet(lists.NON_NAME_WORDS);
+
 /** The first word of every phrase in the sets above, so that `findPhrase` builds no other phrases. */
-const PHRASE_STARTS = new Set([...STOP_WORDS].map((phrase) => matched(/^(\S+) /, phrase)));
+const PHRASE_STARTS = new Set([...STOP_WORDS, ...NON_NAME_WORDS].map((phrase) => matched(/^(\S+) /, phrase)));
 
 const ONSET = 'ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx]';
 const VOWELS =
