@@ -7,8 +7,8 @@ const NAMES = process.env.CHROMIUM
 
 const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 
-/** Chromium otherwise renders its address bar's popups for every context, at a second of processor time each. */
-const NO_OMNIBOX_POPUPS = '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup';
+/** Chromium otherwise starts unused renderers for every context, which take a second of processor time. */
+const NO_EXTRA_RENDERERS = '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI,SpareRendererForSitePerProcess';
 
 /** Playwright's launch options for the machine's own Chromium. */
 export function chromiumOptions() {
@@ -18,5 +18,5 @@ export function chromiumOptions() {
   );
   if (!executablePath)
     throw new Error('Chromium was not found: put it on PATH, or set CHROMIUM to its path.');
-  return { executablePath, args: ['--disable-gpu', LOOPBACK_ONLY, NO_OMNIBOX_POPUPS] };
+  return { executablePath, args: ['--disable-gpu', LOOPBACK_ONLY, NO_EXTRA_RENDERERS] };
 }
