@@ -2,9 +2,8 @@ import { BeVietnamPro_400Regular } from '@expo-google-fonts/be-vietnam-pro/400Re
 import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ComponentType, ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { DialogHost } from './components/DialogHost';
@@ -20,6 +19,7 @@ import { createStores } from './stores/app';
 import { FONTS } from './theme/typography';
 
 export function createApp(services: Services): ComponentType {
+  const { RootView = Fragment } = services;
   const app = createStores(services);
   services.onUncaught(app.reportCrash);
   const i18n = createI18n(app.appearance.state.getState().language);
@@ -39,7 +39,7 @@ export function createApp(services: Services): ComponentType {
   return function Desktide(): ReactNode {
     const ready = useStore(fontsSettled);
     return (
-      <GestureHandlerRootView>
+      <RootView>
         <SafeAreaProvider>
           <AppContext value={app}>
             <I18nextProvider i18n={i18n}>
@@ -53,7 +53,7 @@ export function createApp(services: Services): ComponentType {
             </I18nextProvider>
           </AppContext>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </RootView>
     );
   };
 }

@@ -9,8 +9,10 @@ import { useJournal } from './useApp';
  * old result stays until the new one arrives. A read that fails goes to the error boundary.
  */
 export function useQuery<T>(query: Query<T>): T | undefined {
-  const { watch } = useJournal();
-  const [state, setState] = useState<{ result?: T; error?: unknown }>({});
+  const { watch, prefetchCache } = useJournal();
+  const [state, setState] = useState<{ result?: T; error?: unknown }>({
+    result: prefetchCache.getResult(query),
+  });
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
 

@@ -1,3 +1,4 @@
+import type { ComponentType, ReactNode } from 'react';
 import type { AppleSignIn } from './apple';
 import type { AudioEvent, AudioOutput } from './audio';
 import type { Billing } from './billing';
@@ -23,6 +24,8 @@ export interface Vault {
 /** Everything the app needs from outside. An entry point hands it in. */
 export interface Services {
   serverUrl: string;
+  /** Wraps the whole app. On a phone it is the root of native gesture handling. */
+  RootView?: ComponentType<{ children: ReactNode }>;
   databases: Databases;
   documentPicker: DocumentPicker;
   vault: Vault;

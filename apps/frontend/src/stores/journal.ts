@@ -12,6 +12,7 @@ import { createExporter, type Exporter } from './exporter';
 import { createInsights, type Insights } from './insights';
 import { createLibrary, type Library } from './library';
 import { createPlayer, type Player } from './player';
+import { createPrefetchCache, type PrefetchCache } from './prefetchCache';
 import { createPreferences, type PreferenceStore } from './preferences';
 import { createPremium, type Premium } from './premium';
 import { createReplacedTexts, type ReplacedTexts } from './replacedTexts';
@@ -26,6 +27,7 @@ import { createWatcher, type Watcher } from './watcher';
 export interface Journal {
   account: Account;
   watch: Watcher;
+  prefetchCache: PrefetchCache;
   entries: Entries;
   insights: Insights;
   topics: Topics;
@@ -63,6 +65,7 @@ export function createJournal(parts: Omit<Base, 'records' | 'changes' | 'closing
   return {
     account,
     watch: createWatcher(base),
+    prefetchCache: createPrefetchCache(base),
     entries: createEntries(base),
     insights: createInsights(base),
     topics: createTopics(base),

@@ -1,3 +1,4 @@
+import { dayOf, type Day } from '@desktide/shared/rules/days';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteAccount, endSession } from '../api/auth';
@@ -34,6 +35,15 @@ export interface Session {
 
 function fileOf({ userId }: Account): string {
   return `journal-${userId}.db`;
+}
+
+function prefetchToday({ prefetchCache, entries, insights, topics }: Journal, today: Day): Promise<void> {
+  return prefetchCache.prefetchQueries([
+    entries.between(today, today),
+    entries.latestReflections,
+    insights.streak(today),
+    topics.all,
+  ]);
 }
 
 export function createSession(services: Services, appearance: Appearance): Session {
@@ -73,6 +83,7 @@ export function createSession(services: Services, appearance: Appearance): Sessi
       },
     });
     const journal = createJournal({ services, appearance, account, database, api });
+    await prefetchToday(journal, dayOf(services.now()));
     become({ status: 'open', journal });
   }
 

@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { expoServices } from '../expoServices';
 import type { Services } from '../services';
 import { appleSignIn } from './apple';
@@ -15,6 +16,7 @@ export function phoneServices(serverUrl: string): Services {
   return {
     ...expoServices(),
     serverUrl,
+    RootView: GestureHandlerRootView,
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
     documentPicker: phoneDocumentPicker,
     openFileStore: (userId) => openPhoneFileStore(userId),
