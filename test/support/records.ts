@@ -3,7 +3,7 @@ import { addDays } from '@desktide/shared/rules/days';
 import type { Body, Item, RecordType } from '@desktide/shared/schemas/records';
 import { entryBody, localTime, type JournalRecord } from '../../dev/samples/bodies';
 
-export { preferenceRecords, type JournalRecord } from '../../dev/samples/bodies';
+export { preferenceRecords } from '../../dev/samples/bodies';
 
 /** The day on which tests take place, unless they say otherwise. It is a Tuesday. */
 export const TODAY = '2027-01-12';

@@ -3,7 +3,8 @@ import { BILLING_MODE_KEY } from '../../../dev/app/localBilling';
 import { localPurchaseCheck } from '../../../dev/server/localPurchases';
 import { startTestServer } from '../../../test/support/server';
 import { getSavingPercent } from '../src/stores/premium';
-import { buildSession, openBillingDevice } from './support/billingDevice';
+import { openBillingDevice } from './support/billingDevice';
+import { buildSession } from './support/session';
 
 const DAY_MS = 86_400_000;
 

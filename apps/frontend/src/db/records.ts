@@ -36,7 +36,7 @@ export interface ItemRow {
   body: string;
 }
 
-export function itemOf<T extends RecordType>({ id, body }: ItemRow): Item<T> {
+function itemOf<T extends RecordType>({ id, body }: ItemRow): Item<T> {
   return { ...(JSON.parse(body) as Body<T>), id };
 }
 

@@ -1,9 +1,6 @@
 import { createLocalBilling } from '../../../../dev/app/localBilling';
 import { openDevice } from './device';
-
-export function buildSession({ token, user, email }) {
-  return { token, userId: user.id, email };
-}
+import { buildSession } from './session';
 
 /** An online device with the local Billing, signed in to `server` as `account` or as a new user. */
 export async function openBillingDevice(server, account?) {

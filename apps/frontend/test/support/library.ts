@@ -3,6 +3,7 @@ import { startTestServer } from '../../../../test/support/server';
 import { createFakeAudio } from './audio';
 import { openDevice } from './device';
 import { createMemoryFileSystem } from './files';
+import { buildSession } from './session';
 
 /** Starts a server with the starter library for this test file, and returns a function that opens devices on it. */
 export function setUpLibraryServer() {
@@ -25,7 +26,7 @@ export function setUpLibraryServer() {
         openFileStore: fileSystem.openFileStore,
         ...overrides,
       },
-      { token: account.token, userId: account.user.id, email: account.email },
+      buildSession(account),
     );
     await device.journal.premium.refreshPlan();
     await device.journal.library.refresh();

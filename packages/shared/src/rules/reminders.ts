@@ -3,7 +3,7 @@ import { addDays, dayOf, type Day } from './days';
 export const USUAL_REMINDER_TIME = '17:00';
 
 /** Each day has a reminder of its own, so that one can be skipped. iOS keeps no more than 64. */
-export const REMINDER_DAYS = 60;
+const REMINDER_DAYS = 60;
 
 /** Until this hour, the night still belongs to the workday before it. */
 const NIGHT_ENDS = 4;

@@ -9,7 +9,7 @@ export const RESEND_SECONDS = 60;
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.string().email());
 
 /** A code as people paste it, spaces and all. */
-export const code = z
+const code = z
   .string()
   .transform((input) => input.replace(/[\s-]/g, ''))
   .pipe(z.string().length(CODE_LENGTH).regex(/^\d+$/));
@@ -29,7 +29,7 @@ export const appleRequest = z.object({
   language,
 });
 
-export const user = z.object({
+const user = z.object({
   id,
   /** Null when Apple shares no address. */
   email: z.string().nullable(),

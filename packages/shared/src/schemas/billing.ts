@@ -11,5 +11,4 @@ export const planReply = z.object({
   productId: z.string().nullable(),
 });
 
-export type ProofRequest = z.infer<typeof proofRequest>;
 export type PlanReply = z.infer<typeof planReply>;

@@ -5,7 +5,7 @@ export const CRASH_FRAMES = 50;
 /** A name from code. It takes no space or accent, so that a report has no room for a user's words. */
 const symbol = z.string().regex(/^[\w$.<>?+-]{0,120}$/);
 
-export const crashFrame = z.object({
+const crashFrame = z.object({
   /** The function, or '' when it has no name. */
   name: symbol,
   /** The last part of the path, with no query. */

@@ -7,7 +7,7 @@ export type LibraryType = (typeof LIBRARY_TYPES)[number];
 /** An id that matches needs no escaping in a URL or a file name. */
 export const LIBRARY_ID_PATTERN = /^[a-z0-9-]{1,64}$/;
 
-export const libraryItem = z.object({
+const libraryItem = z.object({
   id: z.string().regex(LIBRARY_ID_PATTERN),
   type: z.enum(LIBRARY_TYPES),
   titleVi: z.string(),
