@@ -118,17 +118,17 @@ describe('syncContext', () => {
 describe('analysis', () => {
   test('is readable after a restart', async () => {
     const device = await openPremiumDevice();
-    await device.journal.stuckAnalysis.analyseEntries();
+    await device.journal.stuckAnalysis.analyzeEntries();
     await device.restart();
     expect(await device.journal.stuckAnalysis.latest.read()).toMatchObject({ struggle: REPLIES.en.struggle });
   });
 
   test('is not replaced when there are no entries to analyse', async () => {
     const { journal, entryIds } = await openPremiumDevice(1);
-    await journal.stuckAnalysis.analyseEntries();
+    await journal.stuckAnalysis.analyzeEntries();
     await journal.entries.remove(entryIds[0]);
     await journal.sync.run();
-    expect(await journal.stuckAnalysis.analyseEntries()).toBe(false);
+    expect(await journal.stuckAnalysis.analyzeEntries()).toBe(false);
     expect(await journal.stuckAnalysis.latest.read()).toMatchObject({ sourceEntryIds: entryIds });
   });
 });

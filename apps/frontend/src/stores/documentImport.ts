@@ -16,7 +16,7 @@ export interface ImportedDocument extends DocumentContent {
   fileName: string;
 }
 
-/** Word files can be picked so that the user learns how to convert one, which a disabled row cannot say. */
+/** Includes Word types, so that picking one shows the `file_word` message on how to convert it. */
 const MIME_TYPES = [
   'application/pdf',
   'text/plain',

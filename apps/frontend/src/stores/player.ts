@@ -76,7 +76,7 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
     output?.pause();
   }
 
-  function fail(failure: FailureCode): void {
+  function pauseWithFailure(failure: FailureCode): void {
     discardSource();
     state.setState({ status: 'paused', failure });
   }
@@ -92,7 +92,7 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
       output ??= services.createAudioOutput(handleEvent);
       output.load(resolved);
     } catch (error) {
-      if (currentLoadId === loadId) fail(failureCode(error));
+      if (currentLoadId === loadId) pauseWithFailure(failureCode(error));
     }
   }
 
@@ -102,7 +102,7 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
       state.setState({ status: 'playing' });
     } catch {
       // iOS throws if the audio session cannot be activated, for example during a call.
-      fail('playback_failed');
+      pauseWithFailure('playback_failed');
     }
   }
 
@@ -129,7 +129,7 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
 
   function handleError(): void {
     if (state.getState().status === 'paused') discardSource();
-    else fail(services.online.get() ? 'playback_failed' : 'offline');
+    else pauseWithFailure(services.online.get() ? 'playback_failed' : 'offline');
   }
 
   function handleEvent(event: AudioEvent): void {

@@ -12,14 +12,14 @@ export type SavedAnalysis = InsightsReply & { createdAt: number };
 export interface StuckAnalysis {
   latest: Query<SavedAnalysis | null>;
   /** Resolves with false, and keeps the saved analysis, when there were no entries to analyse. */
-  analyseEntries(): Promise<boolean>;
+  analyzeEntries(): Promise<boolean>;
 }
 
 export function createStuckAnalysis({ services, appearance, database, changes, api }: Base): StuckAnalysis {
   const saved = localValue<SavedAnalysis>(database, KEY);
   return {
     latest: { key: KEY, subjects: [KEY], read: saved.get },
-    async analyseEntries() {
+    async analyzeEntries() {
       const createdAt = services.now();
       const { language } = appearance.state.getState();
       const reply = await postInsights(api, { language, today: dayOf(createdAt) });

@@ -85,7 +85,7 @@ export function splitIntoRows(segments: readonly Segment[]): Segment[][] {
   let row: Segment[] = [];
   let rowLength = 0;
 
-  function append(segment: Segment): void {
+  function appendSegment(segment: Segment): void {
     if (segment.text !== '') row.push(segment);
     rowLength += segment.text.length;
   }
@@ -98,8 +98,8 @@ export function splitIntoRows(segments: readonly Segment[]): Segment[][] {
 
   function appendWithWrapping(segment: Segment): void {
     const spaceIndex = segment.text.indexOf(' ', MAX_ROW_LENGTH - rowLength);
-    if (spaceIndex === -1) return append(segment);
-    append({ text: segment.text.slice(0, spaceIndex + 1) });
+    if (spaceIndex === -1) return appendSegment(segment);
+    appendSegment({ text: segment.text.slice(0, spaceIndex + 1) });
     endRow();
     appendWithWrapping({ text: segment.text.slice(spaceIndex + 1) });
   }

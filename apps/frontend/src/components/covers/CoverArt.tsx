@@ -5,13 +5,13 @@ import { getArtwork } from './artworks';
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
   cover: string | null;
-  /** Ends in a wave of the artwork's `ground` colour, to merge with a background of that colour. */
+  /** Ends in a wave of the artwork's `backgroundColor`, to merge with the screen below it. */
   isBackdrop?: boolean;
 }
 
 /** Fills the box that `style` defines, cropping the artwork as needed. Children are drawn on top. */
 export function CoverArt({ cover, isBackdrop, style, children }: Props): ReactNode {
-  const { sky, ground, scene } = getArtwork(cover);
+  const { sky, backgroundColor, scene } = getArtwork(cover);
   const gradientId = useId();
   return (
     <View style={[styles.frame, style]}>
@@ -34,7 +34,7 @@ export function CoverArt({ cover, isBackdrop, style, children }: Props): ReactNo
           style={StyleSheet.absoluteFill}
         >
           {scene}
-          {isBackdrop && <Path d="M0 208c40-12 80-6 120 2s80 8 120-6v37H0Z" fill={ground} />}
+          {isBackdrop && <Path d="M0 208c40-12 80-6 120 2s80 8 120-6v37H0Z" fill={backgroundColor} />}
         </Svg>
       </View>
       {children}

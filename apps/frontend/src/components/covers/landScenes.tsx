@@ -5,7 +5,7 @@ import { Bird, Cloud, Halo, Pine, Sparkle, Stars, STROKE, type Artwork } from '.
 export const MOON_OVER_HILLS: Artwork = {
   sky: ['#2A2260', '#9A86D8'],
   hasDarkSky: true,
-  ground: '#211A4D',
+  backgroundColor: '#211A4D',
   scene: (
     <>
       <Stars />
@@ -27,7 +27,7 @@ export const MOON_OVER_HILLS: Artwork = {
 export const TEMPLE_BELL: Artwork = {
   sky: ['#F5C58C', '#FDEBC6'],
   hasDarkSky: false,
-  ground: '#4A241B',
+  backgroundColor: '#4A241B',
   scene: (
     <>
       <Halo x={120} y={122} radius={100} color="#FFFFFF" />
@@ -56,7 +56,7 @@ export const TEMPLE_BELL: Artwork = {
 export const ROAD_AT_DUSK: Artwork = {
   sky: ['#7C4C8E', '#FBB987'],
   hasDarkSky: true,
-  ground: '#341B40',
+  backgroundColor: '#341B40',
   scene: (
     <>
       <Halo x={104} y={116} radius={72} color="#FFE2A6" />
@@ -90,7 +90,7 @@ export const ROAD_AT_DUSK: Artwork = {
 export const CAMPFIRE: Artwork = {
   sky: ['#171B36', '#5A3550'],
   hasDarkSky: true,
-  ground: '#22141F',
+  backgroundColor: '#22141F',
   scene: (
     <>
       <Stars />
@@ -122,7 +122,7 @@ export const CAMPFIRE: Artwork = {
 export const KITE: Artwork = {
   sky: ['#8FCBF2', '#E6F6FB'],
   hasDarkSky: false,
-  ground: '#23492C',
+  backgroundColor: '#23492C',
   scene: (
     <>
       <Cloud x={52} y={88} scale={1.3} color="#FFFFFF" opacity={0.9} />

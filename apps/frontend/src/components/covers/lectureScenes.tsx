@@ -14,7 +14,7 @@ const MOUNTAINS = (
 export const MIRROR_LAKE: Artwork = {
   sky: ['#DAD2F6', '#FDEBE0'],
   hasDarkSky: false,
-  ground: '#2E2466',
+  backgroundColor: '#2E2466',
   scene: (
     <>
       <Bird x={122} y={72} scale={0.7} color="#6F59BD" />
@@ -37,7 +37,7 @@ export const MIRROR_LAKE: Artwork = {
 export const SPEECH_BUBBLES: Artwork = {
   sky: ['#FBD9E5', '#FDEBDD'],
   hasDarkSky: false,
-  ground: '#5E1633',
+  backgroundColor: '#5E1633',
   scene: (
     <>
       <Halo x={120} y={120} radius={104} color="#FFFFFF" />
@@ -61,7 +61,7 @@ export const SPEECH_BUBBLES: Artwork = {
 export const LIGHTHOUSE: Artwork = {
   sky: ['#12455F', '#6FB0C8'],
   hasDarkSky: true,
-  ground: '#08384B',
+  backgroundColor: '#08384B',
   scene: (
     <>
       <Stars />

@@ -6,7 +6,7 @@ export interface Artwork {
   sky: [top: string, horizon: string];
   hasDarkSky: boolean;
   /** The player's background colour. White text must contrast with it. */
-  ground: string;
+  backgroundColor: string;
   /** Drawn in a 240 by 240 viewport. Crops keep the area from (40, 55) to (200, 185). */
   scene: ReactNode;
 }

@@ -5,7 +5,7 @@ import { Bird, Cloud, Halo, LilyPad, Pine, STROKE, type Artwork } from './shapes
 export const SUN_OVER_WAVES: Artwork = {
   sky: ['#B4DCEC', '#FDF0D5'],
   hasDarkSky: false,
-  ground: '#08455C',
+  backgroundColor: '#08455C',
   scene: (
     <>
       <Halo x={142} y={104} radius={66} color={SUN} />
@@ -25,7 +25,7 @@ export const SUN_OVER_WAVES: Artwork = {
 export const RIPPLES: Artwork = {
   sky: ['#BFE8DC', '#EEF9F1'],
   hasDarkSky: false,
-  ground: '#0F4A4A',
+  backgroundColor: '#0F4A4A',
   scene: (
     <>
       <Halo x={120} y={88} radius={70} color="#4FB3A3" />
@@ -49,7 +49,7 @@ export const RIPPLES: Artwork = {
 export const FOREST_STREAM: Artwork = {
   sky: ['#CDE9D2', '#F8F5D6'],
   hasDarkSky: false,
-  ground: '#143F31',
+  backgroundColor: '#143F31',
   scene: (
     <>
       <Halo x={124} y={84} radius={48} color={SUN} />
@@ -86,7 +86,7 @@ const PETALS = [
 export const LOTUS: Artwork = {
   sky: ['#F9D9E2', '#FEF2E2'],
   hasDarkSky: false,
-  ground: '#1B4744',
+  backgroundColor: '#1B4744',
   scene: (
     <>
       <Halo x={120} y={118} radius={84} color="#EF97B7" />
@@ -123,7 +123,7 @@ const RAIN_PATH = Array.from({ length: 70 }, (_, index) => {
 export const RAIN_ON_ROOF: Artwork = {
   sky: ['#46607F', '#9DB4C8'],
   hasDarkSky: true,
-  ground: '#1C2D42',
+  backgroundColor: '#1C2D42',
   scene: (
     <>
       <Cloud x={52} y={72} scale={1.7} color="#C9D7E4" opacity={0.45} />

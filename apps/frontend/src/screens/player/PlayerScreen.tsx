@@ -34,10 +34,10 @@ export function PlayerScreen(): ReactNode {
   const [track, setTrack] = useState(currentTrack);
   if (currentTrack && currentTrack !== track) setTrack(currentTrack);
 
-  const { ground } = getArtwork(track?.cover ?? null);
+  const { backgroundColor } = getArtwork(track?.cover ?? null);
   const playerTheme = useMemo(
-    () => ({ ...theme, dark: true, colors: buildPlayerPalette(ground) }),
-    [theme, ground],
+    () => ({ ...theme, dark: true, colors: buildPlayerPalette(backgroundColor) }),
+    [theme, backgroundColor],
   );
   return <ThemeContext value={playerTheme}>{track && <NowPlaying track={track} />}</ThemeContext>;
 }

@@ -19,7 +19,7 @@ export function StuckScreen({ navigation }: ScreenProps<'Stuck'>): ReactNode {
   const { stuckAnalysis } = useJournal();
   const analysis = useQuery(stuckAnalysis.latest);
   const [hasEntries, setHasEntries] = useState(true);
-  const request = useAiRequest(async () => setHasEntries(await stuckAnalysis.analyseEntries()));
+  const request = useAiRequest(async () => setHasEntries(await stuckAnalysis.analyzeEntries()));
 
   // With nothing saved to show, opening the screen counts as asking for an analysis.
   const isFirstAnalysis = analysis === null;

@@ -27,7 +27,7 @@ function opensLine(text: string, { start }: Span): boolean {
   return start === 0 || text[start - 1] === '\n';
 }
 
-/** A line end parts things, unless a comma or a keyword before it says that the address goes on. */
+/** A line break separates address parts, unless a comma or a keyword precedes it. */
 function startsAfresh(text: string, part: Span): boolean {
   return opensLine(text, part) && !UNFINISHED_LINE.test(textBefore(text, part.start, 12));
 }

@@ -87,13 +87,13 @@ function findWholeCells(text: string, isCv: boolean): Span[] {
   });
 }
 
-const LOWER_CASE_TAIL = new RegExp(String.raw`^(?:,? [a-z]+){0,6},? (?=[a-z])${REGION}\b`);
+const TRAILING_LOWER_CASE_PLACES = new RegExp(String.raw`^(?:,? [a-z]+){0,6},? (?=[a-z])${REGION}\b`);
 const TRAILING_POSTCODE = /^(?:,| -)? (?:\d{3} ?\d{3}|\d{5})(?=[,.]?(?:\n|\t| \|))/;
 
 /** Extends a span over a postcode, or over places typed in lower case: "45/2 duong so 8 linh trung thu duc". */
 function extendEnd(text: string, { start, end }: Span): Span {
-  const tail = /[A-Z]/.test(text.slice(start, end)) ? TRAILING_POSTCODE : LOWER_CASE_TAIL;
-  return { start, end: end + matched(tail, textAfter(text, end)).length };
+  const suffixPattern = /[A-Z]/.test(text.slice(start, end)) ? TRAILING_POSTCODE : TRAILING_LOWER_CASE_PLACES;
+  return { start, end: end + matched(suffixPattern, textAfter(text, end)).length };
 }
 
 const MAX_LINES_ABOVE = 4;
@@ -110,7 +110,7 @@ function extendToBlockStart(text: string, span: Span): Span {
   const [before, address] = [textBefore(text, span.start, LONGEST), text.slice(span.start, span.end)];
   if (!before.endsWith('\n') || !POSTCODE.test(address) || /\d/.test(address.replace(POSTCODE, '')))
     return span;
-  // The first line in reach is cut short or, at the top of the text, the writer's name.
+  // The first line of `before` is skipped: it is truncated or, at the start of `text`, the owner's name.
   const lines = before.trim().split('\n').slice(1).slice(-MAX_LINES_ABOVE);
   const placeLines = lines.slice(lines.map(isPlaceLine).lastIndexOf(false) + 1);
   return { start: placeLines.reduce((start, line) => start - line.length - 1, span.start), end: span.end };

@@ -3,17 +3,17 @@ import { isVietnamese, ORDINARY, wordsOf } from './vocabulary';
 
 export type EmailOwnerTest = (name: string) => boolean;
 
-const SHORTEST_END = 6;
+const MIN_AFFIX_LENGTH = 6;
 
-/** The beginnings and endings of a mailbox, since "tinpagaduan" is Cristina Pagaduan's. */
-function endsOf(mailbox: string): string[] {
-  return Array.from(mailbox.slice(SHORTEST_END), (_, extra) => [
-    mailbox.slice(0, SHORTEST_END + extra),
-    mailbox.slice(-SHORTEST_END - extra),
+/** The prefixes and suffixes of `mailbox`, since "tinpagaduan" is Cristina Pagaduan's. */
+function listAffixes(mailbox: string): string[] {
+  return Array.from(mailbox.slice(MIN_AFFIX_LENGTH), (_, index) => [
+    mailbox.slice(0, MIN_AFFIX_LENGTH + index),
+    mailbox.slice(-MIN_AFFIX_LENGTH - index),
   ]).flat();
 }
 
-/** Tells whether a name is the one that an e-mail address of the document was made from. */
+/** Returns a predicate for whether the local part of one of `emails` is derived from `name`. */
 export function buildEmailOwnerTest(emails: string[]): EmailOwnerTest {
   const mailboxes = new Set(
     emails.flatMap((email) => {
@@ -21,12 +21,12 @@ export function buildEmailOwnerTest(emails: string[]): EmailOwnerTest {
       return [words.join(''), ...words];
     }),
   );
-  const traces = new Set([...mailboxes].flatMap((mailbox) => [mailbox, ...endsOf(mailbox)]));
+  const mailboxFragments = new Set([...mailboxes].flatMap((mailbox) => [mailbox, ...listAffixes(mailbox)]));
   return (name) => {
-    if (traces.size === 0) return false;
+    if (mailboxFragments.size === 0) return false;
     const words = wordsOf(name);
     if (words.length === 1) return name.length > 7 && mailboxes.has(name.toLowerCase());
     const rareWords = words.filter((word) => word.length > 3 && !isVietnamese(word));
-    return [...handlesOf(name), ...rareWords].some((handle) => traces.has(handle));
+    return [...handlesOf(name), ...rareWords].some((handle) => mailboxFragments.has(handle));
   };
 }

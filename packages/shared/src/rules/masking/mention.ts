@@ -32,7 +32,7 @@ export function hasJobTitle({ after }: Mention): boolean {
   return mentions(matched(/^(?:,| -| \()(?! (?:and|or|but|then) ) ?([\w& -]{1,40})/, after), JOBS);
 }
 
-/** A name and a job title with a year beside them are a past employer. */
+/** Whether the mention's line or the next has a year, which marks a past employer. */
 export function isDated({ before, after }: Mention): boolean {
   return /\b(?:19|20)\d\d\b/.test(before.slice(before.lastIndexOf('\n') + 1) + matched(/^.*\n?.*/, after));
 }

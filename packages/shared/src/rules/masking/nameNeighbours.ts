@@ -4,7 +4,7 @@ import { couldBeName, GIVEN_NAMES, isFamiliarName, namesOrganisation, readName }
 import { matched, spanAt, textAfter, textBefore } from './patterns';
 import { isVietnamese, wordsOf } from './vocabulary';
 
-/** The full names of people so far known by one word: "Bronwen Pryce" for "Bronwen", "Hunter Page" for "Mr Page". */
+/** The `candidates` that complete a one-word name in `found`: "Bronwen Pryce" for "Bronwen", "Hunter Page" for "Mr Page". */
 export function findFullForms(text: string, candidates: Mention[], found: Span[]): Span[] {
   const nameWords = found.map(({ start, end }) => wordsOf(text.slice(start, end)));
   const foundEnds = new Set(found.map(({ end }) => end));

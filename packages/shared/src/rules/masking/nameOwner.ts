@@ -16,14 +16,14 @@ import {
 import { matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, ORDINARY, wordsOf } from './vocabulary';
 
-/** `line` and `section` are set when the words stand apart from the rest of their line. */
+/** `line` and `section` are set only for a candidate that is a delimited field of its line. */
 type Candidate = Mention & Partial<NameField>;
 
 const TOP_LINE_COUNT = 8;
 const TOP_LENGTH = 150;
 const FIRST_WORDS_LENGTH = 20;
 const BODY_START = /\b(?:skills|experience|education|kinh nghiem|ky nang|hoc van)\b|\d{4} ?-/i;
-/** A word used as a person is: "Mr Page", "Hunter is", "Hunter's". */
+/** Captures a single-word name after a title or before a verb: "Mr Page", "Hunter is", "Hunter's". */
 const SHORT_FORM = new RegExp(
   String.raw`\b${TITLE}([A-Z][\w-]+)|(?:\n|[.,] )([A-Z][a-z]+)(?:'s| is| has| was| [a-z]+(?:ed|s|nt)| da| la| co| tung) `,
   'g',
@@ -31,7 +31,7 @@ const SHORT_FORM = new RegExp(
 
 /** The more likely it is that another rule has found the owner, the more evidence a candidate needs. */
 const MIN_SCORES = { noNameFound: 3, otherNameFound: 5, ownerFound: 7 };
-/** Of the candidates with this much evidence the first wins, since referees come after the owner. */
+/** Scores are capped so that the earliest strong candidate ranks first: referees follow the owner. */
 const MAX_SCORE = 8;
 const MAX_CANDIDATE_COUNT = 500;
 
@@ -40,7 +40,7 @@ function isAtTop(text: string, { start, line, section }: Candidate): boolean {
   return start < TOP_LENGTH && !BODY_START.test(text.slice(0, start));
 }
 
-/** One word or lower case at the very top, as a design or letter spacing leaves a name. */
+/** Matches a one-word or lower-case name in the first two lines, as letter-spaced headers produce. */
 function isBanner({ name, before, after, line = Infinity, section }: Candidate): boolean {
   const isAlone = line < 2 && (section === 'top' || !/[a-z]/.test(name)) && /^(?:[\n\t]| [|-])/.test(after);
   return (
@@ -86,7 +86,7 @@ function scoreCandidate(text: string, candidate: Candidate, shortForms: Set<stri
   return Math.min(score, MAX_SCORE);
 }
 
-interface OwnerClues {
+interface OwnerEvidence {
   /** The names that other rules found. */
   found: Span[];
   /** A PDF's largest text names the owner. */
@@ -94,7 +94,7 @@ interface OwnerClues {
   ownsEmail: EmailOwnerTest;
 }
 
-function getMinScore(text: string, { found, hasLikelyName, ownsEmail }: OwnerClues): number {
+function getMinScore(text: string, { found, hasLikelyName, ownsEmail }: OwnerEvidence): number {
   // Further down, the owner of an e-mail may be a referee.
   const isOwner = ({ start, end }: Span): boolean =>
     (start < FIRST_WORDS_LENGTH && !/^(?:dear|kinh gui)/i.test(text)) ||
@@ -104,12 +104,12 @@ function getMinScore(text: string, { found, hasLikelyName, ownsEmail }: OwnerClu
   return hasFullName ? MIN_SCORES.otherNameFound : MIN_SCORES.noNameFound;
 }
 
-/** A CV nearly always names its owner, so the best of `candidates` is taken. */
-export function findOwner(text: string, candidates: Candidate[], clues: OwnerClues): Span[] {
+/** A CV nearly always names its owner, so this returns the highest-scoring of `candidates`, if any qualifies. */
+export function findOwner(text: string, candidates: Candidate[], evidence: OwnerEvidence): Span[] {
   const shortForms = new Set(
     Array.from(text.matchAll(SHORT_FORM), (match) => (match[1] ?? match[2] ?? '').toLowerCase()),
   );
-  const minScore = getMinScore(text, clues);
+  const minScore = getMinScore(text, evidence);
   return [...candidates, ...listHeadlineCandidates(text)]
     .sort((a, b) => a.start - b.start)
     .slice(0, MAX_CANDIDATE_COUNT)

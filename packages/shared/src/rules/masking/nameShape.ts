@@ -38,7 +38,7 @@ const ABSTRACT_NOUN =
 const PLACE_ENDING =
   / (?:street|road|avenue|farm|cottage|building|towers?|estate|village|city|county|valley)$/i;
 const LONGEST_NAME = 5;
-const MAX_PHRASE_TAIL = 20;
+const MAX_LOOKAHEAD_LENGTH = 20;
 
 export function titleLength(text: string): number {
   return TITLES.exec(text)?.[0].length ?? 0;
@@ -70,7 +70,7 @@ export function readName(text: string): string {
   const endsClause = !/^ [a-z]/.test(text.slice(run.length));
   // An everyday phrase may start with the last capital and go on in lower case.
   const words = text
-    .slice(0, run.length + MAX_PHRASE_TAIL)
+    .slice(0, run.length + MAX_LOOKAHEAD_LENGTH)
     .toLowerCase()
     .split(/[^a-z]? |[^a-z.'-]/, pieces.length + (endsClause ? 0 : 2));
   const isComplete =

@@ -20,7 +20,7 @@ const LOOSE_JOB_WORD =
 /** An age, a year of birth, a nickname or pronouns after a name. */
 const PERSONAL_DETAIL =
   /^(?:, | \(| - )(?:\d\d (?:years old|tuoi)|aged? \d|born |sinh (?:nam|ngay)|nee |goes by|M(?:rs?|s)\.?\)|s?he\/|they\/)/;
-const VIETNAMESE_SEQUEL = /^ (?:ben [A-Z]|day\b|xin (?:chao|gui)|se (?:goi|lien he|phong van))/;
+const VIETNAMESE_CUE_AFTER = /^ (?:ben [A-Z]|day\b|xin (?:chao|gui)|se (?:goi|lien he|phong van))/;
 const SUBJECT_VERB =
   /^ (?:will|can|would|was|has been|[a-z]{3,}ed|(?:run|lead|head|manage|look|own|handle|take|say|live|work)s) /;
 const OFFER_OF_CONTACT = /^(?: [(<]| can| will| may| would| is happy|, who )/;
@@ -109,7 +109,7 @@ function isInPersonPosition(mention: Mention, lead: string): boolean {
 function isProbablyPerson(mention: Mention, lead: string): boolean {
   const { name, after } = mention;
   if (/^\w+ Thi [A-Z]/.test(name) && hasGivenNames(name) && !isEmployerEntry(mention)) return true;
-  if (hasGivenNames(name) && VIETNAMESE_SEQUEL.test(after) && !/^[a-z]+ $/.test(lead)) return true;
+  if (hasGivenNames(name) && VIETNAMESE_CUE_AFTER.test(after) && !/^[a-z]+ $/.test(lead)) return true;
   if (!isFamiliarName(name) && (!hasPersonalForm(name) || isDated(mention))) return false;
   return (
     (isFullVietnameseName(mention) && !isEmployerEntry(mention)) ||

@@ -44,7 +44,7 @@ function isName(name: string, before: string, after: string, ownsEmail: EmailOwn
   if (ownsEmail(name) && (isTypical || PERSON_CUE.test(before) || startsCell(before))) return true;
   if (!isTypical)
     return COMMON_FAMILY_NAMES.has(first) && rest.length > 1 && (!/\w/.test(before) || / la $/.test(before));
-  // Two syllables without accents spell too many everyday words.
+  // Two unaccented syllables are ambiguous with common words.
   if (isAllVietnamese(name) && rest.length < 2) return false;
   if (PERSON_CUE.test(before) || /^ here[.,!]/.test(after)) return true;
   // After a capital on the same line, lower-case words are the rest of a phrase: "Ky su tu dong hoa".

@@ -72,9 +72,9 @@ function shrinkGap(gap: string): string {
   return (gap.includes('\n') ? '\n' : isWide ? '\t' : ' ').padEnd(gap.length, DROPPED);
 }
 
-/** What forms and data files put between a label and its value: `name = "…"`, `"name": "…"`, `Name ..... …`. */
+/** Separators between a label and its value in forms and data files: `name = "…"`, `"name": "…"`, `Name ..... …`. */
 const LABEL_SEPARATOR = /(?<=[A-Za-z).])(?: ?= ?"?|": ?"?|: "|\{|:? ?[._]{4,80} ?)(?=[\w+(])/g;
-/** What stands between two cells in place of a bullet: an HTML tag, a closing brace, an arrow or a tilde. */
+/** Cell separators other than a bullet: an HTML tag, a closing brace, an arrow or a tilde. */
 const CELL_SEPARATOR = /<\/?[a-z][a-z\d]{0,11} ?\/?>|\}|(?<= )(?:~|[-=>]>|\/\/|::)(?= )/g;
 
 /** Markdown and ASCII art around a line or a phrase: `# …`, `=== … ===`, `<< … >>`, `_…_`. */
@@ -100,7 +100,7 @@ const JOINED_LINE = new RegExp(
   'g',
 );
 
-/** Puts back the line end that a paste dropped before a label or a heading: "Jane DoePhone: …". */
+/** Reinserts the line end that a paste dropped before a label or a heading: "Jane DoePhone: …". */
 function restoreLineEnds({ text, sources }: PlainText): PlainText {
   const indexes = new Set(Array.from(text.matchAll(JOINED_LINE), ({ index }) => index));
   if (indexes.size === 0) return { text, sources };

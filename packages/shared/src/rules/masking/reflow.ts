@@ -5,15 +5,15 @@ import { anyOf, matched } from './patterns';
 const MIN_WRAP_WIDTH = 32;
 const MIN_WRAPPED_LINE_COUNT = 3;
 /** In proportional type, a full line of prose can be this many characters shorter than the longest. */
-const PROSE_SLACK = 6;
+const PROSE_WIDTH_TOLERANCE = 6;
 const MIN_PROSE_LENGTH = 56;
 const ITEM_START = new RegExp(
   String.raw`^(?:[^\w(]|\d{1,2}[.)/] |(?:\d\d/)?(?:19|20)\d\d ?-|(?=[A-Z])(?:${NEXT_LABEL}|\w+\(s\)|${anyOf(SECTION_HEADINGS)}\b))`,
 );
 
 function continuesOnNextLine(line: string, nextLine: string, width: number): boolean {
-  const slack = line.length >= MIN_PROSE_LENGTH ? PROSE_SLACK : 0;
-  if (!nextLine || line.length + matched(/^\S{0,20}/, nextLine).length + slack < width) return false;
+  const tolerance = line.length >= MIN_PROSE_LENGTH ? PROSE_WIDTH_TOLERANCE : 0;
+  if (!nextLine || line.length + matched(/^\S{0,20}/, nextLine).length + tolerance < width) return false;
   // A name or a heading has no comma and no run of lower-case words.
   const isRunningText = /, |,$| [a-z]+(?: [a-z]|$)/.test(line) || /^[a-z]+ /.test(nextLine);
   return isRunningText && !/\t|[a-z]{3}[.!?]$/.test(line) && !ITEM_START.test(nextLine);

@@ -20,13 +20,13 @@ export const NEVER_PLACES = foldedSet(
   lists.OTHER_WORDS,
 );
 
-/** Everything that is known to be nobody's name. Streets are named after the motto and trades, but people are not. */
+/** Words that are never a person's name. The motto and trades are not in `NEVER_PLACES`: they name streets. */
 export const ORDINARY = new Set([
   ...NEVER_PLACES,
   ...foldedSet(lists.MOTTO, lists.TRADE_SUFFIXES, lists.JOB_MODIFIERS),
 ]);
 
-/** With no capitals to go by, any of these ends a name. */
+/** Words that terminate a name in lower-case text. */
 export const STOP_WORDS = new Set([...ORDINARY, ...foldedSet(lists.SENTENCE_WORDS)]);
 
 export const NON_NAME_WORDS = foldedSet(lists.NON_NAME_WORDS);

@@ -16,7 +16,7 @@ import { tokenizeText, type Token } from './tokenize';
 
 export interface TagMatch {
   tag: Tag;
-  /** The words that earned the tag, sorted and never overlapping. */
+  /** The matched ranges of the text, sorted and never overlapping. */
   spans: Span[];
 }
 
@@ -50,7 +50,7 @@ function buildSpans(evidence: Match[], tokens: Token[]): Span[] {
   return spans;
 }
 
-/** Returns the matches that earn `tag` through one of `combinations`. */
+/** Returns the matches that satisfy one of the `combinations` of `tag`. */
 function findEvidence(tag: Tag, combinations: Combination[], matches: Match[]): Match[] {
   const requiredLists = new Set(combinations.flatMap((combination) => combination.requiredLists));
   const forbiddenLists = new Set(combinations.flatMap((combination) => combination.forbiddenLists));
@@ -61,7 +61,7 @@ function findEvidence(tag: Tag, combinations: Combination[], matches: Match[]): 
   return matchCombinations(combinations, [...removeOverlapping(cues, exceptions), ...forbiddenMatches]);
 }
 
-/** Returns the tags that `text` earns, in Vietnamese, English or a mix, each with its evidence. */
+/** Returns the tags that match `text`, in Vietnamese, English or a mix, each with its evidence. */
 export function findTags(text: string): TagMatch[] {
   cachedLexicon ??= buildLexicon();
   const { root, spellings } = cachedLexicon;
