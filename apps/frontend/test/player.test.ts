@@ -81,6 +81,13 @@ describe('queue', () => {
     expect((await waitUntilLoaded(player)).track.id).toBe(FREE_TRACKS[0]);
   });
 
+  test('previous goes to the track before one that was locked by an expiry', async () => {
+    const { server, player } = await openPlaying(PREMIUM_TRACK, PREMIUM_FOR_A_DAY);
+    server.skipTime(25 * HOUR_MS);
+    player.skipToPrevious();
+    expect((await waitUntilLoaded(player)).track.id).toBe(FREE_TRACKS.at(-1));
+  });
+
   test('two quick skips load only the second track', async () => {
     const { player, audio } = await openPlaying(FREE_TRACKS[0]);
     player.skipToNext();

@@ -122,7 +122,7 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
   }
 
   function handleFinished(track: LibraryItem): void {
-    if (track.id !== listUnlockedTracks().at(-1)?.id) return skipBy(1);
+    if (track.id !== listQueuedTracks().at(-1)?.id) return skipBy(1);
     pause();
     seek(0);
   }
@@ -142,12 +142,14 @@ export function createPlayer(base: Base, downloads: Downloads, premium: Premium)
     else if (event.type === 'error' && source) handleError();
   }
 
-  function listUnlockedTracks(): LibraryItem[] {
-    return queue.filter((track) => !isLocked(track));
+  /** The unlocked tracks and the current one, which keeps its index if Premium expires while it is loaded. */
+  function listQueuedTracks(): LibraryItem[] {
+    const currentId = state.getState().track?.id;
+    return queue.filter((track) => track.id === currentId || !isLocked(track));
   }
 
   function skipBy(offset: 1 | -1): void {
-    const tracks = listUnlockedTracks();
+    const tracks = listQueuedTracks();
     const index = tracks.findIndex(({ id }) => id === state.getState().track?.id);
     const track = tracks.at((index + offset) % tracks.length);
     if (track) void loadTrack(track);
