@@ -49,7 +49,7 @@ const en = {
   jd: 'This role calls for someone who can carry work from start to finish, cooperate across teams and explain decisions clearly.',
   cv: 'This CV lays out your experience clearly. It would be stronger with one concrete result for each role.',
   fit: (skills: string) =>
-    `Your strongest skills are ${skills}. Lead with these, and have one short story ready for each. Where something is asked that you have not listed, say how you would learn it.`,
+    `Lead with what you do best: ${skills}. Have a short story ready to show it. Where something is asked that you have not listed, say how you would learn it.`,
   noSkills: 'You have not listed any skills yet. Add a few in Journey to see how they compare.',
   talkingPoints: [
     'Tell of a time you delivered under pressure, and what you chose to leave out.',

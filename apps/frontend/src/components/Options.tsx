@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { radius, space, themedStyles, useTheme } from '../theme';
-import { Icon } from './Icon';
+import { Icon, IconTile, type Glyph } from './Icon';
 import { CheckIcon } from './icons';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';
@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface Props<Id> {
   /** Read out as the name of the group. */
   label: string;
-  options: readonly { id: Id; title: string; detail: string }[];
+  options: readonly { id: Id; title: string; detail: string; icon?: Glyph }[];
   value: Id;
   onChange(id: NoInfer<Id>): void;
 }
@@ -21,11 +21,11 @@ export function Options<Id extends string | number>({
   value,
   onChange,
 }: Props<Id>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, cramped } = useTheme();
   const styles = useStyles();
   return (
     <Stack role="radiogroup" aria-label={label} gap="sm">
-      {options.map(({ id, title, detail }) => {
+      {options.map(({ id, title, detail, icon }) => {
         const chosen = id === value;
         return (
           <Tappable
@@ -35,6 +35,7 @@ export function Options<Id extends string | number>({
             onPress={() => onChange(id)}
             style={[styles.option, chosen && styles.chosen]}
           >
+            {icon && !cramped && <IconTile glyph={icon} />}
             <Stack gap="none" fill style={styles.words}>
               <Text strong color={chosen ? colors.accent : undefined}>
                 {title}

@@ -7,7 +7,7 @@ import { IconTile, type Glyph } from './Icon';
 import * as icons from './icons';
 import { Pill } from './Pill';
 
-const TAG_ICONS: Record<Tag, Glyph> = {
+export const TAG_ICONS: Record<Tag, Glyph> = {
   'deadline-pressure': icons.AlarmClockIcon,
   overload: icons.LayersIcon,
   'after-hours': icons.MoonIcon,

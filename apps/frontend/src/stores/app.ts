@@ -23,13 +23,17 @@ export function createStores(services: Services): App {
   const appearance = createAppearance(services);
   const dialogs = createDialogs();
   const session = createSession(services, appearance);
-  // A question about one journal must not stay over the next screen.
-  session.state.subscribe(() => dialogs.state.getState().asked?.answer(null));
+  const toasts = createToasts();
+  // A dialog or toast belongs to the session that opened it.
+  session.state.subscribe(() => {
+    dialogs.state.getState().asked?.answer(null);
+    toasts.dismiss();
+  });
   return {
     services,
     appearance,
     clock: createClock(services),
-    toasts: createToasts(),
+    toasts,
     dialogs,
     session,
     signIn: createSignIn(services, appearance, session),

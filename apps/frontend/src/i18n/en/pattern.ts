@@ -13,8 +13,8 @@ export const pattern = {
   comesWith: 'Comes with',
   share: 'in {{part}} of {{whole}}',
   weekday: '{{part}} of {{whole}} fell on a {{weekday}}',
-  values: 'Most often at stake: {{values}}',
-  value: '{{value}} ({{times}} times)',
+  values: 'Most often at stake',
+  value: '{{value}} · {{times}}',
   basis: 'From the {{days}} you logged. This shows what goes together, not what causes what.',
   basisBoth:
     'From the {{days}} you logged, and {{before}} in the 30 days before. This shows what goes together, not what causes what.',

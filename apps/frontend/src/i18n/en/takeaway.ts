@@ -12,7 +12,7 @@ export const takeaway = {
   },
   howItWent: 'How did it go?',
   noteLabel: 'One line (optional)',
-  markTried: 'I tried this',
+  markTried: 'Mark as tried',
   wasTried: 'You tried it',
   wasLetGo: 'You let it go',
   reopen: 'Bring it back',

@@ -2,7 +2,7 @@ export const insights = {
   mood: {
     title: 'Tâm trạng',
     span: 'Khoảng thời gian',
-    average_other: 'Trung bình {{mood}} · đã ghi {{count}} ngày',
+    average_other: 'Trung bình {{mood}} · {{count}} ngày',
     summary: 'Tâm trạng theo thang điểm 5, từ {{first}} đến {{last}}. {{days}}.',
     empty: 'Tâm trạng của bạn sẽ hiện ở đây',
     showAll: 'Xem từng ngày',

@@ -13,8 +13,8 @@ export const pattern = {
   comesWith: 'Hay đi cùng',
   share: '{{part}} trên {{whole}} lần',
   weekday: '{{part}} trên {{whole}} lần rơi vào {{weekday}}',
-  values: 'Những lúc đó, bạn thường coi trọng: {{values}}',
-  value: '{{value}} ({{times}} lần)',
+  values: 'Những lúc đó, bạn thường coi trọng',
+  value: '{{value}} · {{times}} lần',
   basis:
     'Dựa trên {{days}} bạn đã ghi. Số liệu chỉ cho thấy những điều hay đi cùng nhau, không nói lên nguyên nhân.',
   basisBoth:

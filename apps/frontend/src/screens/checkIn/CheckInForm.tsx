@@ -6,10 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateChip } from '../../components/calendar/DateChip';
+import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { XIcon } from '../../components/icons';
-import { Wrap } from '../../components/layout';
+import { Stack, Wrap } from '../../components/layout';
 import { LiveTags } from '../../components/LiveTags';
 import { MoodPicker } from '../../components/MoodPicker';
 import { FailureNotice } from '../../components/Notice';
@@ -43,6 +44,7 @@ export function CheckInForm({ initial, editing }: { initial: EntryForm; editing:
         <SaveFooter form={form} original={editing ? initial : null} draftFailed={draft.state === 'failed'} />
       }
     >
+      {restored && <RestoredNote note={initial.note ?? ''} onClear={() => changeNote('')} />}
       <Wrap apart>
         <Heading>{t('checkIn.mood')}</Heading>
         <DateChip
@@ -61,14 +63,6 @@ export function CheckInForm({ initial, editing }: { initial: EntryForm; editing:
         onChangeText={changeNote}
         aside={<LiveTags text={form.note ?? ''} removed={form.tagsRemoved} />}
       />
-      {restored && (
-        <Wrap apart gap="xs">
-          <Text size="small" quiet>
-            {t('checkIn.restored')}
-          </Text>
-          <Button look="link" icon={XIcon} label={t('checkIn.clearNote')} onPress={() => changeNote('')} />
-        </Wrap>
-      )}
     </Screen>
   );
 }
@@ -88,5 +82,23 @@ function SaveFooter(props: Omit<SaveEntryOptions, 'onSaved'>): ReactNode {
         onPress={save.run}
       />
     </>
+  );
+}
+
+/** Stands at the top of the form, because large text can put the note's field below the first screen. */
+function RestoredNote({ note, onClear }: { note: string; onClear(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Stack gap="none">
+        <Wrap apart gap="xs">
+          <Text size="small" quiet>
+            {t('checkIn.restored')}
+          </Text>
+          <Button look="link" icon={XIcon} label={t('checkIn.clearNote')} onPress={onClear} />
+        </Wrap>
+        <Text numberOfLines={2}>{note}</Text>
+      </Stack>
+    </Card>
   );
 }

@@ -11,7 +11,7 @@ import { PlusIcon, XIcon } from '../../components/icons';
 import { Wrap } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { TagTile } from '../../components/tags';
+import { TAG_ICONS, TagTile } from '../../components/tags';
 import { useAction } from '../../hooks/useAction';
 import { useJournal } from '../../hooks/useApp';
 
@@ -54,7 +54,13 @@ export function EntryTags({ entry }: { entry: Entry }): ReactNode {
         <Sheet title={t('entry.tags.add')} onClose={() => setAdding(false)}>
           <Wrap>
             {TAGS.filter((tag) => !entry.tags.includes(tag)).map((tag) => (
-              <Chip key={tag} role="button" label={t(`tags.${tag}`)} onPress={() => add(tag)} />
+              <Chip
+                key={tag}
+                role="button"
+                icon={TAG_ICONS[tag]}
+                label={t(`tags.${tag}`)}
+                onPress={() => add(tag)}
+              />
             ))}
           </Wrap>
           <Button look="tinted" label={t('common.cancel')} onPress={() => setAdding(false)} />

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Header } from '../../components/Header';
+import { BriefcaseIcon, NotebookPenIcon } from '../../components/icons';
 import { Options } from '../../components/Options';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../hooks/useWatched';
 import type { ScreenProps } from '../../navigation/routes';
 import { PeriodPicker, type Period } from './PeriodPicker';
+
+const PURPOSE_ICONS = { review: BriefcaseIcon, everything: NotebookPenIcon };
 
 export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
           label={t('exporting.what')}
           options={EXPORT_PURPOSES.map((id) => ({
             id,
+            icon: PURPOSE_ICONS[id],
             title: t(`exporting.purposes.${id}.name`),
             detail: t(`exporting.purposes.${id}.detail`),
           }))}

@@ -1,6 +1,8 @@
+import { loggedDaysOf } from '@desktide/shared/rules/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryCard } from '../../components/EntryCard';
@@ -11,6 +13,7 @@ import { useJournal } from '../../hooks/useApp';
 import { useDayName } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
+import { daySummary } from './DayList';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +33,13 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>): ReactNode 
         </DoubleTapGuard>
       }
     >
-      {entries?.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} />
-      ))}
+      {entries && entries.length > 0 && (
+        <Section title={daySummary(t, loggedDaysOf(entries)[0])}>
+          {entries.map((entry) => (
+            <EntryCard key={entry.id} entry={entry} />
+          ))}
+        </Section>
+      )}
       {entries?.length === 0 && <EmptyState fill title={t('streak.notLogged')} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
 import { Row, Stack, Wrap } from '../../components/layout';
 import { MoodFigure } from '../../components/MoodFigure';
+import { Pill } from '../../components/Pill';
 import { TagPill, TagTile } from '../../components/tags';
 import { Heading, Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
@@ -67,13 +68,16 @@ export function EvidenceCard(evidence: Evidence): ReactNode {
       )}
       {values.length > 0 && (
         <Fact>
-          <Text size="small">
-            {t('pattern.values', {
-              values: values
-                .map(({ key, count: times }) => t('pattern.value', { value: t(`values.${key}`), times }))
-                .join(', '),
-            })}
-          </Text>
+          <Wrap accessible>
+            <Text size="small">{t('pattern.values')}</Text>
+            {values.map((value) => (
+              <Pill
+                key={value.key}
+                tint="accent"
+                label={t('pattern.value', { value: t(`values.${value.key}`), times: value.count })}
+              />
+            ))}
+          </Wrap>
         </Fact>
       )}
       <Fact>
