@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
@@ -20,21 +19,12 @@ function watchNetwork(): Watched<boolean> {
 /** The services that Expo gives alike on a phone and in a browser. */
 export function expoServices(): Pick<
   Services,
-  | 'build'
-  | 'openPage'
-  | 'languages'
-  | 'inForeground'
-  | 'online'
-  | 'now'
-  | 'newId'
-  | 'tick'
-  | 'createAudioOutput'
+  'build' | 'openPage' | 'inForeground' | 'online' | 'now' | 'newId' | 'tick' | 'createAudioOutput'
 > {
   return {
     build: { appVersion: config.expo.version, platform: Platform.OS },
     openPage: (url) => openBrowserAsync(url),
     createAudioOutput: (onEvent) => createExpoAudioOutput(onEvent),
-    languages: getLocales().map((locale) => locale.languageCode),
     inForeground: {
       get: () => AppState.currentState === 'active',
       subscribe(listener) {

@@ -10,6 +10,7 @@ export function browserServices(serverUrl: string): Services {
   return {
     ...expoServices(),
     serverUrl,
+    languages: navigator.languages.map((tag) => new Intl.Locale(tag).language),
     databases: browserDatabases(),
     documentPicker: browserDocumentPicker,
     openFileStore: (userId) => openBrowserFileStore(userId),

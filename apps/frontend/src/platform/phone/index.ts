@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +17,7 @@ export function phoneServices(serverUrl: string): Services {
   return {
     ...expoServices(),
     serverUrl,
+    languages: getLocales().map((locale) => locale.languageCode),
     RootView: GestureHandlerRootView,
     databases: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
     documentPicker: phoneDocumentPicker,

@@ -35,7 +35,7 @@ const SHORTENED = String.raw`(?:${ABBREVIATION}|(?<![a-z] )St|(?:St|Rd|Ave|Dr|Bl
 const NAME_OR_NUMBER = String.raw`(?:[A-Z#]|[pq]?\d)(?:['/.-]?\w|(?<=\d),\d){0,30}`;
 const LOWER_CASE_SUFFIX = String.raw`(?:street|road|floor|ward|district|city|province)\b`;
 export const ADDRESS_WORD = `(?!${LABEL})(?:${SHORTENED}){0,2}(?:${KEYWORD} ){0,3}(?:${NAME_OR_NUMBER}|${LOWER_CASE_SUFFIX})`;
-const PART = new RegExp(String.raw`(?<![\w$£€])(?=[\w#])${ADDRESS_WORD}(?: ${ADDRESS_WORD}){0,13}`, 'g');
+const PART = new RegExp(`(?<![\\w$£€])(?=[\\w#])${ADDRESS_WORD}(?: ${ADDRESS_WORD}){0,13}`, 'g');
 
 const NUMBER = String.raw`(?<![\w.,/:-])#?(?:[A-Z]{1,2}(?:\d{0,2}\.)?)?\d{1,5}(?:[Bb]is|[A-Za-z]\d?)?(?:[/-]\w{1,5}){0,3}`;
 const NOT_A_DATE = String.raw`(?!(?:\d\d?[/-]){0,2}(?:19[5-9]|20[0-3])\d\b)`;

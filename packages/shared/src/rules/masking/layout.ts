@@ -5,7 +5,7 @@ import { anyOf, MARKS } from './patterns';
 export const CONTACT = `[${MARKS.EMAIL}${MARKS.PHONE}${MARKS.ADDRESS}]`;
 
 /** The characters that end a cell: a line end, a wide gap, a bullet, an icon or a masked contact. */
-export const CELL_EDGES = String.raw`\n\t|☎⌂${Object.values(MARKS).join('')}`;
+export const CELL_EDGES = `\\n\\t|☎⌂${Object.values(MARKS).join('')}`;
 
 export const NEXT_LABEL = String.raw`(?:${anyOf(FIELD_LABELS)}|[A-Za-z/-]{1,20}) ?:`;
 

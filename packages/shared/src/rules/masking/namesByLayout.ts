@@ -14,7 +14,7 @@ import {
 import { MARKS, matched } from './patterns';
 import { isAllVietnamese, JOBS, mentions, wordsOf } from './vocabulary';
 
-const CONTACT_NEXT = new RegExp(String.raw`^[\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\s?)?${CONTACT}`);
+const CONTACT_NEXT = new RegExp(`^[\\s|,:(<☎-]{0,4}(?:[A-Za-z -]{1,14}[:.]\\s?)?${CONTACT}`);
 const CONTACT_IN_BLOCK = new RegExp(String.raw`^(?:.*\n){0,3}.*${CONTACT}`);
 const CONTACT_IN_LINE = new RegExp(`^.*${CONTACT}`);
 const AFTER_PHONE = new RegExp(String.raw`${MARKS.PHONE} ?(?:\(|- )$`);

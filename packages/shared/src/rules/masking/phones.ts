@@ -51,8 +51,8 @@ const SHORT_LABEL =
 const IN_BRACKETS = /^\([2-9]\d{2,3} \d(?!000)\d{3}\)/;
 const AFTER_EMAIL = new RegExp(String.raw`${MARKS.EMAIL}[\s|,/-]{1,3}$`);
 const BEFORE_EMAIL = new RegExp(String.raw`^[\s|,/-]{1,3}${MARKS.EMAIL}`);
-const CURRENCY_BEFORE = new RegExp(String.raw`(?:[$£€₫¥₹]|\b${anyOf(CURRENCIES)}) ?$`, 'i');
-const CURRENCY_AFTER = new RegExp(String.raw`^ ?(?:[€₫%]|(?:d|${anyOf(CURRENCIES)})\b)`, 'i');
+const CURRENCY_BEFORE = new RegExp(`(?:[$£€₫¥₹]|\\b${anyOf(CURRENCIES)}) ?$`, 'i');
+const CURRENCY_AFTER = new RegExp(`^ ?(?:[€₫%]|(?:d|${anyOf(CURRENCIES)})\\b)`, 'i');
 
 function digitsOf(number: string): string {
   return number.replace(/[^\d+]/g, '');
