@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import type { Language } from '@desktide/shared/content/languages';
 import { createInstance, type i18n } from 'i18next';
 import { resources } from './resources';

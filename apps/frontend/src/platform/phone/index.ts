@@ -1,3 +1,5 @@
+// i18next needs Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
