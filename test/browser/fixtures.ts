@@ -119,7 +119,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
         page.goto('/'),
       ]);
       await page.getByRole('heading').first().waitFor();
-      // Fires the timer that preloads Insights, which would otherwise fire at a varying point of the test.
+      // Fires TabBar's PRELOAD_DELAY_MS timer, which would otherwise fire at a varying point of the test.
       await page.clock.fastForward(1500);
       await settle(page);
       return app;
