@@ -21,7 +21,8 @@ export default defineConfig({
   outputDir: join(ROOT, 'out/test-results'),
   globalSetup: join(ROOT, 'test/browser/setup.ts'),
   fullyParallel: true,
-  workers: 2,
+  // A worker spends part of its time waiting for frames, so three fill two cores.
+  workers: 3,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
