@@ -154,7 +154,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', '**/metro.shared.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
